@@ -125,4 +125,4 @@ def test_urgency_orders_by_priority_then_severity():
         AttentionReason(AttentionCode.CHECK_IN_OVERDUE, 11),
     ]
 
-    assert sorted(reversed(expected), key=get_urgency_key) == expected
+    assert sorted(expected[::-1], key=get_urgency_key) == expected
