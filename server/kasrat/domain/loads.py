@@ -1,0 +1,70 @@
+"""Working loads: a fraction of the 1RM, capped and rounded down to plates."""
+
+import math
+from dataclasses import dataclass
+from decimal import Decimal
+from enum import StrEnum, auto
+from fractions import Fraction
+
+from kasrat.domain.enums import Equipment, WeightUnit
+from kasrat.domain.units import KG_PER_LB, convert_to_kg
+
+DEFAULT_INTENSITY_CAP = Fraction("0.85")
+PLATE_STEP_BY_UNIT = {WeightUnit.KG: Fraction("2.5"), WeightUnit.LB: Fraction(5)}
+EMPTY_BAR_BY_UNIT = {WeightUnit.KG: Fraction(20), WeightUnit.LB: Fraction(45)}
+# Pounds are stored as kilograms with 3 decimals, so an exact plate multiple can read back
+# slightly low. The tolerance exceeds that error and is below the 2 decimals that users see.
+STORAGE_TOLERANCE_KG_BY_UNIT = {
+    WeightUnit.KG: Fraction(0),
+    WeightUnit.LB: Fraction("0.005") * KG_PER_LB,
+}
+PLATE_STEP_KG_BY_UNIT = {
+    WeightUnit.KG: PLATE_STEP_BY_UNIT[WeightUnit.KG],
+    WeightUnit.LB: PLATE_STEP_BY_UNIT[WeightUnit.LB] * KG_PER_LB,
+}
+
+
+class LoadWarning(StrEnum):
+    BELOW_EMPTY_BAR = auto()
+    ROUNDS_TO_ZERO = auto()
+
+
+class InvalidIntensityError(ValueError):
+    code = "invalid_pct"
+
+
+@dataclass(frozen=True)
+class WorkingLoad:
+    effective_intensity: Fraction
+    load_kg: Decimal | None
+    warning: LoadWarning | None
+
+
+def calculate_working_load(
+    one_rep_max_kg: Fraction | None,
+    intensity: Fraction,
+    *,
+    unit: WeightUnit = WeightUnit.KG,
+    equipment: Equipment = Equipment.BARBELL,
+    intensity_cap: Fraction = DEFAULT_INTENSITY_CAP,
+) -> WorkingLoad:
+    """Return one_rep_max_kg * min(intensity, intensity_cap), rounded down to the plates of unit."""
+    if not 0 < intensity <= 1:
+        raise InvalidIntensityError(f"intensity must be in (0, 1], got {intensity}")
+    effective_intensity = min(intensity, intensity_cap)
+    if one_rep_max_kg is None:
+        return WorkingLoad(effective_intensity, load_kg=None, warning=None)
+
+    unrounded_kg = one_rep_max_kg * effective_intensity + STORAGE_TOLERANCE_KG_BY_UNIT[unit]
+    load = math.floor(unrounded_kg / PLATE_STEP_KG_BY_UNIT[unit]) * PLATE_STEP_BY_UNIT[unit]
+    if load == 0:
+        return WorkingLoad(effective_intensity, load_kg=None, warning=LoadWarning.ROUNDS_TO_ZERO)
+    is_below_empty_bar = equipment is Equipment.BARBELL and load < EMPTY_BAR_BY_UNIT[unit]
+    warning = LoadWarning.BELOW_EMPTY_BAR if is_below_empty_bar else None
+    return WorkingLoad(effective_intensity, convert_to_kg(load, unit), warning)
+
+
+def calculate_draft_intensity_cap(top_reps: int) -> Fraction:
+    """Return the highest whole-percent intensity that leaves 2 reps in reserve after top_reps."""
+    intensity = min(DEFAULT_INTENSITY_CAP, Fraction(30, 32 + top_reps))
+    return Fraction(math.floor(intensity * 100), 100)
