@@ -1,0 +1,72 @@
+{# WeasyPrint does not shape Devanagari inside SVG, so every label is HTML and SVG holds only shapes. #}
+
+{% macro line_chart(series, palette) %}
+  {% set layout = series.points | chart_layout %}
+  {% set width, height = 240, 84 %}
+  {% set line %}{% for x, y in layout.points %}{{ (x * width / 100) | round(1) }},{{ (y * height / 100) | round(1) }} {% endfor %}{% endset %}
+  {% set last_x, last_y = layout.points[-1] %}
+  {% set is_multi_year = (layout.date_ticks[-1] - layout.date_ticks[0]).days > 300 %}
+  <div class="chart-card">
+    <h3>{{ series.title }}</h3>
+    <p class="chart-figure">
+      {{ series.points[-1].value | number }}<small> {{ series.unit }}</small>
+      {% if series.change is none %}<span class="pill">Starting point</span>
+      {% elif series.change | change == "0" %}<span class="pill">Steady</span>
+      {% else %}<span class="pill">{{ series.change | change }} {{ series.unit }}</span>{% endif %}
+    </p>
+    <div class="plot">
+      {% for value, y in layout.value_ticks %}
+        <div class="grid-line" style="top: {{ y }}%"><span>{{ value | number }}</span></div>
+      {% endfor %}
+      {% if layout.points | length > 1 %}
+        <svg viewBox="0 0 {{ width }} {{ height }}" preserveAspectRatio="none">
+          <polygon points="0,{{ height }} {{ line }} {{ width }},{{ height }}" fill="{{ palette.main }}" fill-opacity="0.1"/>
+          <polyline points="{{ line }}" fill="none" stroke="{{ palette.main }}" stroke-width="2" stroke-linejoin="round"/>
+        </svg>
+      {% endif %}
+      <div class="marker" style="left: {{ last_x }}%; top: {{ last_y }}%"></div>
+    </div>
+    <div class="date-axis{{ ' centered' if layout.date_ticks | length == 1 }}">
+      {% for tick in layout.date_ticks %}<span>{{ tick.strftime("%b %Y") if is_multi_year else tick | date("%b") }}</span>{% endfor %}
+    </div>
+  </div>
+{% endmacro %}
+
+{% macro chart_grid(series_list, palette) %}
+  {% for row in series_list | batch(2) %}
+    <div class="chart-row">{% for series in row %}{{ line_chart(series, palette) }}{% endfor %}</div>
+  {% endfor %}
+{% endmacro %}
+
+{% macro set_bars(weeks, palette) %}
+  {% set max_count = [weeks | map(attribute="sets_done") | max, weeks | map(attribute="sets_prescribed") | max, 1] | max %}
+  {% set slot_width = 100 / ([weeks | length, 8] | max) %}
+  {% set has_labels = weeks | length <= 14 %}
+  <div class="bar-card">
+    <div class="bars">
+      {% for week in weeks %}
+        <div class="bar-slot" style="left: {{ loop.index0 * slot_width }}%; width: {{ slot_width }}%">
+          <div class="bar planned" style="height: {{ 100 * week.sets_prescribed / max_count }}%"></div>
+          <div class="bar" style="height: {{ 100 * week.sets_done / max_count }}%"></div>
+          {% if has_labels %}
+            <b style="bottom: {{ 100 * ([week.sets_done, week.sets_prescribed] | max) / max_count }}%">{{ week.sets_done }}</b>
+          {% endif %}
+          {% if has_labels or loop.index0 % (weeks | length // 6) == 0 %}
+            <span>{{ week.week_start | date("%b") if weeks | length <= 40 else week.week_start.strftime("%b %Y") }}</span>
+          {% endif %}
+        </div>
+      {% endfor %}
+    </div>
+    <p class="legend"><i></i> Sets logged <i class="planned"></i> Sets planned</p>
+  </div>
+{% endmacro %}
+
+{% macro ring(percent, palette) %}
+  <svg class="ring" viewBox="0 0 40 40">
+    <circle cx="20" cy="20" r="16" fill="none" stroke="{{ palette.light }}" stroke-width="6"/>
+    {% if percent %}
+      <circle cx="20" cy="20" r="16" fill="none" stroke="{{ palette.main }}" stroke-width="6" stroke-linecap="round"
+              stroke-dasharray="{{ percent * 1.0053 }} 101" transform="rotate(-90 20 20)"/>
+    {% endif %}
+  </svg>
+{% endmacro %}
