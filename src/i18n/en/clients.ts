@@ -1,0 +1,3 @@
+export const clients = {
+  errors: {},
+} as const;

@@ -1,0 +1,3 @@
+export const diet = {
+  errors: {},
+} as const;

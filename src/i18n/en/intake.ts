@@ -1,0 +1,3 @@
+export const intake = {
+  errors: {},
+} as const;

@@ -1,0 +1,3 @@
+export const programs = {
+  errors: {},
+} as const;

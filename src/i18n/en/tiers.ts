@@ -1,0 +1,3 @@
+export const tiers = {
+  errors: {},
+} as const;
