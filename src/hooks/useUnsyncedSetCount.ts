@@ -1,0 +1,3 @@
+export function useUnsyncedSetCount(): number {
+  return 0;
+}

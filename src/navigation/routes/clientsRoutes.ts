@@ -1,0 +1,7 @@
+export type ClientsRoutes = {
+  AddClient: undefined;
+  ClientDetail: {
+    clientId: string;
+    tab?: 'programs' | 'schedule' | 'intake' | 'notes' | 'renewal' | 'reports';
+  };
+};

@@ -1,0 +1,4 @@
+export type DietRoutes = {
+  DietBuilder: { clientId: string };
+  DietViewer: { dietPlanId: string };
+};

@@ -1,0 +1,3 @@
+export type DraftsRoutes = {
+  ProgramDraft: { clientId: string };
+};

@@ -1,0 +1,3 @@
+export type LibraryRoutes = {
+  ExerciseOverview: { exerciseId: string; userId?: string };
+};

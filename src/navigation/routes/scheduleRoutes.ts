@@ -1,0 +1,3 @@
+export type ScheduleRoutes = {
+  AppointmentForm: { clientId?: string; appointmentId?: string } | undefined;
+};

@@ -1,0 +1,5 @@
+export type SessionRoutes = {
+  LiveSession: { sessionId: string };
+  SessionDetail: { sessionId: string };
+  SessionHistory: { userId: string };
+};

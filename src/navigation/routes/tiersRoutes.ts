@@ -1,0 +1,3 @@
+export type TiersRoutes = {
+  TierPlan: undefined;
+};

@@ -1,0 +1,5 @@
+type ClientDietRowProps = { clientId: string };
+
+export function ClientDietRow(_props: ClientDietRowProps) {
+  return null;
+}

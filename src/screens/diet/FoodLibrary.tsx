@@ -1,0 +1,3 @@
+export function FoodLibrary() {
+  return null;
+}

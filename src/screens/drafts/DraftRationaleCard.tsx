@@ -1,0 +1,5 @@
+type DraftRationaleCardProps = { programId: string };
+
+export function DraftRationaleCard(_props: DraftRationaleCardProps) {
+  return null;
+}

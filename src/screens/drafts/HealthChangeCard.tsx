@@ -1,0 +1,5 @@
+type HealthChangeCardProps = { clientId: string };
+
+export function HealthChangeCard(_props: HealthChangeCardProps) {
+  return null;
+}

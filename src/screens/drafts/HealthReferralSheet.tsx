@@ -1,0 +1,10 @@
+type HealthReferralSheetProps = {
+  clientId: string;
+  onBuildManually: () => void;
+  isVisible: boolean;
+  onClose: () => void;
+};
+
+export function HealthReferralSheet(_props: HealthReferralSheetProps) {
+  return null;
+}

@@ -1,0 +1,5 @@
+type PendingDraftCardProps = { clientId: string };
+
+export function PendingDraftCard(_props: PendingDraftCardProps) {
+  return null;
+}

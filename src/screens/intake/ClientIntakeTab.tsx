@@ -1,0 +1,5 @@
+type ClientIntakeTabProps = { clientId: string };
+
+export function ClientIntakeTab(_props: ClientIntakeTabProps) {
+  return null;
+}

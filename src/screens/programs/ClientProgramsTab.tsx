@@ -1,0 +1,5 @@
+type ClientProgramsTabProps = { clientId: string };
+
+export function ClientProgramsTab(_props: ClientProgramsTabProps) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CheckInReminderRow() {
+  return null;
+}

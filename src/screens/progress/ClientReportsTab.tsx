@@ -1,0 +1,5 @@
+type ClientReportsTabProps = { clientId: string };
+
+export function ClientReportsTab(_props: ClientReportsTabProps) {
+  return null;
+}

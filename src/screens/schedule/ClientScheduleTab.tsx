@@ -1,0 +1,5 @@
+type ClientScheduleTabProps = { clientId: string };
+
+export function ClientScheduleTab(_props: ClientScheduleTabProps) {
+  return null;
+}

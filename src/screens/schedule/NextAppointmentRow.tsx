@@ -1,0 +1,3 @@
+export function NextAppointmentRow() {
+  return null;
+}

@@ -1,0 +1,5 @@
+type RecentSessionsProps = { userId: string };
+
+export function RecentSessions(_props: RecentSessionsProps) {
+  return null;
+}

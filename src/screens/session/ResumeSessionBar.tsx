@@ -1,0 +1,3 @@
+export function ResumeSessionBar() {
+  return null;
+}

@@ -1,0 +1,9 @@
+export function useSessionStarter() {
+  return {
+    startSession: (_options: {
+      programDayRef?: string;
+      userId?: string;
+    }): void => {},
+    isStarting: false,
+  };
+}

@@ -1,0 +1,3 @@
+export function LapsedTierBanner() {
+  return null;
+}
