@@ -1,0 +1,6 @@
+export { BackButton, LargeHeader, StackHeader } from './headers';
+export { type QueryLike, QueryState } from './QueryState';
+export { Screen } from './Screen';
+export { ScreenList } from './ScreenList';
+export { UiProvider } from './UiProvider';
+export { useScrollProps } from './useScrollProps';
