@@ -1,0 +1,1 @@
+"""The development entry: stand-in gateways, test logins and sample data."""

@@ -1,0 +1,1 @@
+"""Invented accounts and histories for the test logins."""

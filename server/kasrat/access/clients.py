@@ -1,0 +1,63 @@
+"""Authorized access to a coach's client records."""
+
+from http import HTTPStatus
+from uuid import UUID
+
+from sqlalchemy import select
+
+from kasrat.domain.enums import ClientStatus, Role
+from kasrat.errors import ApiError, NotFoundError
+from kasrat.models.base import db
+from kasrat.models.client import Client
+from kasrat.models.user import User
+
+FREE_CLIENT_LIMIT = 3
+
+
+def require_trainer(user: User) -> None:
+    if user.role is not Role.TRAINER:
+        raise ApiError(HTTPStatus.FORBIDDEN, "trainer_required", "role must be trainer")
+
+
+def get_client_for_coach(coach: User, client_id: UUID) -> Client:
+    client = db.session.get(Client, client_id)
+    if client is None or client.coach_id != coach.id:
+        raise NotFoundError("client")
+    return client
+
+
+def get_writable_client_for_coach(coach: User, client_id: UUID) -> Client:
+    client = get_client_for_coach(coach, client_id)
+    require_writable_client(coach, client)
+    return client
+
+
+def require_writable_client(coach: User, client: Client) -> None:
+    if client.status is ClientStatus.ARCHIVED:
+        raise ApiError(HTTPStatus.CONFLICT, "client_archived", "client is archived")
+    if client.id in get_read_only_client_ids(coach):
+        raise ApiError(
+            HTTPStatus.FORBIDDEN,
+            "client_read_only",
+            f"only the {FREE_CLIENT_LIMIT} oldest clients are writable without a paid tier",
+        )
+
+
+def get_read_only_client_ids(coach: User) -> set[UUID]:
+    """Return the invited and active clients beyond the limit, which a lapsed tier leaves."""
+    if not coach.has_client_limit:
+        return set()
+    statement = (
+        select(Client.id)
+        .where(Client.coach_id == coach.id, Client.status != ClientStatus.ARCHIVED, ~Client.is_demo)
+        .order_by(Client.created_at, Client.id)
+        .offset(FREE_CLIENT_LIMIT)
+    )
+    return set(db.session.scalars(statement))
+
+
+def find_active_client(user_id: UUID) -> Client | None:
+    """Return the record that links user_id to their current coach."""
+    return db.session.scalar(
+        select(Client).where(Client.user_id == user_id, Client.status == ClientStatus.ACTIVE)
+    )

@@ -1,0 +1,1 @@
+"""Request plumbing that all routes share."""

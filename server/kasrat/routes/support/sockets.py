@@ -1,0 +1,38 @@
+"""The Socket.IO server. A socket joins only the room of its token's user."""
+
+from typing import Literal
+
+from flask import Flask
+from flask_socketio import SocketIO, join_room
+
+from kasrat.config import Settings
+from kasrat.errors import ApiError
+from kasrat.services.auth_tokens import authenticate_token
+from kasrat.services.live_updates import get_user_room
+
+
+def create_socket_server(
+    app: Flask, settings: Settings, async_mode: Literal["threading", "gevent"]
+) -> SocketIO:
+    socket_server = SocketIO(  # type: ignore[call-arg]
+        app,
+        async_mode=async_mode,
+        message_queue=settings.redis_url,
+        channel=settings.redis_namespace,
+        # Sockets authenticate by token and not by cookie, so the origin grants nothing.
+        cors_allowed_origins="*",
+        # Long polling would need sticky sessions. The stubs omit this Engine.IO option.
+        transports=["websocket"],
+    )
+    socket_server.on_event("connect", authorize_socket)
+    return socket_server
+
+
+def authorize_socket(auth: object = None) -> bool:
+    bearer_token = auth.get("token") if isinstance(auth, dict) else None
+    try:
+        user, _ = authenticate_token(str(bearer_token))
+    except ApiError:
+        return False
+    join_room(get_user_room(user.id))
+    return True

@@ -1,0 +1,19 @@
+from kasrat.clock import get_now
+from kasrat.domain.enums import Role
+from kasrat.models.base import db
+from kasrat.models.user import User
+from kasrat.schemas.users import UserResponse, UserUpdateRequest
+
+
+def update_user(user: User, request: UserUpdateRequest) -> UserResponse:
+    user.display_name = request.display_name or user.display_name
+    user.units = request.units or user.units
+    user.time_zone = request.time_zone or user.time_zone
+    if request.default_rest_sec is not None:
+        user.default_rest_sec = request.default_rest_sec
+    if request.role:
+        user.role = Role(request.role)
+    if request.is_disclaimer_accepted:
+        user.disclaimer_accepted_at = user.disclaimer_accepted_at or get_now()
+    db.session.commit()
+    return UserResponse.model_validate(user)

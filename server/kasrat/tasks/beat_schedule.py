@@ -1,0 +1,12 @@
+"""Periodic jobs. Each is idempotent, so a missed or repeated run does no harm."""
+
+from celery.schedules import crontab
+
+SCHEDULE_BY_TASK_NAME = {
+    "delete_expired_credentials": crontab(minute=5),
+}
+
+BEAT_SCHEDULE = {
+    task_name: {"task": task_name, "schedule": schedule}
+    for task_name, schedule in SCHEDULE_BY_TASK_NAME.items()
+}
