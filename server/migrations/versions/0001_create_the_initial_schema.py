@@ -606,6 +606,39 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'pending'"),
     )
     op.create_table(
+        "one_rep_maxes",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("exercise_id", sa.Text(), nullable=False),
+        sa.Column("kg", sa.Numeric(precision=12, scale=3), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum(
+                "tested",
+                "estimated",
+                name="source",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.CheckConstraint("kg > 0 AND kg <= 1000", name=op.f("ck_one_rep_maxes_kg_range")),
+        sa.ForeignKeyConstraint(
+            ["exercise_id"],
+            ["exercises.id"],
+            name=op.f("fk_one_rep_maxes_exercise_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_one_rep_maxes_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("user_id", "exercise_id", name=op.f("pk_one_rep_maxes")),
+    )
+    op.create_index(
+        op.f("ix_one_rep_maxes_exercise_id"), "one_rep_maxes", ["exercise_id"], unique=False
+    )
+    op.create_table(
         "programs",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("owner_id", sa.Uuid(), nullable=True),
@@ -1014,6 +1047,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_programs_client_id"), table_name="programs")
     op.drop_index(op.f("ix_programs_athlete_id"), table_name="programs")
     op.drop_table("programs")
+    op.drop_index(op.f("ix_one_rep_maxes_exercise_id"), table_name="one_rep_maxes")
+    op.drop_table("one_rep_maxes")
     op.drop_index(
         "uq_invites_pending_client_id",
         table_name="invites",
