@@ -26,6 +26,18 @@ def get_client_for_coach(coach: User, client_id: UUID) -> Client:
     return client
 
 
+def lock_client_for_coach(coach: User, client_id: UUID) -> Client:
+    """Load the client with a row lock, which every change to its link or invite must hold."""
+    client = db.session.scalar(
+        select(Client)
+        .where(Client.id == client_id, Client.coach_id == coach.id)
+        .with_for_update(key_share=True)
+    )
+    if client is None:
+        raise NotFoundError("client")
+    return client
+
+
 def get_writable_client_for_coach(coach: User, client_id: UUID) -> Client:
     client = get_client_for_coach(coach, client_id)
     require_writable_client(coach, client)

@@ -1,5 +1,4 @@
 from datetime import datetime
-from enum import StrEnum, auto
 from typing import Any
 from uuid import UUID
 
@@ -7,22 +6,8 @@ from sqlalchemy import ForeignKey, Index, UniqueConstraint
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
+from kasrat.domain.activity import ActivityType
 from kasrat.models.base import Entity, build_enum_type
-
-
-class ActivityType(StrEnum):
-    JOINED = auto()
-    LEFT = auto()
-    INTAKE = auto()
-    WORKOUT = auto()
-    RECORD = auto()
-    CHECK_IN = auto()
-    MISSED_SESSION = auto()
-    COMPLIANCE_ALERT = auto()
-    PROGRAM_ENDING = auto()
-    RENEWAL_DUE = auto()
-    HEALTH_CHANGE = auto()
-    WEEKLY_SUMMARY = auto()
 
 
 class ActivityEvent(Entity):

@@ -35,6 +35,10 @@ class Client(Entity):
     is_demo: Mapped[bool] = mapped_column(default=False)
     linked_at: Mapped[datetime | None]
     archived_at: Mapped[datetime | None]
+    # Set when the athlete disconnected or joined another coach; the link cannot be restored.
+    disconnected_at: Mapped[datetime | None]
+    # When the coach attested to the age and consent of a managed client.
+    consent_attested_at: Mapped[datetime | None]
     # Set when the user deleted their account; the row then holds counts only.
     anonymized_at: Mapped[datetime | None]
     anonymized_session_count: Mapped[int | None]

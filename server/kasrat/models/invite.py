@@ -7,7 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from kasrat.clock import get_now
 from kasrat.domain.codes import CODE_ALPHABET, CODE_LENGTH
-from kasrat.models.base import Base, build_enum_type
+from kasrat.models.base import Base, Entity, build_enum_type
 
 
 class InviteStatus(StrEnum):
@@ -37,4 +37,13 @@ class Invite(Base):
         build_enum_type(InviteStatus, "status"), default=InviteStatus.PENDING
     )
     expires_at: Mapped[datetime]
+    sent_at: Mapped[datetime | None]
     created_at: Mapped[datetime] = mapped_column(default=get_now)
+
+
+class InviteFailure(Entity):
+    """One invalid code that a user tried. Recent rows limit how many more they may try."""
+
+    __tablename__ = "invite_failures"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)

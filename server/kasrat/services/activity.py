@@ -8,7 +8,8 @@ from sqlalchemy import delete
 from sqlalchemy.dialects.postgresql import insert
 
 from kasrat.clock import get_now
-from kasrat.models.activity_event import ActivityEvent, ActivityType
+from kasrat.domain.activity import ActivityType
+from kasrat.models.activity_event import ActivityEvent
 from kasrat.models.base import db
 from kasrat.models.client import Client
 

@@ -4,9 +4,9 @@ from uuid import UUID
 from kasrat.access.athletes import get_athlete_access, get_personal_data_write_access
 from kasrat.access.clients import find_active_client
 from kasrat.clock import get_now, get_today
+from kasrat.domain.activity import ActivityType
 from kasrat.domain.dates import ADULT_AGE_YEARS, calculate_age
 from kasrat.errors import ApiError, NotFoundError
-from kasrat.models.activity_event import ActivityType
 from kasrat.models.base import db
 from kasrat.models.intake import Intake
 from kasrat.models.user import User

@@ -139,6 +139,8 @@ def upgrade() -> None:
         sa.Column("is_demo", sa.Boolean(), nullable=False),
         sa.Column("linked_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("archived_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("disconnected_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("consent_attested_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("anonymized_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("anonymized_session_count", sa.Integer(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -491,6 +493,19 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", name=op.f("pk_intakes")),
     )
     op.create_table(
+        "invite_failures",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_invite_failures_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invite_failures")),
+    )
+    op.create_index(
+        op.f("ix_invite_failures_user_id"), "invite_failures", ["user_id"], unique=False
+    )
+    op.create_table(
         "activity_events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("coach_id", sa.Uuid(), nullable=False),
@@ -548,6 +563,26 @@ def upgrade() -> None:
         op.f("ix_activity_events_subject_id"), "activity_events", ["subject_id"], unique=False
     )
     op.create_table(
+        "client_notes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["client_id"],
+            ["clients.id"],
+            name=op.f("fk_client_notes_client_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_client_notes")),
+    )
+    op.create_index(
+        op.f("ix_client_notes_client_id_created_at"),
+        "client_notes",
+        ["client_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
         "exercise_grants",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("exercise_id", sa.Text(), nullable=False),
@@ -584,6 +619,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
             "code ~ '^[ABCDEFGHJKLMNPQRSTUVWXYZ23456789]{6}$'", name=op.f("ck_invites_code_format")
@@ -1059,9 +1095,13 @@ def downgrade() -> None:
     op.drop_table("invites")
     op.drop_index(op.f("ix_exercise_grants_exercise_id"), table_name="exercise_grants")
     op.drop_table("exercise_grants")
+    op.drop_index(op.f("ix_client_notes_client_id_created_at"), table_name="client_notes")
+    op.drop_table("client_notes")
     op.drop_index(op.f("ix_activity_events_subject_id"), table_name="activity_events")
     op.drop_index(op.f("ix_activity_events_coach_id_at_id"), table_name="activity_events")
     op.drop_table("activity_events")
+    op.drop_index(op.f("ix_invite_failures_user_id"), table_name="invite_failures")
+    op.drop_table("invite_failures")
     op.drop_table("intakes")
     op.drop_index(op.f("ix_history_imports_user_id"), table_name="history_imports")
     op.drop_table("history_imports")
