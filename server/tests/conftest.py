@@ -10,6 +10,7 @@ from dev.stand_in_gateways import create_stand_in_gateways
 from kasrat.app import create_app
 from kasrat.models.base import Base, db
 from tests.support.api_client import ApiClient
+from tests.support.factories import create_lifter
 
 
 @pytest.fixture(scope="session")
@@ -48,6 +49,16 @@ def gateways(app):
 def api(app):
     """An anonymous client. `api.as_user(user)` returns a signed-in one."""
     return ApiClient(app)
+
+
+@pytest.fixture
+def lifter(app):
+    return create_lifter()
+
+
+@pytest.fixture
+def lifter_api(api, lifter):
+    return api.as_user(lifter)
 
 
 def delete_test_rows():

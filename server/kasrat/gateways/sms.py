@@ -1,4 +1,4 @@
-import httpx
+import httpx2
 from pydantic import SecretStr
 
 from kasrat.gateways.sign_in_code import DeliveryError
@@ -16,11 +16,11 @@ class HttpSmsGateway:
     def send_code(self, recipient: str, code: str) -> None:
         text = f"{code} is your Kasrat code. It is valid for 10 minutes."
         try:
-            httpx.post(
+            httpx2.post(
                 self.endpoint_url,
                 json={"to": recipient, "code": code, "text": text},
                 headers=self.headers,
                 timeout=SMS_TIMEOUT_SECONDS,
             ).raise_for_status()
-        except httpx.HTTPError as error:
+        except httpx2.HTTPError as error:
             raise DeliveryError(f"SMS delivery failed with {type(error).__name__}") from error

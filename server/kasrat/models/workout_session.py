@@ -17,6 +17,7 @@ class WorkoutSession(Entity):
     __table_args__ = (
         Index(None, "user_id", "started_at"),
         Index(None, "user_id", "local_date"),
+        Index(None, "user_id", "coach_replied_at"),
         Index(
             "uq_workout_sessions_open_user_id",
             "user_id",

@@ -891,6 +891,12 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_workout_sessions_user_id_coach_replied_at"),
+        "workout_sessions",
+        ["user_id", "coach_replied_at"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_workout_sessions_user_id_local_date"),
         "workout_sessions",
         ["user_id", "local_date"],
@@ -1067,6 +1073,9 @@ def downgrade() -> None:
     )
     op.drop_index(op.f("ix_workout_sessions_user_id_started_at"), table_name="workout_sessions")
     op.drop_index(op.f("ix_workout_sessions_user_id_local_date"), table_name="workout_sessions")
+    op.drop_index(
+        op.f("ix_workout_sessions_user_id_coach_replied_at"), table_name="workout_sessions"
+    )
     op.drop_index(op.f("ix_workout_sessions_planned_workout_id"), table_name="workout_sessions")
     op.drop_index(op.f("ix_workout_sessions_logged_by_id"), table_name="workout_sessions")
     op.drop_index(op.f("ix_workout_sessions_import_id"), table_name="workout_sessions")

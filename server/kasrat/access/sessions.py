@@ -1,0 +1,55 @@
+"""Authorized access to a workout session."""
+
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, func
+
+from kasrat.access.athletes import (
+    AthleteAccess,
+    get_athlete_history_access,
+    get_writable_athlete_access,
+)
+from kasrat.errors import NotFoundError
+from kasrat.models.base import db
+from kasrat.models.user import User
+from kasrat.models.workout_session import WorkoutSession
+
+
+def get_session_for_viewer(viewer: User, session_id: UUID) -> tuple[WorkoutSession, AthleteAccess]:
+    session = load_session(session_id)
+    access = get_athlete_history_access(viewer, session.user_id)
+    if access.visible_until and not is_finished_before(session, access.visible_until):
+        raise NotFoundError("session")
+    return session, access
+
+
+def get_writable_session(viewer: User, session_id: UUID) -> tuple[WorkoutSession, AthleteAccess]:
+    session = load_session(session_id)
+    return session, get_writable_athlete_access(viewer, session.user_id)
+
+
+def build_history_filter(access: AthleteAccess) -> ColumnElement[bool]:
+    """Match the finished sessions that the viewer may see."""
+    is_visible = (WorkoutSession.user_id == access.athlete.id) & WorkoutSession.finished_at.is_not(
+        None
+    )
+    if access.visible_until is None:
+        return is_visible
+    # created_at excludes a backdated or imported session that was entered after the link ended.
+    return is_visible & (
+        func.greatest(WorkoutSession.finished_at, WorkoutSession.created_at) <= access.visible_until
+    )
+
+
+def is_finished_before(session: WorkoutSession, instant: datetime) -> bool:
+    return (
+        session.finished_at is not None and max(session.finished_at, session.created_at) <= instant
+    )
+
+
+def load_session(session_id: UUID) -> WorkoutSession:
+    session = db.session.get(WorkoutSession, session_id)
+    if session is None:
+        raise NotFoundError("session")
+    return session

@@ -1,0 +1,96 @@
+"""Finishing and deleting a session."""
+
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, delete, func, select
+
+from kasrat.access.clients import find_active_client
+from kasrat.access.sessions import get_writable_session
+from kasrat.clock import get_now, get_today
+from kasrat.domain.enums import SessionStatus
+from kasrat.errors import NotFoundError
+from kasrat.models.activity_event import ActivityEvent
+from kasrat.models.base import db
+from kasrat.models.client import Client
+from kasrat.models.user import User
+from kasrat.models.workout_session import LoggedSet, WorkoutSession
+from kasrat.schemas.sessions import FinishedSessionResponse
+from kasrat.services.session_activity import emit_history_change, rewrite_session_activity
+from kasrat.services.session_responses import build_session_response
+from kasrat.services.session_totals import (
+    find_logged_exercises,
+    lock_athletes,
+    rebuild_logged_exercises,
+)
+from kasrat.services.streaks import get_streak
+
+# A session that is finished this long after its last set was left open by mistake.
+MAX_IDLE_DURATION = timedelta(hours=3)
+
+
+def finish_session(viewer: User, session_id: UUID, note: str | None) -> FinishedSessionResponse:
+    _, access = get_writable_session(viewer, session_id)
+    athlete = access.athlete
+    lock_athletes([athlete.id])
+    session = db.session.get(WorkoutSession, session_id, populate_existing=True)
+    if session is None:
+        raise NotFoundError("session")
+    client = access.client or find_active_client(athlete.id)
+
+    if session.status is SessionStatus.IN_PROGRESS:
+        last_activity_at = find_last_set_time(session) or session.started_at
+        is_abandoned = get_now() - last_activity_at > MAX_IDLE_DURATION
+        session.note = note or session.note
+        close_session(session, client, last_activity_at if is_abandoned else get_now())
+
+    response = FinishedSessionResponse(
+        **dict(build_session_response(session, access)),
+        streak=get_streak(athlete.id, get_today(athlete.time_zone)),
+    )
+    db.session.commit()
+    emit_history_change(athlete.id, client)
+    return response
+
+
+def close_abandoned_session(session: WorkoutSession, client: Client | None) -> None:
+    """Close session at its last set. One without sets is kept too: a phone may still hold some."""
+    close_session(session, client, find_last_set_time(session) or session.started_at)
+
+
+def close_session(session: WorkoutSession, client: Client | None, finished_at: datetime) -> None:
+    session.status = SessionStatus.FINISHED
+    # A phone's clock can be wrong, and a session cannot end before it starts or in the future.
+    session.finished_at = min(max(finished_at, session.started_at), get_now())
+    rebuild_logged_exercises(
+        session.user_id, find_logged_exercises(WorkoutSession.id == session.id)
+    )
+    rewrite_session_activity(client, since=session.started_at)
+
+
+def find_last_set_time(session: WorkoutSession) -> datetime | None:
+    return db.session.scalar(
+        select(func.max(LoggedSet.logged_at)).filter_by(session_id=session.id, is_deleted=False)
+    )
+
+
+def delete_session(viewer: User, session_id: UUID) -> None:
+    session, access = get_writable_session(viewer, session_id)
+    lock_athletes([session.user_id])
+    client = access.client or find_active_client(session.user_id)
+    delete_sessions(session.user_id, client, WorkoutSession.id == session_id)
+    db.session.commit()
+    emit_history_change(access.athlete.id, client)
+
+
+def delete_sessions(
+    user_id: UUID, client: Client | None, session_filter: ColumnElement[bool]
+) -> None:
+    """Delete the matching sessions of user_id with all that derives from them."""
+    start_by_exercise_id = find_logged_exercises(session_filter)
+    session_ids = select(WorkoutSession.id).where(session_filter)
+    db.session.execute(delete(ActivityEvent).where(ActivityEvent.subject_id.in_(session_ids)))
+    db.session.execute(delete(WorkoutSession).where(session_filter))
+    if start_by_exercise_id:
+        rebuild_logged_exercises(user_id, start_by_exercise_id)
+        rewrite_session_activity(client, since=min(start_by_exercise_id.values()))

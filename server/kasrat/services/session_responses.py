@@ -1,0 +1,130 @@
+"""Builds the response that holds all that the app needs to run a session offline."""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from sqlalchemy import select
+
+from kasrat.access.athletes import AthleteAccess
+from kasrat.access.clients import get_read_only_client_ids
+from kasrat.domain.enums import ClientStatus, SessionStatus
+from kasrat.models.base import db
+from kasrat.models.client import Client
+from kasrat.models.exercise import Exercise
+from kasrat.models.exercise_result import ExerciseResult
+from kasrat.models.user import User
+from kasrat.models.workout_session import LoggedSet, WorkoutSession
+from kasrat.schemas.logged_sets import LoggedSetResponse
+from kasrat.schemas.prescription import PrescribedExercise
+from kasrat.schemas.sessions import (
+    LastValuesResponse,
+    SessionExerciseResponse,
+    SessionRecordResponse,
+    WorkoutSessionResponse,
+)
+from kasrat.services.last_values import build_last_values, load_last_performances
+
+
+def build_session_response(
+    session: WorkoutSession, access: AthleteAccess
+) -> WorkoutSessionResponse:
+    prescription = [PrescribedExercise.model_validate(entry) for entry in session.prescription]
+    stored_sets = db.session.execute(
+        select(LoggedSet.__table__)
+        .where(LoggedSet.session_id == session.id)
+        .order_by(LoggedSet.exercise_position, LoggedSet.set_position, LoggedSet.logged_at)
+    ).all()
+    sets = [LoggedSetResponse.model_validate(row) for row in stored_sets if not row.is_deleted]
+    exercise_ids = {entry.exercise_id for entry in prescription} | {s.exercise_id for s in sets}
+    is_open = session.status is SessionStatus.IN_PROGRESS
+    can_see_notes = access.can_see_private_content(session.created_at)
+    return WorkoutSessionResponse(
+        id=session.id,
+        user_id=session.user_id,
+        athlete_name=access.client.name if access.client else access.athlete.display_name,
+        coach_name=None if access.visible_until else find_coach_name(session.user_id),
+        is_logged_by_coach=session.logged_by_id != session.user_id,
+        can_edit=can_edit_sessions(access),
+        program_day_ref=session.planned_workout_id,
+        title=session.title,
+        status=session.status,
+        started_at=session.started_at,
+        finished_at=session.finished_at,
+        local_date=session.local_date,
+        prescribed_set_count=session.prescribed_set_count,
+        working_set_count=session.working_set_count,
+        volume_kg=session.volume_kg,
+        note=session.note if can_see_notes else "",
+        coach_reply=session.coach_reply if can_see_notes else "",
+        prescription=prescription,
+        exercises=list_session_exercises(exercise_ids),
+        last_values=build_entry_last_values(access.athlete, prescription, sets) if is_open else {},
+        sets=sets,
+        deleted_set_ids=[row.id for row in stored_sets if row.is_deleted],
+        records=[] if is_open else list_session_records(session.id),
+    )
+
+
+def can_edit_sessions(access: AthleteAccess) -> bool:
+    client = access.client
+    if client is None:
+        return True
+    is_read_only = client.id in get_read_only_client_ids(client.coach)
+    return client.status is ClientStatus.ACTIVE and not is_read_only
+
+
+def find_coach_name(user_id: UUID) -> str | None:
+    return db.session.scalar(
+        select(User.display_name)
+        .join(Client, Client.coach_id == User.id)
+        .where(Client.user_id == user_id, Client.status == ClientStatus.ACTIVE)
+    )
+
+
+def list_session_exercises(exercise_ids: Collection[str]) -> list[SessionExerciseResponse]:
+    rows = db.session.execute(
+        select(
+            Exercise.id,
+            Exercise.name,
+            Exercise.primary_muscle,
+            Exercise.secondary_muscles,
+            Exercise.equipment,
+            Exercise.load_type,
+        ).where(Exercise.id.in_(exercise_ids))
+    )
+    return [SessionExerciseResponse.model_validate(row) for row in rows]
+
+
+def build_entry_last_values(
+    athlete: User, prescription: list[PrescribedExercise], sets: list[LoggedSetResponse]
+) -> dict[str, LastValuesResponse]:
+    prescribed_by_entry_id = {entry.id: entry for entry in prescription}
+    # A logged set overrides its entry's exercise, which the athlete may have swapped.
+    exercise_id_by_entry_id = {entry.id: entry.exercise_id for entry in prescription} | {
+        logged_set.entry_id: logged_set.exercise_id for logged_set in sets
+    }
+    performances = load_last_performances(athlete.id, set(exercise_id_by_entry_id.values()))
+    return {
+        entry_id: build_last_values(
+            performances[exercise_id], athlete.units, prescribed_by_entry_id.get(entry_id)
+        )
+        for entry_id, exercise_id in exercise_id_by_entry_id.items()
+        if exercise_id in performances
+    }
+
+
+def list_session_records(session_id: UUID) -> list[SessionRecordResponse]:
+    rows = db.session.execute(
+        select(
+            ExerciseResult.exercise_id,
+            ExerciseResult.new_record_type.label("type"),
+            ExerciseResult.new_record_gain.label("gain"),
+            ExerciseResult.best_weight_kg.label("weight_kg"),
+            ExerciseResult.best_reps.label("reps"),
+            ExerciseResult.best_seconds.label("seconds"),
+            ExerciseResult.e1rm_kg,
+        )
+        .where(ExerciseResult.session_id == session_id, ExerciseResult.new_record_type.is_not(None))
+        .order_by(ExerciseResult.best_weight_kg.desc())
+    )
+    return [SessionRecordResponse.model_validate(row) for row in rows]
