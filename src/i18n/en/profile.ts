@@ -1,3 +1,4 @@
 export const profile = {
+  signOut: { action: 'Sign out' },
   errors: {},
 } as const;

@@ -1,0 +1,14 @@
+import type { ExpoConfig } from 'expo/config';
+
+const config: ExpoConfig = {
+  name: 'Kasrat (development)',
+  slug: 'kasrat',
+  scheme: 'kasrat',
+  platforms: ['ios', 'android', 'web'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'dark',
+  backgroundColor: '#0E0C0C',
+  web: { favicon: '../assets/icon.png' },
+};
+
+export default config;

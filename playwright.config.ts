@@ -1,0 +1,44 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+import { defineConfig } from '@playwright/test';
+
+const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium(): string {
+  const directories: string[] = process.env.PATH?.split(path.delimiter) ?? [];
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    directories
+      .flatMap((directory) =>
+        CHROMIUM_NAMES.map((name) => path.join(directory, name))
+      )
+      .find((candidate) => existsSync(candidate));
+  if (!executablePath) {
+    throw new Error('Chromium is not on PATH; install it or set CHROMIUM_PATH');
+  }
+  return executablePath;
+}
+
+const [width = 390, height = 844] =
+  process.env.VIEWPORT?.split('x').map(Number) ?? [];
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  globalSetup: './test/e2e/support/globalSetup.ts',
+  // The flows share the sample accounts.
+  workers: 1,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: {
+    launchOptions: { executablePath: findChromium() },
+    viewport: { width, height },
+    deviceScaleFactor: process.env.SCREENSHOTS ? 2 : 1,
+    locale: 'en-IN',
+    timezoneId: 'Asia/Kolkata',
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+  },
+});

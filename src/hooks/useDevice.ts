@@ -1,0 +1,5 @@
+import { type Device, device } from '../services/device';
+
+export function useDevice(): Device {
+  return device;
+}

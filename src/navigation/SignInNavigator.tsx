@@ -1,0 +1,3 @@
+export function SignInNavigator() {
+  return null;
+}

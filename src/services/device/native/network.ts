@@ -1,0 +1,21 @@
+import NetInfo from '@react-native-community/netinfo';
+
+import type { Network } from '../types';
+
+export function createNetwork(apiBaseUrl: string): Network {
+  NetInfo.configure({
+    // The default probe contacts Google and accepts only status 204.
+    reachabilityUrl: `${apiBaseUrl}/health`,
+    reachabilityTest: async (response) => response.status === 200,
+    // Android's own check reports no internet on a Wi-Fi that reaches only our server.
+    useNativeReachability: false,
+  });
+
+  return {
+    // Null means "not known yet", which must not block the first requests.
+    subscribe: (listener) =>
+      NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
+        listener(isConnected !== false && isInternetReachable !== false)
+      ),
+  };
+}

@@ -1,0 +1,3 @@
+export default function tearDownApiServer(): Promise<void> {
+  return globalThis.stopApiServer();
+}
