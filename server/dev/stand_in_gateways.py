@@ -2,6 +2,8 @@ import logging
 from dataclasses import dataclass, field
 from uuid import UUID
 
+from dev.stand_in_draft_model import StandInDraftModel
+from dev.stand_in_receipts import StandInReceiptGateway
 from kasrat.gateways.push import DeviceToken
 from kasrat.gateways.registry import Gateways
 
@@ -41,4 +43,10 @@ class RecordingPushGateway:
 
 def create_stand_in_gateways() -> Gateways:
     code_gateway = RecordingCodeGateway()
-    return Gateways(email=code_gateway, sms=code_gateway, push=RecordingPushGateway())
+    return Gateways(
+        email=code_gateway,
+        sms=code_gateway,
+        push=RecordingPushGateway(),
+        receipts=StandInReceiptGateway(),
+        draft_model=StandInDraftModel(),
+    )

@@ -1,8 +1,12 @@
-"""Occurrences of a weekly schedule rule."""
+"""The length of an appointment, and the occurrences of a weekly schedule rule."""
 
 from collections.abc import Collection
 from datetime import UTC, date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
+
+DEFAULT_DURATION_MINUTES = 60
+MIN_DURATION_MINUTES = 15
+MAX_DURATION_MINUTES = 240
 
 
 def get_instant(day: date, local_time: time, time_zone: str) -> datetime:

@@ -4,7 +4,9 @@ from dataclasses import dataclass
 
 from flask import current_app
 
+from kasrat.gateways.draft_model import DraftModelGateway
 from kasrat.gateways.push import PushGateway
+from kasrat.gateways.receipts import ReceiptGateway
 from kasrat.gateways.sign_in_code import SignInCodeGateway
 
 
@@ -15,6 +17,8 @@ class Gateways:
     email: SignInCodeGateway
     sms: SignInCodeGateway | None
     push: PushGateway
+    receipts: ReceiptGateway | None
+    draft_model: DraftModelGateway | None
 
 
 def get_gateways() -> Gateways:

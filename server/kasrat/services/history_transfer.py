@@ -35,6 +35,7 @@ UNMOVED_COLUMNS = {
     "invite_failures.user_id",
     "invites.coach_id",
     "programs.owner_id",
+    "subscriptions.user_id",
     "workout_sessions.logged_by_id",
 }
 

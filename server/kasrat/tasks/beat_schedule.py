@@ -4,6 +4,9 @@ from celery.schedules import crontab
 
 SCHEDULE_BY_TASK_NAME = {
     "delete_expired_credentials": crontab(minute=5),
+    "raise_alerts": crontab(minute=30),
+    "lapse_expired_tiers": crontab(minute=15),
+    "extend_schedule_rules": crontab(minute=20, hour=0),
 }
 
 BEAT_SCHEDULE = {

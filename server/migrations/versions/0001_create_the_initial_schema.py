@@ -506,6 +506,23 @@ def upgrade() -> None:
         op.f("ix_invite_failures_user_id"), "invite_failures", ["user_id"], unique=False
     )
     op.create_table(
+        "subscriptions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("store_subscription_id", sa.Text(), nullable=True),
+        sa.Column("receipt", sa.Text(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_subscriptions_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_subscriptions")),
+        sa.UniqueConstraint(
+            "store_subscription_id", name=op.f("uq_subscriptions_store_subscription_id")
+        ),
+        sa.UniqueConstraint("user_id", name=op.f("uq_subscriptions_user_id")),
+    )
+    op.create_table(
         "activity_events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("coach_id", sa.Uuid(), nullable=False),
@@ -730,8 +747,10 @@ def upgrade() -> None:
         sa.Column("weekdays", postgresql.ARRAY(sa.Integer()), nullable=False),
         sa.Column("local_time", sa.Time(), nullable=False),
         sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("duration_minutes", sa.Integer(), nullable=False),
         sa.Column("start_date", sa.Date(), nullable=False),
         sa.Column("end_date", sa.Date(), nullable=True),
+        sa.Column("generated_through", sa.Date(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["client_id"],
@@ -748,8 +767,10 @@ def upgrade() -> None:
         "appointments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("rule_id", sa.Uuid(), nullable=True),
+        sa.Column("occurrence_date", sa.Date(), nullable=True),
         sa.Column("client_id", sa.Uuid(), nullable=False),
         sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("duration_minutes", sa.Integer(), nullable=False),
         sa.Column(
             "outcome",
             sa.Enum(
@@ -765,11 +786,22 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("replacement_id", sa.Uuid(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "duration_minutes BETWEEN 15 AND 240",
+            name=op.f("ck_appointments_duration_minutes_range"),
+        ),
         sa.ForeignKeyConstraint(
             ["client_id"],
             ["clients.id"],
             name=op.f("fk_appointments_client_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["replacement_id"],
+            ["appointments.id"],
+            name=op.f("fk_appointments_replacement_id"),
             ondelete="CASCADE",
         ),
         sa.ForeignKeyConstraint(
@@ -779,11 +811,14 @@ def upgrade() -> None:
             ondelete="SET NULL",
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_appointments")),
+        sa.UniqueConstraint("replacement_id", name=op.f("uq_appointments_replacement_id")),
+        sa.UniqueConstraint(
+            "rule_id", "occurrence_date", name=op.f("uq_appointments_rule_id_occurrence_date")
+        ),
     )
     op.create_index(
         op.f("ix_appointments_client_id_at"), "appointments", ["client_id", "at"], unique=False
     )
-    op.create_index(op.f("ix_appointments_rule_id"), "appointments", ["rule_id"], unique=False)
     op.create_table(
         "planned_workouts",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1083,7 +1118,6 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_planned_workouts_program_id"), table_name="planned_workouts")
     op.drop_index(op.f("ix_planned_workouts_athlete_id_due_date"), table_name="planned_workouts")
     op.drop_table("planned_workouts")
-    op.drop_index(op.f("ix_appointments_rule_id"), table_name="appointments")
     op.drop_index(op.f("ix_appointments_client_id_at"), table_name="appointments")
     op.drop_table("appointments")
     op.drop_index(op.f("ix_schedule_rules_client_id"), table_name="schedule_rules")
@@ -1109,6 +1143,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_activity_events_subject_id"), table_name="activity_events")
     op.drop_index(op.f("ix_activity_events_coach_id_at_id"), table_name="activity_events")
     op.drop_table("activity_events")
+    op.drop_table("subscriptions")
     op.drop_index(op.f("ix_invite_failures_user_id"), table_name="invite_failures")
     op.drop_table("invite_failures")
     op.drop_table("intakes")

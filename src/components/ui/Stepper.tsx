@@ -19,6 +19,11 @@ type StepperProps = FieldFrameProps & {
   step?: number;
   /** Displays the value as text, such as "2:00"; without it the value can be typed. */
   formatValue?: (value: number) => string;
+  /** Receives typed values instead of `onChange`: unclamped, and null when cleared. */
+  onType?: (value: number | null) => void;
+  /** Defaults to whether `step` is an integer. */
+  isInteger?: boolean;
+  autoFocus?: boolean;
   isDisabled?: boolean;
 };
 
@@ -29,6 +34,9 @@ export function Stepper({
   max,
   step = 1,
   formatValue,
+  onType,
+  isInteger = Number.isInteger(step),
+  autoFocus,
   isDisabled = false,
   ...frameProps
 }: StepperProps) {
@@ -44,8 +52,8 @@ export function Stepper({
 
   const { inputProps, discardDraft } = useNumberInput({
     value,
-    isInteger: Number.isInteger(step),
-    onChange: changeValue,
+    isInteger,
+    onChange: onType ?? changeValue,
   });
 
   function renderButton(direction: 1 | -1) {
@@ -89,6 +97,7 @@ export function Stepper({
           <TextInput
             {...inputProps}
             aria-label={label}
+            autoFocus={autoFocus}
             editable={!isDisabled}
             keyboardAppearance="dark"
             maxFontSizeMultiplier={1.2}
