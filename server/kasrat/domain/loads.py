@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from decimal import Decimal
 from enum import StrEnum, auto
 from fractions import Fraction
+from functools import cache
 
 from kasrat.domain.enums import Equipment, WeightUnit
 from kasrat.domain.units import KG_PER_LB, convert_to_kg
@@ -62,6 +63,26 @@ def calculate_working_load(
     is_below_empty_bar = equipment is Equipment.BARBELL and load < EMPTY_BAR_BY_UNIT[unit]
     warning = LoadWarning.BELOW_EMPTY_BAR if is_below_empty_bar else None
     return WorkingLoad(effective_intensity, convert_to_kg(load, unit), warning)
+
+
+def list_loads_by_percent(one_rep_max_kg: Fraction, unit: WeightUnit) -> list[Decimal | None]:
+    """Return the uncapped load in kg for 1% to 100%, as calculate_working_load would.
+
+    It uses integers, because a table for each of an athlete's lifts is too slow in Fractions.
+    """
+    steps_per_percent = one_rep_max_kg / 100 / PLATE_STEP_KG_BY_UNIT[unit]
+    tolerance_steps = STORAGE_TOLERANCE_KG_BY_UNIT[unit] / PLATE_STEP_KG_BY_UNIT[unit]
+    denominator = steps_per_percent.denominator * tolerance_steps.denominator
+    slope, intercept = int(steps_per_percent * denominator), int(tolerance_steps * denominator)
+    return [
+        _convert_plate_steps_to_kg((slope * percent + intercept) // denominator, unit)
+        for percent in range(1, 101)
+    ]
+
+
+@cache
+def _convert_plate_steps_to_kg(step_count: int, unit: WeightUnit) -> Decimal | None:
+    return convert_to_kg(step_count * PLATE_STEP_BY_UNIT[unit], unit) if step_count else None
 
 
 def calculate_draft_intensity_cap(top_reps: int) -> Fraction:

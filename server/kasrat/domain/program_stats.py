@@ -6,13 +6,14 @@ from collections.abc import Iterable, Mapping, Sequence
 from fractions import Fraction
 from typing import Protocol
 
-from kasrat.domain.enums import Muscle, SetKind
+from kasrat.domain.enums import MovementPattern, Muscle, SetKind
 
 GENERAL_WARM_UP_SECONDS = 300
 EXERCISE_SETUP_SECONDS = 60
 REP_DURATION_SECONDS = 4
 ESTIMATE_STEP_MINUTES = 5
 SECONDARY_MUSCLE_WEIGHT = Fraction(1, 2)
+UNCOUNTED_PATTERNS = (MovementPattern.CONDITIONING, MovementPattern.MOBILITY)
 
 
 class SetPrescription(Protocol):
@@ -42,6 +43,8 @@ class MuscleTargets(Protocol):
     def primary_muscle(self) -> Muscle: ...
     @property
     def secondary_muscles(self) -> Sequence[Muscle]: ...
+    @property
+    def movement_pattern(self) -> MovementPattern | None: ...
 
 
 def count_working_sets(exercises: Iterable[ExercisePrescription]) -> int:
@@ -68,6 +71,8 @@ def count_sets_by_muscle(
     set_counts: defaultdict[Muscle, Fraction] = defaultdict(Fraction)
     for exercise in exercises:
         targets = targets_by_exercise_id[exercise.exercise_id]
+        if targets.movement_pattern in UNCOUNTED_PATTERNS:
+            continue
         set_count = count_working_sets([exercise])
         set_counts[targets.primary_muscle] += set_count
         for muscle in targets.secondary_muscles:

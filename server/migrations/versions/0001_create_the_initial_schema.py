@@ -697,9 +697,14 @@ def upgrade() -> None:
         sa.Column("owner_id", sa.Uuid(), nullable=True),
         sa.Column("client_id", sa.Uuid(), nullable=True),
         sa.Column("athlete_id", sa.Uuid(), nullable=True),
+        sa.Column("revision_of_id", sa.Uuid(), nullable=True),
+        sa.Column("is_template", sa.Boolean(), nullable=False),
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("weeks", sa.Integer(), nullable=False),
         sa.Column("days", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("days_per_week", sa.Integer(), nullable=False),
+        sa.Column("featured_exercise_id", sa.Text(), nullable=True),
+        sa.Column("pct_cap", sa.Numeric(precision=3, scale=2), nullable=False),
         sa.Column(
             "status",
             sa.Enum(
@@ -724,7 +729,14 @@ def upgrade() -> None:
         sa.Column("start_date", sa.Date(), nullable=True),
         sa.Column("weekdays", postgresql.ARRAY(sa.Integer()), nullable=False),
         sa.Column("published_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "NOT is_template OR (status = 'draft' AND client_id IS NULL AND athlete_id IS NULL)",
+            name=op.f("ck_programs_template_is_unassigned"),
+        ),
+        sa.CheckConstraint("pct_cap BETWEEN 0 AND 1", name=op.f("ck_programs_pct_cap_range")),
         sa.CheckConstraint("weeks BETWEEN 1 AND 16", name=op.f("ck_programs_weeks_range")),
         sa.ForeignKeyConstraint(
             ["athlete_id"], ["users.id"], name=op.f("fk_programs_athlete_id"), ondelete="CASCADE"
@@ -735,11 +747,25 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["owner_id"], ["users.id"], name=op.f("fk_programs_owner_id"), ondelete="SET NULL"
         ),
+        sa.ForeignKeyConstraint(
+            ["revision_of_id"],
+            ["programs.id"],
+            name=op.f("fk_programs_revision_of_id"),
+            ondelete="CASCADE",
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_programs")),
+        sa.UniqueConstraint("revision_of_id", name=op.f("uq_programs_revision_of_id")),
     )
     op.create_index(op.f("ix_programs_athlete_id"), "programs", ["athlete_id"], unique=False)
     op.create_index(op.f("ix_programs_client_id"), "programs", ["client_id"], unique=False)
     op.create_index(op.f("ix_programs_owner_id"), "programs", ["owner_id"], unique=False)
+    op.create_index(
+        "uq_programs_published_athlete_id",
+        "programs",
+        ["athlete_id"],
+        unique=True,
+        postgresql_where=sa.text("status = 'published'"),
+    )
     op.create_table(
         "schedule_rules",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -1122,6 +1148,11 @@ def downgrade() -> None:
     op.drop_table("appointments")
     op.drop_index(op.f("ix_schedule_rules_client_id"), table_name="schedule_rules")
     op.drop_table("schedule_rules")
+    op.drop_index(
+        "uq_programs_published_athlete_id",
+        table_name="programs",
+        postgresql_where=sa.text("status = 'published'"),
+    )
     op.drop_index(op.f("ix_programs_owner_id"), table_name="programs")
     op.drop_index(op.f("ix_programs_client_id"), table_name="programs")
     op.drop_index(op.f("ix_programs_athlete_id"), table_name="programs")

@@ -10,6 +10,7 @@ from kasrat.domain.loads import (
     WorkingLoad,
     calculate_draft_intensity_cap,
     calculate_working_load,
+    list_loads_by_percent,
 )
 from kasrat.domain.one_rep_max import calculate_load_basis
 from kasrat.domain.units import convert_from_kg, convert_to_kg
@@ -81,6 +82,19 @@ def test_draft_cap_falls_as_reps_rise(
 def test_intensity_outside_unit_interval_is_rejected(intensity: int) -> None:
     with pytest.raises(InvalidIntensityError, match=f"got {intensity}"):
         calculate_working_load(Fraction(100), Fraction(intensity))
+
+
+@pytest.mark.parametrize("unit", list(WeightUnit))
+@pytest.mark.parametrize("one_rep_max_kg", [Fraction(4), Fraction(400, 3), Fraction("136.078")])
+def test_load_table_equals_single_calculations(one_rep_max_kg: Fraction, unit: WeightUnit) -> None:
+    expected_loads = [
+        calculate_working_load(
+            one_rep_max_kg, Fraction(percent, 100), unit=unit, intensity_cap=Fraction(1)
+        ).load_kg
+        for percent in range(1, 101)
+    ]
+
+    assert list_loads_by_percent(one_rep_max_kg, unit) == expected_loads
 
 
 def test_load_is_blank_without_one_rep_max() -> None:

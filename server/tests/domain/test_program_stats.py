@@ -1,7 +1,7 @@
 from dataclasses import dataclass
 from fractions import Fraction
 
-from kasrat.domain.enums import Muscle, SetKind
+from kasrat.domain.enums import MovementPattern, Muscle, SetKind
 from kasrat.domain.program_stats import (
     count_sets_by_muscle,
     count_working_sets,
@@ -29,6 +29,7 @@ class ExerciseStub:
 class TargetsStub:
     primary_muscle: Muscle
     secondary_muscles: tuple[Muscle, ...] = ()
+    movement_pattern: MovementPattern | None = None
 
 
 def test_day_length_adds_warm_up_setup_work_and_rest() -> None:
@@ -60,3 +61,9 @@ def test_secondary_muscle_counts_half() -> None:
     set_counts = count_sets_by_muscle([ExerciseStub(), ExerciseStub("hip-thrust")], targets)
 
     assert set_counts == {Muscle.QUADS: 3, Muscle.GLUTES: Fraction(9, 2)}
+
+
+def test_conditioning_counts_toward_no_muscle() -> None:
+    targets = {"treadmill": TargetsStub(Muscle.QUADS, (), MovementPattern.CONDITIONING)}
+
+    assert count_sets_by_muscle([ExerciseStub("treadmill")], targets) == {}
