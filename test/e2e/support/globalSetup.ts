@@ -8,7 +8,7 @@ import { promisify } from 'node:util';
 
 import { startApiServer } from '../../support/apiServer';
 
-const EXPORT_DIRECTORY = path.resolve(__dirname, '../../../dist/preview');
+const EXPORT_DIRECTORY = path.resolve(__dirname, '../../../dev/dist/preview');
 
 /** Exports and serves the browser preview, unless `PREVIEW_URL` names a running one. */
 async function startPreviewServer(): Promise<() => void> {
