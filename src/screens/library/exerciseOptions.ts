@@ -1,0 +1,27 @@
+import { MUSCLES } from '../../components/ui';
+import { i18n } from '../../i18n';
+import { enums } from '../../i18n/en/enums';
+import type { Schemas } from '../../services/api/types';
+
+export function getMuscleOptions() {
+  return MUSCLES.map((value) => ({
+    value,
+    label: i18n.t(`ui.muscles.${value}`),
+  }));
+}
+
+export function getEquipmentOptions() {
+  const values = Object.keys(enums.equipment) as Schemas['Equipment'][];
+  return values.map((value) => ({
+    value,
+    label: i18n.t(`enums.equipment.${value}`),
+  }));
+}
+
+export function getLoadTypeOptions() {
+  const values = Object.keys(enums.loadType) as Schemas['LoadType'][];
+  return values.map((value) => ({
+    value,
+    label: i18n.t(`enums.loadType.${value}`),
+  }));
+}
