@@ -7,10 +7,12 @@ from sqlalchemy.dialects.postgresql import insert
 from kasrat.catalog.exercise_catalog import load_exercise_catalog
 from kasrat.models.base import db
 from kasrat.models.exercise import Exercise
+from kasrat.services.diet.food_storage import store_food_catalog
 
 
 def store_catalogs() -> None:
     store_exercise_catalog()
+    store_food_catalog()
     db.session.commit()
 
 

@@ -15,6 +15,7 @@ from kasrat.models.user import User
 # Each value names the other columns of a unique key. On a conflict, the account's row is kept.
 MOVED_COLUMNS: dict[str, tuple[str, ...] | None] = {
     "check_ins.user_id": None,
+    "diet_plans.athlete_id": None,
     "exercise_grants.user_id": ("exercise_id",),
     "exercise_results.user_id": None,
     "exercise_summaries.user_id": ("exercise_id",),
@@ -32,6 +33,8 @@ UNMOVED_COLUMNS = {
     "auth_tokens.user_id",
     "clients.coach_id",
     "clients.user_id",
+    "diet_plans.coach_id",
+    "foods.owner_id",
     "invite_failures.user_id",
     "invites.coach_id",
     "programs.owner_id",

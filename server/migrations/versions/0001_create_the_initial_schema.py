@@ -310,6 +310,95 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_exercises_owner_id"), "exercises", ["owner_id"], unique=False)
     op.create_table(
+        "foods",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum(
+                "bread",
+                "rice",
+                "dal",
+                "vegetable",
+                "protein",
+                "breakfast",
+                "curd",
+                "protein_side",
+                "one_pot",
+                "milk",
+                "fruit",
+                "snack",
+                "nuts",
+                "salad",
+                "drink",
+                "condiment",
+                "fat",
+                "supplement",
+                "sweet",
+                name="role",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("kcal100", sa.Numeric(precision=12, scale=3), nullable=False),
+        sa.Column("protein100", sa.Numeric(precision=12, scale=3), nullable=False),
+        sa.Column("carb100", sa.Numeric(precision=12, scale=3), nullable=False),
+        sa.Column("fat100", sa.Numeric(precision=12, scale=3), nullable=False),
+        sa.Column(
+            "diet_tags",
+            postgresql.ARRAY(
+                sa.Enum("veg", "egg", "nonveg", "vegan", "jain", native_enum=False, length=32)
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "allergens",
+            postgresql.ARRAY(
+                sa.Enum(
+                    "gluten",
+                    "milk",
+                    "egg",
+                    "fish",
+                    "shellfish",
+                    "peanut",
+                    "tree_nut",
+                    "soy",
+                    "sesame",
+                    "mustard",
+                    "sulphite",
+                    native_enum=False,
+                    length=32,
+                )
+            ),
+            nullable=False,
+        ),
+        sa.Column("portions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.Column("name_terms", sa.Text(), nullable=False),
+        sa.Column("search_terms", sa.Text(), nullable=False),
+        sa.Column("name_word_count", sa.Integer(), nullable=False),
+        sa.Column(
+            "daily_cuisines",
+            postgresql.ARRAY(
+                sa.Enum("north", "south", "east", "west", native_enum=False, length=32)
+            ),
+            nullable=False,
+        ),
+        sa.Column("sort_index", sa.Integer(), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint("carb100 BETWEEN 0 AND 100", name=op.f("ck_foods_carb100_range")),
+        sa.CheckConstraint("fat100 BETWEEN 0 AND 100", name=op.f("ck_foods_fat100_range")),
+        sa.CheckConstraint("kcal100 BETWEEN 0 AND 900", name=op.f("ck_foods_kcal100_range")),
+        sa.CheckConstraint("protein100 BETWEEN 0 AND 100", name=op.f("ck_foods_protein100_range")),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["users.id"], name=op.f("fk_foods_owner_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_foods")),
+    )
+    op.create_index(op.f("ix_foods_owner_id"), "foods", ["owner_id"], unique=False)
+    op.create_table(
         "health_risks",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -599,6 +688,88 @@ def upgrade() -> None:
         ["client_id", "created_at"],
         unique=False,
     )
+    op.create_table(
+        "diet_plans",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("coach_id", sa.Uuid(), nullable=True),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column("draft_client_id", sa.Uuid(), nullable=True),
+        sa.Column("athlete_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "signed",
+                name="status",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "source",
+            sa.Enum(
+                "manual",
+                "generated",
+                name="source",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "cuisine",
+            sa.Enum(
+                "north",
+                "south",
+                "east",
+                "west",
+                name="cuisine",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("target_kcal", sa.Integer(), nullable=False),
+        sa.Column("target_protein_g", sa.Integer(), nullable=False),
+        sa.Column("meals", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("foods", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("signed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(status = 'draft') = (draft_client_id IS NOT NULL)",
+            name=op.f("ck_diet_plans_draft_has_client"),
+        ),
+        sa.CheckConstraint(
+            "status = 'draft' OR (signed_at IS NOT NULL AND athlete_id IS NOT NULL)",
+            name=op.f("ck_diet_plans_signed_has_athlete"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["athlete_id"], ["users.id"], name=op.f("fk_diet_plans_athlete_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["client_id"], ["clients.id"], name=op.f("fk_diet_plans_client_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["coach_id"], ["users.id"], name=op.f("fk_diet_plans_coach_id"), ondelete="SET NULL"
+        ),
+        sa.ForeignKeyConstraint(
+            ["draft_client_id"],
+            ["clients.id"],
+            name=op.f("fk_diet_plans_draft_client_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_diet_plans")),
+        sa.UniqueConstraint("draft_client_id", name=op.f("uq_diet_plans_draft_client_id")),
+    )
+    op.create_index(op.f("ix_diet_plans_athlete_id"), "diet_plans", ["athlete_id"], unique=False)
+    op.create_index(op.f("ix_diet_plans_client_id"), "diet_plans", ["client_id"], unique=False)
+    op.create_index(op.f("ix_diet_plans_coach_id"), "diet_plans", ["coach_id"], unique=False)
     op.create_table(
         "exercise_grants",
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -1169,6 +1340,10 @@ def downgrade() -> None:
     op.drop_table("invites")
     op.drop_index(op.f("ix_exercise_grants_exercise_id"), table_name="exercise_grants")
     op.drop_table("exercise_grants")
+    op.drop_index(op.f("ix_diet_plans_coach_id"), table_name="diet_plans")
+    op.drop_index(op.f("ix_diet_plans_client_id"), table_name="diet_plans")
+    op.drop_index(op.f("ix_diet_plans_athlete_id"), table_name="diet_plans")
+    op.drop_table("diet_plans")
     op.drop_index(op.f("ix_client_notes_client_id_created_at"), table_name="client_notes")
     op.drop_table("client_notes")
     op.drop_index(op.f("ix_activity_events_subject_id"), table_name="activity_events")
@@ -1182,6 +1357,8 @@ def downgrade() -> None:
     op.drop_table("history_imports")
     op.drop_index(op.f("ix_health_risks_user_id"), table_name="health_risks")
     op.drop_table("health_risks")
+    op.drop_index(op.f("ix_foods_owner_id"), table_name="foods")
+    op.drop_table("foods")
     op.drop_index(op.f("ix_exercises_owner_id"), table_name="exercises")
     op.drop_table("exercises")
     op.drop_index(

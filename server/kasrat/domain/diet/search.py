@@ -7,7 +7,7 @@ from collections.abc import Iterable, Mapping
 WORD_PATTERN = re.compile(r"[a-z0-9\u0900-\u0d7f]+|[^\W_]+")
 # Latin accents and the Devanagari nukta.
 IGNORED_MARK_PATTERN = re.compile(r"[\u0300-\u036f\u093c]")
-REPEATED_LETTER_PATTERN = re.compile(r"([a-z])\1+")
+REPEATED_LETTER_PATTERN = re.compile(r"([a-z])\1")
 
 
 def split_search_terms(text: str) -> list[str]:
