@@ -25,6 +25,7 @@ from kasrat.services.activity import record_activity
 from kasrat.services.client_links import emit_link_change, start_link, withdraw_consent
 from kasrat.services.coach_link import build_coach_response
 from kasrat.services.history_transfer import transfer_history
+from kasrat.services.program_assignment import assign_client_programs
 
 MAX_FAILURE_COUNT = 5
 FAILURE_WINDOW = timedelta(hours=1)
@@ -80,6 +81,7 @@ def link_account(client: Client, athlete: User) -> None:
     # The link time hides earlier notes and photos. With none to hide, the managed link continues.
     kept_linked_at = client.linked_at if count_history(athlete).is_empty else None
     start_link(client, athlete, kept_linked_at or get_now())
+    assign_client_programs(client, athlete)
     if managed_user:
         transfer_history(managed_user, athlete)
 

@@ -9,6 +9,7 @@ from kasrat.models.base import db
 from kasrat.models.user import User
 from kasrat.schemas.clients import ClientDetailResponse
 from kasrat.services.client_links import start_link
+from kasrat.services.program_assignment import assign_client_programs
 from kasrat.services.roster import get_client
 
 
@@ -27,6 +28,7 @@ def manage_client(coach: User, client_id: UUID) -> ClientDetailResponse:
         db.session.add(athlete)
         client.consent_attested_at = get_now()
         start_link(client, athlete, client.consent_attested_at)
+        assign_client_programs(client, athlete)
     elif not client.user.is_managed:
         raise ApiError(HTTPStatus.CONFLICT, "client_already_linked", "the client has an account")
     db.session.commit()

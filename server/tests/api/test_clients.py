@@ -10,7 +10,7 @@ from kasrat.domain.enums import ClientStatus, Role, Tier, TierStatus
 from kasrat.models.base import db
 from kasrat.models.user import User
 from tests.support.api_client import run_concurrently
-from tests.support.coaching import (
+from tests.support.coaching_factories import (
     NEW_CLIENT_BODY,
     create_invite,
     create_invited_client,

@@ -9,7 +9,11 @@ from kasrat.domain.enums import Role
 from kasrat.models.base import db
 from kasrat.models.invite import InviteFailure, InviteStatus
 from tests.support.api_client import run_concurrently
-from tests.support.coaching import create_invite, create_invited_client, create_session_row
+from tests.support.coaching_factories import (
+    create_invite,
+    create_invited_client,
+    create_session_row,
+)
 from tests.support.factories import create_client, create_coach, create_lifter
 
 UNKNOWN_CODE = "ZZZZZZ"

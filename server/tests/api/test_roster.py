@@ -9,7 +9,7 @@ from kasrat.models.base import db
 from kasrat.models.client import Client
 from kasrat.models.user import User
 from kasrat.services.activity import record_activity
-from tests.support.coaching import (
+from tests.support.coaching_factories import (
     create_due_workouts,
     create_established_client,
     create_marked_appointment,

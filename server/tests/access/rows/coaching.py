@@ -2,7 +2,7 @@ from functools import partial
 
 from kasrat.models.client_note import ClientNote
 from tests.access.table import AccessRow, Call, address_client, build_shared_row
-from tests.support.coaching import (
+from tests.support.coaching_factories import (
     ATTESTATION_BODY,
     NEW_CLIENT_BODY,
     create_invite,
