@@ -1,7 +1,8 @@
+export type ClientTab =
+  'programs' | 'schedule' | 'intake' | 'notes' | 'renewal' | 'reports';
+
 export type ClientsRoutes = {
-  AddClient: undefined;
-  ClientDetail: {
-    clientId: string;
-    tab?: 'programs' | 'schedule' | 'intake' | 'notes' | 'renewal' | 'reports';
-  };
+  AddClient: { name: string; goal: string } | undefined;
+  ClientInvite: { clientId: string };
+  ClientDetail: { clientId: string; tab?: ClientTab };
 };

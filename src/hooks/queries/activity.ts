@@ -1,0 +1,17 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+
+import { api } from '../../services/api/client';
+import type { Schemas } from '../../services/api/types';
+
+export type ActivityEvent = Schemas['ActivityEventResponse'];
+
+export function useActivityFeed() {
+  return useInfiniteQuery({
+    queryKey: ['activity'],
+    queryFn: ({ pageParam, signal }) =>
+      api.get('/activity', { query: { cursor: pageParam }, signal }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    select: ({ pages }) => pages.flatMap((page) => page.items),
+  });
+}

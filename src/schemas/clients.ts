@@ -1,0 +1,17 @@
+import { z } from 'zod';
+
+export const MAX_NAME_LENGTH = 100;
+export const MAX_NOTE_LENGTH = 5000;
+
+const shortText = z.string().trim().min(1).max(MAX_NAME_LENGTH);
+
+export const clientDetailsSchema = z.object({
+  name: shortText,
+  goal: shortText,
+});
+
+export type ClientDetailsValues = z.infer<typeof clientDetailsSchema>;
+
+export const clientNoteSchema = z.object({
+  text: z.string().trim().min(1).max(MAX_NOTE_LENGTH),
+});

@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { IconBadge, ListRow, RowGroup } from '../../../components/ui';
+import type { Client } from '../../../hooks/queries/clients';
+import { getFirstName } from '../../../utils/clientNames';
+import { useSessionStarter } from '../../session/useSessionStarter';
+
+type ClientLoggingRowsProps = { client: Client; userId: string };
+
+/** What a coach can record on a client's behalf. */
+export function ClientLoggingRows({ client, userId }: ClientLoggingRowsProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { startSession, isStarting } = useSessionStarter();
+
+  return (
+    <RowGroup>
+      <ListRow
+        title={t('clients.detail.logWorkout', {
+          name: getFirstName(client.name),
+        })}
+        subtitle={t('clients.detail.logWorkoutHint')}
+        leading={<IconBadge icon="play" />}
+        isDisabled={isStarting}
+        onPress={() => startSession({ userId })}
+      />
+      {client.isManaged && (
+        <ListRow
+          title={t('clients.detail.addCheckIn')}
+          subtitle={t('clients.detail.addCheckInHint')}
+          leading={<IconBadge icon="body" />}
+          onPress={() => navigation.navigate('CheckInForm', { userId })}
+        />
+      )}
+    </RowGroup>
+  );
+}

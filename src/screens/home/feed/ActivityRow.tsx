@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+
+import { IconBadge, type IconName, ListRow } from '../../../components/ui';
+import type { ActivityEvent } from '../../../hooks/queries/activity';
+import { useUnits } from '../../../hooks/useCurrentUser';
+import type { ClientTab } from '../../../navigation/routes/clientsRoutes';
+import type { Tone } from '../../../theme';
+import { formatEventAge, getEventDetail, getEventTitle } from './activityText';
+
+/** `tab` is the tab of the client's page that an event without its own screen opens. */
+const EVENT_TYPES: Record<
+  ActivityEvent['type'],
+  { icon: IconName; tone: Tone; tab?: ClientTab }
+> = {
+  joined: { icon: 'person-add', tone: 'success' },
+  left: { icon: 'person-remove', tone: 'neutral' },
+  intake: { icon: 'clipboard', tone: 'accent', tab: 'intake' },
+  health_change: { icon: 'medkit', tone: 'danger', tab: 'intake' },
+  workout: { icon: 'checkmark-done', tone: 'success' },
+  record: { icon: 'trophy', tone: 'warning' },
+  check_in: { icon: 'body', tone: 'accent' },
+  missed_session: { icon: 'close-circle', tone: 'danger', tab: 'schedule' },
+  compliance_alert: { icon: 'alert-circle', tone: 'warning' },
+  program_ending: { icon: 'flag', tone: 'accent' },
+  renewal_due: { icon: 'calendar', tone: 'warning', tab: 'renewal' },
+  weekly_summary: { icon: 'stats-chart', tone: 'neutral', tab: 'reports' },
+};
+
+export const ActivityRow = memo(function ActivityRow({
+  event,
+}: {
+  event: ActivityEvent;
+}) {
+  const navigation = useNavigation();
+  const unit = useUnits();
+  const { icon, tone, tab } = EVENT_TYPES[event.type];
+
+  function openSubject() {
+    const subjectId = event.isClientDeleted ? null : event.subjectId;
+    if (subjectId && (event.type === 'workout' || event.type === 'record')) {
+      navigation.navigate('SessionDetail', { sessionId: subjectId });
+    } else if (subjectId && event.type === 'check_in') {
+      navigation.navigate('CheckInDetail', { checkInId: subjectId });
+    } else {
+      navigation.navigate('ClientDetail', { clientId: event.clientId, tab });
+    }
+  }
+
+  return (
+    <ListRow
+      title={getEventTitle(event)}
+      subtitle={getEventDetail(event, unit)}
+      subtitleTone={event.values.isFlagged ? 'danger' : 'secondary'}
+      leading={<IconBadge icon={icon} tone={tone} />}
+      value={formatEventAge(event.at)}
+      hasChevron={false}
+      onPress={openSubject}
+    />
+  );
+});

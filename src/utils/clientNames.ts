@@ -1,0 +1,21 @@
+import { i18n } from '../i18n';
+
+const TITLE_PATTERN = /^(dr|mr|mrs|ms|shri|smt)\.?$/i;
+const INITIALS_PATTERN = /^(\p{Lu}\.?|(\p{Lu}\.)+)$/u;
+
+/** Skips titles and initials: "Dr. K. Priya Nair" gives "Priya". */
+export function getFirstName(name: string): string {
+  const words = name.trim().split(/\s+/);
+  return (
+    words.find(
+      (word) => !TITLE_PATTERN.test(word) && !INITIALS_PATTERN.test(word)
+    ) ?? name
+  );
+}
+
+export function getClientName(client: {
+  name: string;
+  isDeleted: boolean;
+}): string {
+  return client.isDeleted ? i18n.t('clients.deletedName') : client.name;
+}
