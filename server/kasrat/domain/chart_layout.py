@@ -5,7 +5,6 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, timedelta
 
-MAX_POINT_COUNT = 60
 MAX_VALUE_INTERVAL_COUNT = 3
 MIN_VALUE_SPAN = 2
 
@@ -35,22 +34,8 @@ def calculate_round_ticks(low: float, high: float) -> list[float]:
     return [index * step for index in range(math.floor(low / step), math.ceil(high / step) + 1)]
 
 
-def downsample_series(series: Sequence[DatedValue], max_count: int) -> list[DatedValue]:
-    """Return the first point, the last point and the highest of each equal run between them."""
-    if len(series) <= max_count:
-        return list(series)
-    inner_points = series[1:-1]
-    bucket_size = math.ceil(len(inner_points) / (max_count - 2))
-    peaks = [
-        max(inner_points[index : index + bucket_size], key=lambda point: point.value)
-        for index in range(0, len(inner_points), bucket_size)
-    ]
-    return [series[0], *peaks, series[-1]]
-
-
-def calculate_chart_layout(series: Sequence[DatedValue]) -> ChartLayout:
-    """Lay out a non-empty series that is sorted by date."""
-    points = downsample_series(series, MAX_POINT_COUNT)
+def calculate_chart_layout(points: Sequence[DatedValue]) -> ChartLayout:
+    """points is not empty and is sorted by date."""
     values = [point.value for point in points]
     ticks = calculate_round_ticks(min(values), max(values))
     first_date = points[0].date

@@ -2,14 +2,16 @@
 
 from dataclasses import dataclass
 from datetime import date
+from decimal import Decimal
 
 from kasrat.domain.chart_layout import DatedValue
+from kasrat.domain.units import round_half_up
 
 
 @dataclass(frozen=True)
 class ReportBrand:
     coach_name: str
-    business_name: str | None
+    business_name: str
     color: str
     logo_png: bytes | None
 
@@ -22,7 +24,11 @@ class ReportSeries:
 
     @property
     def change(self) -> float | None:
-        return self.points[-1].value - self.points[0].value if len(self.points) > 1 else None
+        """The difference between the last and first values as printed, to 1 decimal."""
+        if len(self.points) < 2:
+            return None
+        first, last = (round_half_up(Decimal(str(self.points[end].value)), 1) for end in (0, -1))
+        return float(last - first)
 
 
 @dataclass(frozen=True)

@@ -33,6 +33,7 @@ MOVED_COLUMNS: dict[str, tuple[str, ...] | None] = {
     "one_rep_maxes.user_id": ("exercise_id",),
     "planned_workouts.athlete_id": None,
     "programs.athlete_id": None,
+    "report_comments.user_id": None,
     "workout_sessions.user_id": None,
 }
 # These name a coach or a user who signs in, change with the client record, or are rebuilt.
@@ -48,6 +49,7 @@ UNMOVED_COLUMNS = {
     "invites.coach_id",
     "programs.owner_id",
     "subscriptions.user_id",
+    "report_brandings.coach_id",
     "workout_sessions.logged_by_id",
 }
 

@@ -106,6 +106,7 @@ def upgrade() -> None:
         sa.Column("hip_cm", sa.Numeric(precision=12, scale=3), nullable=True),
         sa.Column("body_fat_pct", sa.Numeric(precision=12, scale=3), nullable=True),
         sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["user_id"], ["users.id"], name=op.f("fk_check_ins_user_id"), ondelete="CASCADE"
@@ -113,7 +114,10 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_check_ins")),
     )
     op.create_index(
-        op.f("ix_check_ins_user_id_date"), "check_ins", ["user_id", "date"], unique=False
+        op.f("ix_check_ins_user_id_date_created_at"),
+        "check_ins",
+        ["user_id", "date", "created_at"],
+        unique=False,
     )
     op.create_table(
         "clients",
@@ -595,6 +599,23 @@ def upgrade() -> None:
         op.f("ix_invite_failures_user_id"), "invite_failures", ["user_id"], unique=False
     )
     op.create_table(
+        "report_brandings",
+        sa.Column("coach_id", sa.Uuid(), nullable=False),
+        sa.Column("business_name", sa.Text(), nullable=False),
+        sa.Column("color", sa.Text(), nullable=False),
+        sa.Column("logo_png", sa.LargeBinary(), nullable=True),
+        sa.CheckConstraint(
+            "color ~ '^#[0-9A-Fa-f]{6}$'", name=op.f("ck_report_brandings_color_is_hex")
+        ),
+        sa.ForeignKeyConstraint(
+            ["coach_id"],
+            ["users.id"],
+            name=op.f("fk_report_brandings_coach_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("coach_id", name=op.f("pk_report_brandings")),
+    )
+    op.create_table(
         "subscriptions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -667,6 +688,24 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_activity_events_subject_id"), "activity_events", ["subject_id"], unique=False
+    )
+    op.create_table(
+        "check_in_photos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("check_in_id", sa.Uuid(), nullable=False),
+        sa.Column("content", sa.LargeBinary(), nullable=False),
+        sa.Column("thumbnail", sa.LargeBinary(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["check_in_id"],
+            ["check_ins.id"],
+            name=op.f("fk_check_in_photos_check_in_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_check_in_photos")),
+    )
+    op.create_index(
+        op.f("ix_check_in_photos_check_in_id"), "check_in_photos", ["check_in_id"], unique=False
     )
     op.create_table(
         "client_notes",
@@ -938,6 +977,25 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'published'"),
     )
     op.create_table(
+        "report_comments",
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["client_id"],
+            ["clients.id"],
+            name=op.f("fk_report_comments_client_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["users.id"], name=op.f("fk_report_comments_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("client_id", name=op.f("pk_report_comments")),
+    )
+    op.create_index(
+        op.f("ix_report_comments_user_id"), "report_comments", ["user_id"], unique=False
+    )
+    op.create_table(
         "schedule_rules",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("client_id", sa.Uuid(), nullable=False),
@@ -959,6 +1017,23 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_schedule_rules_client_id"), "schedule_rules", ["client_id"], unique=False
+    )
+    op.create_table(
+        "weekly_summaries",
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("week_start", sa.Date(), nullable=False),
+        sa.Column("sets_done", sa.Integer(), nullable=False),
+        sa.Column("sets_prescribed", sa.Integer(), nullable=False),
+        sa.Column("prs", sa.Integer(), nullable=False),
+        sa.Column("weight_change_kg", sa.Numeric(precision=12, scale=3), nullable=True),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["client_id"],
+            ["clients.id"],
+            name=op.f("fk_weekly_summaries_client_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("client_id", "week_start", name=op.f("pk_weekly_summaries")),
     )
     op.create_table(
         "appointments",
@@ -1317,8 +1392,11 @@ def downgrade() -> None:
     op.drop_table("planned_workouts")
     op.drop_index(op.f("ix_appointments_client_id_at"), table_name="appointments")
     op.drop_table("appointments")
+    op.drop_table("weekly_summaries")
     op.drop_index(op.f("ix_schedule_rules_client_id"), table_name="schedule_rules")
     op.drop_table("schedule_rules")
+    op.drop_index(op.f("ix_report_comments_user_id"), table_name="report_comments")
+    op.drop_table("report_comments")
     op.drop_index(
         "uq_programs_published_athlete_id",
         table_name="programs",
@@ -1346,10 +1424,13 @@ def downgrade() -> None:
     op.drop_table("diet_plans")
     op.drop_index(op.f("ix_client_notes_client_id_created_at"), table_name="client_notes")
     op.drop_table("client_notes")
+    op.drop_index(op.f("ix_check_in_photos_check_in_id"), table_name="check_in_photos")
+    op.drop_table("check_in_photos")
     op.drop_index(op.f("ix_activity_events_subject_id"), table_name="activity_events")
     op.drop_index(op.f("ix_activity_events_coach_id_at_id"), table_name="activity_events")
     op.drop_table("activity_events")
     op.drop_table("subscriptions")
+    op.drop_table("report_brandings")
     op.drop_index(op.f("ix_invite_failures_user_id"), table_name="invite_failures")
     op.drop_table("invite_failures")
     op.drop_table("intakes")
@@ -1369,7 +1450,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_clients_user_id"), table_name="clients")
     op.drop_index(op.f("ix_clients_coach_id"), table_name="clients")
     op.drop_table("clients")
-    op.drop_index(op.f("ix_check_ins_user_id_date"), table_name="check_ins")
+    op.drop_index(op.f("ix_check_ins_user_id_date_created_at"), table_name="check_ins")
     op.drop_table("check_ins")
     op.drop_index(op.f("ix_auth_tokens_user_id"), table_name="auth_tokens")
     op.drop_table("auth_tokens")

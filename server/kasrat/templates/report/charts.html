@@ -2,7 +2,7 @@
 
 {% macro line_chart(series, palette) %}
   {% set layout = series.points | chart_layout %}
-  {% set width, height = 240, 84 %}
+  {% set width, height = 240, 96 %}
   {% set line %}{% for x, y in layout.points %}{{ (x * width / 100) | round(1) }},{{ (y * height / 100) | round(1) }} {% endfor %}{% endset %}
   {% set last_x, last_y = layout.points[-1] %}
   {% set is_multi_year = (layout.date_ticks[-1] - layout.date_ticks[0]).days > 300 %}
@@ -36,6 +36,20 @@
   {% for row in series_list | batch(2) %}
     <div class="chart-row">{% for series in row %}{{ line_chart(series, palette) }}{% endfor %}</div>
   {% endfor %}
+{% endmacro %}
+
+{% macro change_table(heading, series_list) %}
+  <table class="data">
+    <thead><tr><th>{{ heading }}</th><th>First</th><th>Latest</th><th>Change</th></tr></thead>
+    {% for series in series_list %}
+      <tr>
+        <td>{{ series.title }}</td>
+        <td>{{ series.points[0].value | number }} {{ series.unit }}</td>
+        <td>{{ series.points[-1].value | number }} {{ series.unit }}</td>
+        <td class="emphasis">{{ "–" if series.change is none else series.change | change ~ " " ~ series.unit }}</td>
+      </tr>
+    {% endfor %}
+  </table>
 {% endmacro %}
 
 {% macro set_bars(weeks, palette) %}

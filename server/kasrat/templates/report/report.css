@@ -50,8 +50,8 @@ h2 small { margin-left: 2mm; font-size: 9pt; font-weight: 400; color: #6b645f; }
 h3 { overflow: hidden; font-size: 10pt; font-weight: 400; color: #5a534e; white-space: nowrap; text-overflow: ellipsis; }
 .chart-figure { font-size: 19pt; font-weight: 700; line-height: 1.2; }
 .pill { margin-left: 1mm; padding: 0.6mm 2.4mm; font-size: 9pt; vertical-align: 1mm; color: var(--dark); background: var(--tint); border-radius: 2mm; }
-.plot { position: relative; width: 68mm; height: 23.8mm; margin-top: 4mm; }
-.plot svg { position: absolute; top: 0; left: 0; width: 68mm; height: 23.8mm; overflow: visible; }
+.plot { position: relative; width: 68mm; height: 27.2mm; margin-top: 4mm; }
+.plot svg { position: absolute; top: 0; left: 0; width: 68mm; height: 27.2mm; overflow: visible; }
 .grid-line { position: absolute; width: 100%; border-top: 0.2mm solid #ece8e4; }
 .grid-line span { position: absolute; top: -2mm; left: 68mm; width: 10mm; font-size: 7.5pt; color: #6b645f; text-align: right; }
 .marker { position: absolute; width: 1.6mm; height: 1.6mm; margin: -1.4mm; background: #fff; border: 0.6mm solid var(--main); border-radius: 50%; }
@@ -68,7 +68,7 @@ h3 { overflow: hidden; font-size: 10pt; font-weight: 400; color: #5a534e; white-
 .legend i { display: inline-block; width: 2.4mm; height: 2.4mm; margin-left: 3mm; background: var(--main); border-radius: 50%; }
 .bar.planned, .legend .planned { background: var(--light); }
 
-.data th, .data td { padding: 1.7mm 0 1.7mm 4mm; text-align: right; white-space: nowrap; border-bottom: 0.2mm solid #ece8e4; }
+.data th, .data td { padding: 1.4mm 0 1.4mm 4mm; text-align: right; white-space: nowrap; border-bottom: 0.2mm solid #ece8e4; }
 .data th { font-size: 8pt; letter-spacing: 0.5pt; text-transform: uppercase; color: #6b645f; }
 .data :is(th, td):first-child { width: 42%; padding-left: 0; text-align: left; white-space: normal; }
 .data .emphasis { font-weight: 700; color: var(--main); }

@@ -1,5 +1,6 @@
-{% from "charts.html" import chart_grid, ring, set_bars %}
+{% from "charts.html" import change_table, chart_grid, ring, set_bars %}
 {% set listed_week_count = 13 %}
+{% set charted_lift_count = 4 %}
 {% set brand = report.brand %}
 {% set unit = report.weight_unit %}
 <!doctype html>
@@ -53,8 +54,11 @@
 
   <section>
     <h2>Strength <small>Estimated one-rep max, from the best set of each workout</small></h2>
-    {% if report.lifts %}{{ chart_grid(report.lifts, palette) }}
+    {% if report.lifts %}{{ chart_grid(report.lifts[:charted_lift_count], palette) }}
     {% else %}<p class="empty">Strength charts begin with the first workout logged with weights.</p>{% endif %}
+    {% if report.lifts[charted_lift_count:] %}
+      <div class="unbroken">{{ change_table("More lifts", report.lifts[charted_lift_count:]) }}</div>
+    {% endif %}
   </section>
 
   <section class="unbroken">
@@ -84,19 +88,7 @@
     {% set measurements = report.tape_measurements | selectattr("points") | list %}
     {% if body_charts %}{{ chart_grid(body_charts, palette) }}
     {% else %}<p class="empty">No check-ins in this period. One a week is enough to show a trend.</p>{% endif %}
-    {% if measurements %}
-      <table class="data">
-        <thead><tr><th>Measurement</th><th>First</th><th>Latest</th><th>Change</th></tr></thead>
-        {% for series in measurements %}
-          <tr>
-            <td>{{ series.title }}</td>
-            <td>{{ series.points[0].value | number }} {{ series.unit }}</td>
-            <td>{{ series.points[-1].value | number }} {{ series.unit }}</td>
-            <td class="emphasis">{{ "–" if series.change is none else series.change | change ~ " " ~ series.unit }}</td>
-          </tr>
-        {% endfor %}
-      </table>
-    {% endif %}
+    {% if measurements %}{{ change_table("Measurement", measurements) }}{% endif %}
   </section>
 
   <section>

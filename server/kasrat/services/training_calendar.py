@@ -1,0 +1,73 @@
+"""One month of trained days, with the weeks that count toward the streak."""
+
+import calendar
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import func, select
+
+from kasrat.access.athletes import get_athlete_history_access
+from kasrat.clock import get_now
+from kasrat.domain.dates import get_local_date, get_week_start
+from kasrat.domain.weekly_summary import WEEK
+from kasrat.models.base import db
+from kasrat.models.user import User
+from kasrat.models.workout_session import WorkoutSession
+from kasrat.schemas.progress import (
+    TrainingCalendarResponse,
+    TrainingDayResponse,
+    TrainingWeekResponse,
+)
+from kasrat.services.session_counts import select_session_counts
+from kasrat.services.streaks import get_streak, list_training_weeks
+
+
+def get_training_calendar(
+    viewer: User, user_id: UUID, month: date | None
+) -> TrainingCalendarResponse:
+    """For a former coach, the calendar stands still on the date on which the link ended."""
+    access = get_athlete_history_access(viewer, user_id)
+    today = get_local_date(access.visible_until or get_now(), access.athlete.time_zone)
+    first_day = (month or today).replace(day=1)
+    last_day = first_day.replace(day=calendar.monthrange(first_day.year, first_day.month)[1])
+    first_week_start = get_week_start(first_day)
+    week_starts = [
+        first_week_start + index * WEEK
+        for index in range((last_day - first_week_start) // WEEK + 1)
+    ]
+
+    sessions = select_session_counts(user_id, first_day, last_day, access.visible_until)
+    session_ids_by_date = {
+        session.local_date: session.id
+        for session in sorted(sessions, key=lambda item: (item.local_date, item.set_count))
+    }
+    streak = get_streak(user_id, today)
+    current_week_start = get_week_start(today)
+    met_week_starts = {
+        week.week_start
+        for week in list_training_weeks(user_id)
+        if week.is_met and week.week_start < current_week_start
+    }
+    # A former coach's last week can have been completed after the link ended.
+    is_current_week_hidden = streak.is_current_week_met and access.visible_until is not None
+    if streak.is_current_week_met and not is_current_week_hidden:
+        met_week_starts.add(current_week_start)
+
+    return TrainingCalendarResponse(
+        month=first_day,
+        today=today,
+        first_session_date=db.session.scalar(
+            select(func.min(WorkoutSession.local_date)).where(
+                WorkoutSession.user_id == user_id, WorkoutSession.local_date <= today
+            )
+        ),
+        streak_weeks=streak.week_count - int(is_current_week_hidden),
+        days=[
+            TrainingDayResponse(date=day, session_id=session_id)
+            for day, session_id in session_ids_by_date.items()
+        ],
+        weeks=[
+            TrainingWeekResponse(week_start=start, is_met=start in met_week_starts)
+            for start in week_starts
+        ],
+    )
