@@ -1,5 +1,89 @@
-type ClientProgramsTabProps = { clientId: string };
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 
-export function ClientProgramsTab(_props: ClientProgramsTabProps) {
-  return null;
+import { QueryState } from '../../components/layout';
+import {
+  AppText,
+  Card,
+  Column,
+  EmptyState,
+  Row,
+  SkeletonBlock,
+  Tag,
+} from '../../components/ui';
+import { useClient } from '../../hooks/queries/clients';
+import { useProgramList } from '../../hooks/queries/programs';
+import { radii } from '../../theme';
+import type { ProgramSummary } from '../../types/programs';
+import { isProgramComplete } from '../../utils/programs/programText';
+import { ProgramProgress } from './lists/ProgramProgress';
+import { DraftProgramRows, PastProgramRows } from './lists/ProgramRows';
+
+export function ClientProgramsTab({ clientId }: { clientId: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isWritable = useClient(clientId).data?.isReadOnly === false;
+  const choosePlan = {
+    label: t('programs.client.choose'),
+    variant: 'secondary',
+    onPress: () => navigation.navigate('NewProgram', { clientId }),
+  } as const;
+
+  return (
+    <QueryState
+      query={useProgramList({ clientId })}
+      skeleton={<SkeletonBlock height={104} radius={radii.card} />}
+      isCompact
+    >
+      {(programs) => {
+        const published = programs.find(({ status }) => status === 'published');
+        const hasDraft = programs.some(({ status }) => status === 'draft');
+        return (
+          <Column>
+            {published && <PublishedProgramCard program={published} />}
+            {!published && !hasDraft && (
+              <EmptyState
+                isCompact
+                icon="barbell"
+                title={t('programs.client.emptyTitle')}
+                message={
+                  isWritable ? t('programs.client.emptyMessage') : undefined
+                }
+                action={isWritable ? choosePlan : undefined}
+              />
+            )}
+            <DraftProgramRows programs={programs} />
+            <PastProgramRows programs={programs} />
+          </Column>
+        );
+      }}
+    </QueryState>
+  );
+}
+
+function PublishedProgramCard({ program }: { program: ProgramSummary }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+
+  return (
+    <Card
+      onPress={() =>
+        navigation.navigate('ProgramViewer', { programId: program.id })
+      }
+    >
+      <Row>
+        <Column isFlexible>
+          <AppText variant="heading" numberOfLines={2}>
+            {program.title}
+          </AppText>
+        </Column>
+        {isProgramComplete(program) ? (
+          <Tag tone="warning" label={t('programs.client.needsNext')} />
+        ) : (
+          <Tag tone="success" label={t('enums.programStatus.published')} />
+        )}
+      </Row>
+      <ProgramProgress program={program} />
+    </Card>
+  );
 }

@@ -1,0 +1,190 @@
+import {
+  type QueryClient,
+  skipToken,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+
+import { api } from '../../services/api/client';
+import type { Schemas } from '../../services/api/types';
+import type { Program, ProgramTarget } from '../../types/programs';
+import {
+  type BuilderDocument,
+  flattenWeeks,
+} from '../../utils/programs/builderDocument';
+
+type ProgramListFilter =
+  { scope: Schemas['ProgramListScope'] } | { clientId: string };
+
+const LIST_KEY = ['programs', 'list'];
+const SCHEDULE_TOPICS = ['today', 'clients', 'schedule'];
+
+function getProgramKey(programId: string) {
+  return ['programs', 'detail', programId];
+}
+
+function fetchProgram(programId: string, signal?: AbortSignal) {
+  return api.get('/programs/{programId}', { path: { programId }, signal });
+}
+
+function convertToContent({ title, pctCap, weeks }: BuilderDocument) {
+  return { title, pctCap, weeks: weeks.length, days: flattenWeeks(weeks) };
+}
+
+function storeProgram(queryClient: QueryClient, program: Program) {
+  queryClient.setQueryData(getProgramKey(program.id), program);
+  void queryClient.invalidateQueries({ queryKey: LIST_KEY });
+}
+
+function storeScheduledProgram(queryClient: QueryClient, program: Program) {
+  // An open builder must not refetch the revision that was just merged and deleted.
+  void queryClient.invalidateQueries({
+    queryKey: ['programs'],
+    predicate: ({ state }) => !(state.data as Partial<Program>)?.revisionOfId,
+  });
+  queryClient.setQueryData(getProgramKey(program.id), program);
+  for (const topic of SCHEDULE_TOPICS) {
+    void queryClient.invalidateQueries({ queryKey: [topic] });
+  }
+}
+
+function useProgramMutation<Variables = void>(
+  mutationFn: (variables: Variables) => Promise<Program>,
+  store = storeProgram
+) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSuccess: (program) => store(queryClient, program),
+  });
+}
+
+export function useProgramList(filter: ProgramListFilter) {
+  return useQuery({
+    queryKey: [...LIST_KEY, filter],
+    queryFn: ({ signal }) => api.get('/programs', { query: filter, signal }),
+    select: (page) => page.items,
+    meta: { isPersisted: 'scope' in filter && filter.scope === 'personal' },
+  });
+}
+
+/** Returns the signed-in user's own published program. */
+export function useActiveProgram() {
+  const programs = useProgramList({ scope: 'personal' }).data;
+  return programs?.find(({ status }) => status === 'published');
+}
+
+export function useProgram(
+  programId: string,
+  { isPersisted } = { isPersisted: false }
+) {
+  return useQuery({
+    queryKey: getProgramKey(programId),
+    queryFn: ({ signal }) => fetchProgram(programId, signal),
+    meta: { isPersisted },
+  });
+}
+
+export function useProgramWorkouts(programId: string) {
+  return useQuery({
+    queryKey: ['programs', 'workouts', programId],
+    queryFn: ({ signal }) =>
+      api.get('/programs/{programId}/workouts', {
+        path: { programId },
+        signal,
+      }),
+    select: (page) => page.items,
+    // Finishing a workout changes this list.
+    staleTime: 0,
+  });
+}
+
+export function useStarterPlans() {
+  return useQuery({
+    queryKey: ['starterPlans'],
+    queryFn: ({ signal }) => api.get('/starter-plans', { signal }),
+    select: (page) => page.items,
+    staleTime: Infinity,
+  });
+}
+
+export function useLoadTables(userId: string | null) {
+  return useQuery({
+    queryKey: ['oneRepMaxes', userId, 'loadTables'],
+    queryFn: userId
+      ? ({ signal }) =>
+          api.get('/users/{userId}/load-tables', { path: { userId }, signal })
+      : skipToken,
+    staleTime: 0,
+  });
+}
+
+export function useCreateProgram() {
+  return useProgramMutation(
+    ({ document, ...target }: ProgramTarget & { document: BuilderDocument }) =>
+      api.post('/programs', {
+        body: { ...target, ...convertToContent(document) },
+      })
+  );
+}
+
+export type ProgramCopyRequest = ProgramTarget & {
+  source: { programId: string } | { planId: string };
+};
+
+export function useCopyProgram() {
+  return useProgramMutation(({ source, ...body }: ProgramCopyRequest) =>
+    'planId' in source
+      ? api.post('/starter-plans/{planId}/copy', { path: source, body })
+      : api.post('/programs/{programId}/copy', { path: source, body })
+  );
+}
+
+export function useSaveProgram(programId: string) {
+  return useProgramMutation(
+    (draft: { document: BuilderDocument; baseVersion: number }) =>
+      api.put('/programs/{programId}', {
+        path: { programId },
+        body: {
+          ...convertToContent(draft.document),
+          version: draft.baseVersion,
+        },
+      })
+  );
+}
+
+/** Fetches the server's current version, to resolve a stale save. */
+export function useReloadProgram(programId: string) {
+  return useProgramMutation(() => fetchProgram(programId));
+}
+
+export function usePublishProgram(programId: string) {
+  return useProgramMutation(
+    (body: Schemas['PublishProgramRequest']) =>
+      api.post('/programs/{programId}/publish', { path: { programId }, body }),
+    storeScheduledProgram
+  );
+}
+
+export function useReviseProgram(programId: string) {
+  return useProgramMutation(() =>
+    api.post('/programs/{programId}/revise', { path: { programId } })
+  );
+}
+
+export function useArchiveProgram(programId: string) {
+  return useProgramMutation(
+    () => api.post('/programs/{programId}/archive', { path: { programId } }),
+    storeScheduledProgram
+  );
+}
+
+export function useDeleteProgramDraft(programId: string) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: () =>
+      api.delete('/programs/{programId}', { path: { programId } }),
+    onSuccess: () => void queryClient.invalidateQueries({ queryKey: LIST_KEY }),
+  });
+}

@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { StackHeader } from '../../../components/layout';
+import { AppText, IconButton, Touchable } from '../../../components/ui';
+import { radii, sizes } from '../../../theme';
+import type { Program } from '../../../types/programs';
+import { joinDetails } from '../../../utils/programs/prescriptionText';
+import { getDraftKind } from '../../../utils/programs/programText';
+import type { BuilderSheet } from './builderSheet';
+import type { BuilderDocumentState } from './useBuilderDocument';
+
+type BuilderHeaderProps = {
+  program: Program;
+  builder: BuilderDocumentState;
+  openSheet: (sheet: BuilderSheet) => void;
+};
+
+export function BuilderHeader({
+  program,
+  builder,
+  openSheet,
+}: BuilderHeaderProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { title } = builder.document;
+  const status = builder.isDirty
+    ? t('programs.builder.unsaved')
+    : t(`programs.draftKind.${getDraftKind(program)}`);
+
+  return (
+    <StackHeader
+      onBack={() => navigation.goBack()}
+      trailing={
+        <>
+          <IconButton
+            icon="arrow-undo-outline"
+            label={t('common.undo')}
+            isDisabled={!builder.canUndo}
+            onPress={builder.undo}
+          />
+          <IconButton
+            icon="ellipsis-horizontal"
+            label={t('programs.options')}
+            onPress={() => openSheet({ type: 'programMenu' })}
+          />
+        </>
+      }
+    >
+      <Touchable
+        accessibilityHint={t('programs.details.open')}
+        onPress={() => openSheet({ type: 'details' })}
+        style={styles.title}
+      >
+        <AppText variant="heading" numberOfLines={1}>
+          {title}
+        </AppText>
+        <AppText variant="small" tone="secondary" numberOfLines={1}>
+          {joinDetails([program.clientName, status])}
+        </AppText>
+      </Touchable>
+    </StackHeader>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    borderRadius: radii.control,
+  },
+});

@@ -1,0 +1,111 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  IconBadge,
+  type IconName,
+  ListRow,
+  SectionLabel,
+} from '../../../components/ui';
+import { useProgramList } from '../../../hooks/queries/programs';
+import type { Tone } from '../../../theme';
+import type { Program } from '../../../types/programs';
+import type { BuilderWeek } from '../../../utils/programs/builderDocument';
+import { reviewProgram } from '../../../utils/programs/publishReview';
+import type { PrescriptionLookup } from '../../../utils/programs/setLoads';
+
+const MAX_LISTED_NAME_COUNT = 3;
+
+type Notice = { icon: IconName; tone: Tone; title: string; message: string };
+
+type PublishNoticesProps = {
+  program: Program;
+  weeks: BuilderWeek[];
+  lookup: PrescriptionLookup;
+};
+
+export function PublishNotices({
+  program,
+  weeks,
+  lookup,
+}: PublishNoticesProps) {
+  const { t } = useTranslation();
+  const { clientId, clientName, athleteId, revisionOfId } = program;
+  const programs = useProgramList(
+    clientId ? { clientId } : { scope: 'personal' }
+  );
+  const replacedProgram = programs.data?.find(
+    ({ id, status }) =>
+      status === 'published' && id !== revisionOfId && id !== program.id
+  );
+  const { blankLoadNames, belowEmptyBarNames, hasEmptyDay } = reviewProgram(
+    weeks,
+    lookup
+  );
+
+  function formatNames(names: string[]) {
+    const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
+    const count = names.length - MAX_LISTED_NAME_COUNT;
+    return count > 0
+      ? t('programs.notice.more', { names: listedNames, count })
+      : listedNames;
+  }
+
+  const candidates: (Notice | false | undefined)[] = [
+    blankLoadNames.length > 0 && {
+      icon: 'barbell',
+      tone: 'warning',
+      title: t('programs.notice.blank', { count: blankLoadNames.length }),
+      message: t('programs.notice.blankMessage', {
+        names: formatNames(blankLoadNames),
+      }),
+    },
+    belowEmptyBarNames.length > 0 && {
+      icon: 'alert',
+      tone: 'warning',
+      title: t('programs.notice.belowBar'),
+      message: formatNames(belowEmptyBarNames),
+    },
+    hasEmptyDay && {
+      icon: 'calendar-clear',
+      tone: 'warning',
+      title: t('programs.notice.emptyDay'),
+      message: t('programs.notice.emptyDayMessage'),
+    },
+    replacedProgram && {
+      icon: 'swap-horizontal',
+      tone: 'accent',
+      title: t('programs.notice.replaces', { title: replacedProgram.title }),
+      message: t('programs.notice.replacesMessage'),
+    },
+    revisionOfId !== null && {
+      icon: 'time',
+      tone: 'success',
+      title: t('programs.notice.revision'),
+      message: t('programs.notice.revisionMessage'),
+    },
+    athleteId === null && {
+      icon: 'mail',
+      tone: 'accent',
+      title: t('programs.notice.invited', { name: clientName ?? '' }),
+      message: t('programs.notice.invitedMessage'),
+    },
+  ];
+  const notices = candidates.filter((notice) => !!notice);
+  if (notices.length === 0) return null;
+
+  return (
+    <>
+      <SectionLabel title={t('programs.notice.heading')} />
+      {notices.map(({ icon, tone, title, message }) => (
+        <ListRow
+          key={icon}
+          isFlush
+          leading={<IconBadge icon={icon} tone={tone} />}
+          title={title}
+          subtitle={message}
+          subtitleLineCount={0}
+        />
+      ))}
+    </>
+  );
+}

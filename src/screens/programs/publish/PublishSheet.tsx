@@ -1,0 +1,145 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { Controller, useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  BottomSheet,
+  Button,
+  FieldError,
+  useSnackbar,
+  WeekdaySelector,
+} from '../../../components/ui';
+import { usePublishProgram } from '../../../hooks/queries/programs';
+import { getErrorMessage } from '../../../i18n/errorMessages';
+import type { RootNavigation } from '../../../navigation/types';
+import type { Program } from '../../../types/programs';
+import { hasErrorCode } from '../../../utils/apiError';
+import { formatRelativeDate, getTodayIsoDate } from '../../../utils/dates';
+import {
+  countTrainingDays,
+  findFirstDueDate,
+  suggestWeekdays,
+} from '../../../utils/programs/publishReview';
+import type { PrescriptionLookup } from '../../../utils/programs/setLoads';
+import { DateTimeField } from '../../fields/DateTimeField';
+import type { BuilderDocumentState } from '../builder/useBuilderDocument';
+import { PublishNotices } from './PublishNotices';
+
+type PublishSheetProps = {
+  isVisible: boolean;
+  onClose: () => void;
+  program: Program;
+  builder: BuilderDocumentState;
+  lookup: PrescriptionLookup;
+  onConflict: () => void;
+  onHealthFlag: () => void;
+};
+
+export function PublishSheet({
+  program,
+  builder,
+  lookup,
+  onConflict,
+  onHealthFlag,
+  ...sheetProps
+}: PublishSheetProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation<RootNavigation>();
+  const showSnackbar = useSnackbar();
+  const publishing = usePublishProgram(program.id);
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const { weeks, title } = builder.document;
+  const dayCount = countTrainingDays(weeks);
+  const today = getTodayIsoDate();
+  const { control, handleSubmit, formState } = useForm({
+    defaultValues: {
+      startDate: program.startDate ?? today,
+      weekdays: suggestWeekdays(dayCount, program.weekdays),
+    },
+  });
+  const [startDate, weekdays] = useWatch({
+    control,
+    name: ['startDate', 'weekdays'],
+  });
+  const firstDueDate = findFirstDueDate(startDate, weekdays);
+  const name = program.clientName ?? '';
+  const audience = name ? 'client' : 'own';
+  const action = program.revisionOfId ? 'revision' : audience;
+
+  const publish = handleSubmit(async (schedule) => {
+    setErrorMessage(undefined);
+    try {
+      const version = await builder.save();
+      const published = await publishing.mutateAsync({ ...schedule, version });
+      sheetProps.onClose();
+      navigation.popTo('ProgramViewer', { programId: published.id });
+      showSnackbar(t(`programs.publish.done.${audience}`, { name }));
+    } catch (error) {
+      if (hasErrorCode(error, 'program_stale')) onConflict();
+      else if (hasErrorCode(error, 'health_flagged')) onHealthFlag();
+      else setErrorMessage(getErrorMessage(error));
+    }
+  });
+
+  return (
+    <BottomSheet
+      {...sheetProps}
+      title={t(`programs.publish.title.${action}`)}
+      subtitle={title}
+      footer={
+        <>
+          <FieldError message={errorMessage} />
+          <Button
+            label={t(`programs.publish.confirm.${action}`)}
+            isLoading={formState.isSubmitting}
+            onPress={publish}
+          />
+        </>
+      }
+    >
+      <Controller
+        control={control}
+        name="startDate"
+        render={({ field }) => (
+          <DateTimeField
+            mode="date"
+            label={t('programs.publish.startDate')}
+            value={field.value}
+            onChange={field.onChange}
+            minimumDate={
+              program.startDate && program.startDate < today
+                ? program.startDate
+                : today
+            }
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="weekdays"
+        rules={{
+          validate: (value) =>
+            value.length === dayCount ||
+            t('programs.publish.pickWeekdays', { count: dayCount }),
+        }}
+        render={({ field, fieldState }) => (
+          <WeekdaySelector
+            label={t('programs.publish.weekdays', { count: dayCount })}
+            value={field.value}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+            hint={
+              firstDueDate && startDate >= today
+                ? t('programs.publish.firstWorkout', {
+                    date: formatRelativeDate(firstDueDate),
+                  })
+                : undefined
+            }
+          />
+        )}
+      />
+      <PublishNotices program={program} weeks={weeks} lookup={lookup} />
+    </BottomSheet>
+  );
+}
