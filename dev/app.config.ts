@@ -8,7 +8,6 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
   backgroundColor: '#0E0C0C',
-  web: { favicon: '../assets/icon.png' },
 };
 
 export default config;
