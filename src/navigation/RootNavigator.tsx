@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { useInviteLinks } from '../hooks/useInviteLinks';
 import { CurrentUserGate } from '../screens/launch/CurrentUserGate';
 import { createQueryClient } from '../services/queryCache';
 import { useAuthStore } from '../store/authStore';
@@ -13,6 +14,7 @@ import { SignInNavigator } from './SignInNavigator';
 export function RootNavigator() {
   const account = useAuthStore((state) => state.account);
   const [signedOutQueryClient] = useState(createQueryClient);
+  useInviteLinks();
 
   return (
     <QueryClientProvider

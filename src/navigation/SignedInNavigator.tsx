@@ -1,7 +1,10 @@
 import { useCurrentUser } from '../hooks/useCurrentUser';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
+import { useOnboardingStatus } from '../hooks/useOnboardingStatus';
 import { usePushRegistration } from '../hooks/usePushRegistration';
 import { useSetQueueSync } from '../hooks/useSetQueueSync';
+import { OnboardingScreen } from '../screens/intake/OnboardingScreen';
+import { PendingInviteRedeemer } from '../screens/invite/PendingInviteRedeemer';
 import { RootStack } from './RootStack';
 import { accountScreens } from './screens/accountScreens';
 import { clientsScreens } from './screens/clientsScreens';
@@ -17,27 +20,38 @@ import { AthleteTabs, TrainerTabs } from './tabNavigators';
 
 export function SignedInNavigator() {
   const isTrainer = useCurrentUser().role === 'trainer';
+  const onboardingStatus = useOnboardingStatus();
   useSetQueueSync();
   useLiveUpdates();
   usePushRegistration();
 
+  if (onboardingStatus === 'loading') {
+    return null;
+  }
   return (
-    <RootStack.Navigator screenOptions={{ headerShown: false }}>
-      <RootStack.Screen
-        name="Tabs"
-        navigationKey={isTrainer ? 'trainer' : 'athlete'}
-        component={isTrainer ? TrainerTabs : AthleteTabs}
-      />
-      {accountScreens}
-      {clientsScreens}
-      {dietScreens}
-      {draftsScreens}
-      {libraryScreens}
-      {programsScreens}
-      {progressScreens}
-      {scheduleScreens}
-      {sessionScreens}
-      {tiersScreens}
-    </RootStack.Navigator>
+    <>
+      <RootStack.Navigator screenOptions={{ headerShown: false }}>
+        {onboardingStatus === 'required' ? (
+          <RootStack.Screen name="Onboarding" component={OnboardingScreen} />
+        ) : (
+          <RootStack.Screen
+            name="Tabs"
+            navigationKey={isTrainer ? 'trainer' : 'athlete'}
+            component={isTrainer ? TrainerTabs : AthleteTabs}
+          />
+        )}
+        {accountScreens}
+        {clientsScreens}
+        {dietScreens}
+        {draftsScreens}
+        {libraryScreens}
+        {programsScreens}
+        {progressScreens}
+        {scheduleScreens}
+        {sessionScreens}
+        {tiersScreens}
+      </RootStack.Navigator>
+      <PendingInviteRedeemer />
+    </>
   );
 }

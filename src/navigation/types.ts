@@ -45,6 +45,15 @@ export type RootRoutes = {
   DietRoutes &
   ProgressRoutes;
 
+export type SignInRoutes = {
+  Welcome: undefined;
+  Verify: { identifier: string; role: 'trainer' | 'lifter' };
+  AccountName: SignInRoutes['Verify'] & { code: string };
+};
+
+export type SignInScreenProps<Name extends keyof SignInRoutes> =
+  NativeStackScreenProps<SignInRoutes, Name>;
+
 export type RootNavigation = NativeStackNavigationProp<RootRoutes>;
 
 export type RootScreenProps<Name extends keyof RootRoutes> =

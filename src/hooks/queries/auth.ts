@@ -1,8 +1,8 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { getCalendars } from 'expo-localization';
 
 import { api } from '../../services/api/client';
 import type { Schemas } from '../../services/api/types';
+import { getDeviceTimeZone } from '../../services/timeZone';
 import {
   closeAccount,
   getAccountToken,
@@ -26,7 +26,7 @@ export function useRequestCode() {
 export function useVerifyCode() {
   return useMutation({
     async mutationFn(body: Schemas['VerifyCodeRequest']) {
-      const timeZone = getCalendars()[0]?.timeZone ?? undefined;
+      const timeZone = getDeviceTimeZone();
       await openAccount(
         await api.post('/auth/verify', { body: { timeZone, ...body } })
       );

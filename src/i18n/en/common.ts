@@ -38,11 +38,6 @@ export const common = {
     restTimer: 'Rest timer',
     updates: 'Coaching updates',
   },
-  discard: {
-    title: 'Discard your changes?',
-    confirm: 'Discard',
-    cancel: 'Keep editing',
-  },
   crash: {
     title: 'Something went wrong',
     message: 'Your logged sets are safe on this phone.',

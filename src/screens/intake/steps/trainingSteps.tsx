@@ -1,0 +1,112 @@
+import { useController, useFormContext } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import {
+  Checkbox,
+  ChipGroup,
+  Column,
+  FieldFrame,
+  FormTextField,
+  SegmentedControl,
+  Stepper,
+} from '../../../components/ui';
+import { intakeSchema, type IntakeValues } from '../../../schemas/intakeForm';
+
+const DAY_OPTIONS = [2, 3, 4, 5, 6].map((value) => ({
+  value,
+  label: String(value),
+}));
+
+const SELECTABLE_EQUIPMENT =
+  intakeSchema.shape.equipment.element.options.filter(
+    (equipment) => equipment !== 'bodyweight'
+  );
+
+export function ScheduleStep() {
+  const { t } = useTranslation();
+  const days = useController<IntakeValues, 'daysPerWeek'>({
+    name: 'daysPerWeek',
+  }).field;
+  const minutes = useController<IntakeValues, 'sessionMinutes'>({
+    name: 'sessionMinutes',
+  }).field;
+
+  return (
+    <Column gap="xl">
+      <FieldFrame label={t('intake.schedule.days')}>
+        <SegmentedControl
+          role="radio"
+          accessibilityLabel={t('intake.schedule.days')}
+          options={DAY_OPTIONS}
+          value={days.value}
+          onChange={days.onChange}
+        />
+      </FieldFrame>
+      <Stepper
+        label={t('intake.schedule.minutes')}
+        min={15}
+        max={180}
+        step={15}
+        formatValue={String}
+        value={minutes.value}
+        onChange={minutes.onChange}
+      />
+    </Column>
+  );
+}
+
+export function EquipmentStep() {
+  const { t } = useTranslation();
+  const { field } = useController<IntakeValues, 'equipment'>({
+    name: 'equipment',
+  });
+
+  return (
+    <>
+      <ChipGroup
+        options={SELECTABLE_EQUIPMENT.map((value) => ({
+          value,
+          label: t(`enums.equipment.${value}`),
+        }))}
+        values={field.value}
+        onChange={field.onChange}
+      />
+      <Checkbox
+        label={t('intake.equipment.selectAll')}
+        isChecked={SELECTABLE_EQUIPMENT.every((equipment) =>
+          field.value.includes(equipment)
+        )}
+        onChange={(isChecked) =>
+          field.onChange(isChecked ? SELECTABLE_EQUIPMENT : [])
+        }
+      />
+    </>
+  );
+}
+
+export function InjuriesStep() {
+  const { t } = useTranslation();
+  const { control } = useFormContext<IntakeValues>();
+  const { field } = useController({ control, name: 'injuryAreas' });
+  const options = intakeSchema.shape.injuryAreas.element.options.map(
+    (value) => ({ value, label: t(`enums.injuryArea.${value}`) })
+  );
+
+  return (
+    <Column gap="xl">
+      <ChipGroup
+        options={options}
+        values={field.value}
+        onChange={field.onChange}
+      />
+      <FormTextField
+        control={control}
+        name="injuries"
+        multiline
+        label={t('intake.injuries.note')}
+        placeholder={t('intake.injuries.notePlaceholder')}
+        invalidMessage={t('intake.injuries.noteInvalid')}
+      />
+    </Column>
+  );
+}
