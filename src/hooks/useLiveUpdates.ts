@@ -1,1 +1,37 @@
-export function useLiveUpdates(): void {}
+import { focusManager, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useRef, useSyncExternalStore } from 'react';
+
+import { subscribeToLiveUpdates } from '../services/liveUpdates';
+import { useAuthStore } from '../store/authStore';
+import { useIsOnline } from './useIsOnline';
+
+/** Refetches what the server reports as changed, while the app is online and in front. */
+export function useLiveUpdates(): void {
+  const queryClient = useQueryClient();
+  const token = useAuthStore((state) => state.account?.token);
+  const isOnline = useIsOnline();
+  const isFocused = useSyncExternalStore(focusManager.subscribe, () =>
+    focusManager.isFocused()
+  );
+  const hasSubscribed = useRef(false);
+
+  useEffect(() => {
+    if (!token || !isOnline || !isFocused) {
+      return undefined;
+    }
+    const refetchAll = () =>
+      void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+    if (hasSubscribed.current) {
+      refetchAll();
+    }
+    hasSubscribed.current = true;
+
+    return subscribeToLiveUpdates(token, {
+      onReconnect: refetchAll,
+      onChange: (topics) =>
+        void queryClient.invalidateQueries({
+          predicate: ({ queryKey }) => topics.includes(String(queryKey[0])),
+        }),
+    });
+  }, [token, isOnline, isFocused, queryClient]);
+}

@@ -1,1 +1,6 @@
-export const tiersScreens = <></>;
+import { TierPlanScreen } from '../../screens/tiers/TierPlanScreen';
+import { RootStack } from '../RootStack';
+
+export const tiersScreens = (
+  <RootStack.Screen name="TierPlan" component={TierPlanScreen} />
+);

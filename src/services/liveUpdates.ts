@@ -1,0 +1,28 @@
+import { io } from 'socket.io-client';
+
+import { getApiBaseUrl } from './api/transport';
+
+const MAX_RECONNECTION_DELAY_MS = 60_000;
+
+type LiveUpdateHandlers = {
+  /** A topic is the first element of the query keys that have changed. */
+  onChange: (topics: string[]) => void;
+  /** Events that were sent while the socket was down are lost. */
+  onReconnect: () => void;
+};
+
+/** Opens the account's socket. Returns the function that closes it. */
+export function subscribeToLiveUpdates(
+  token: string,
+  { onChange, onReconnect }: LiveUpdateHandlers
+): () => void {
+  const socket = io(getApiBaseUrl(), {
+    auth: { token },
+    transports: ['websocket'],
+    forceNew: true,
+    reconnectionDelayMax: MAX_RECONNECTION_DELAY_MS,
+  });
+  socket.on('change', ({ topics }: { topics: string[] }) => onChange(topics));
+  socket.io.on('reconnect', onReconnect);
+  return () => void socket.disconnect();
+}
