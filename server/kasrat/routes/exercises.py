@@ -5,11 +5,11 @@ from flask import Blueprint
 
 from kasrat.routes.support.authentication import get_current_user
 from kasrat.routes.support.endpoint import declare_endpoint
+from kasrat.schemas.base import PageQuery
 from kasrat.schemas.exercises import (
     CreateExerciseRequest,
     CustomExerciseRequest,
     ExerciseListResponse,
-    ExerciseLogQuery,
     ExerciseLogResponse,
     ExerciseQuery,
     ExerciseResponse,
@@ -52,7 +52,5 @@ def list_recent_exercises(user_id: UUID) -> RecentExercisesResponse:
 
 @blueprint.get("/users/<uuid:user_id>/exercises/<exercise_id>/log")
 @declare_endpoint()
-def list_exercise_log(
-    user_id: UUID, exercise_id: str, query: ExerciseLogQuery
-) -> ExerciseLogResponse:
+def list_exercise_log(user_id: UUID, exercise_id: str, query: PageQuery) -> ExerciseLogResponse:
     return exercise_log.list_exercise_log(get_current_user(), user_id, exercise_id, query.cursor)

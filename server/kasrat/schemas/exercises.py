@@ -6,7 +6,7 @@ from pydantic import Field
 
 from kasrat.domain.enums import Equipment, InjuryArea, LoadType, MovementPattern, Muscle, SetKind
 from kasrat.domain.limits import MAX_NAME_LENGTH
-from kasrat.schemas.base import Instant, Name, Number, RequestModel, ResponseModel
+from kasrat.schemas.base import Name, Number, RequestModel, ResponseModel
 
 Cue = Annotated[str, Field(min_length=1, max_length=200)]
 VideoUrl = Annotated[str, Field(max_length=500, pattern=r"^https://[^\s/]+\.\S+$")]
@@ -62,10 +62,6 @@ class ExerciseListResponse(ResponseModel):
 
 class RecentExercisesResponse(ResponseModel):
     exercise_ids: list[str]
-
-
-class ExerciseLogQuery(RequestModel):
-    cursor: Instant | None = None
 
 
 class ExerciseLogSetResponse(ResponseModel):

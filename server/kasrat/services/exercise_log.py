@@ -1,7 +1,6 @@
 """An athlete's finished sessions of one exercise, newest first."""
 
 from collections import defaultdict
-from datetime import UTC, datetime
 from uuid import UUID
 
 from sqlalchemy import select
@@ -16,25 +15,27 @@ from kasrat.schemas.exercises import (
     ExerciseLogResponse,
     ExerciseLogSetResponse,
 )
+from kasrat.services.pagination import load_page
 
 PAGE_SIZE = 10
-CURSOR_FORMAT = "%Y-%m-%dT%H:%M:%S.%fZ"
 
 
 def list_exercise_log(
-    viewer: User, user_id: UUID, exercise_id: str, started_before: datetime | None
+    viewer: User, user_id: UUID, exercise_id: str, cursor: str | None
 ) -> ExerciseLogResponse:
     access = get_athlete_history_access(viewer, user_id)
-    upper_bounds = [bound for bound in (started_before, access.visible_until) if bound]
-    results = db.session.scalars(
-        select(ExerciseResult)
-        .filter_by(user_id=user_id, exercise_id=exercise_id)
-        .where(*(ExerciseResult.started_at < bound for bound in upper_bounds))
-        .order_by(ExerciseResult.started_at.desc())
-        .limit(PAGE_SIZE + 1)
-    ).all()
-    page = results[:PAGE_SIZE]
-    sets_by_session_id = _load_sets(exercise_id, [result.session_id for result in page])
+    statement = select(
+        ExerciseResult.session_id,
+        ExerciseResult.started_at,
+        ExerciseResult.local_date,
+        ExerciseResult.new_record_type,
+    ).filter_by(user_id=user_id, exercise_id=exercise_id)
+    if access.visible_until:
+        statement = statement.where(ExerciseResult.started_at < access.visible_until)
+    results, next_cursor = load_page(
+        statement, ExerciseResult.started_at, ExerciseResult.session_id, cursor, PAGE_SIZE
+    )
+    sets_by_session_id = _load_sets(exercise_id, [result.session_id for result in results])
     items = [
         ExerciseLogEntryResponse(
             session_id=result.session_id,
@@ -42,11 +43,9 @@ def list_exercise_log(
             is_record=result.new_record_type is not None,
             sets=sets_by_session_id[result.session_id],
         )
-        for result in page
+        for result in results
     ]
-    has_next_page = len(results) > PAGE_SIZE
-    cursor = page[-1].started_at.astimezone(UTC).strftime(CURSOR_FORMAT) if has_next_page else None
-    return ExerciseLogResponse(items=items, next_cursor=cursor)
+    return ExerciseLogResponse(items=items, next_cursor=next_cursor)
 
 
 def _load_sets(

@@ -64,3 +64,14 @@ def get_unflagged_intake(user_id: UUID | None) -> Intake:
             "automatic generation is refused: refer the client to a qualified professional",
         )
     return intake
+
+
+def clear_withdrawn_risks(intake: Intake) -> None:
+    """Stop each "yes" that has changed to "no" from flagging intake. The caller commits."""
+    risks = intake.health_risks
+    for risk in risks:
+        if risk.withdrawn_at:
+            risk.cleared_at = get_now()
+    intake.health_flagged = any(risk.cleared_at is None for risk in risks)
+    db.session.flush()
+    db.session.expire(intake, ["health_risks"])

@@ -45,6 +45,7 @@ UNMOVED_COLUMNS = {
     "clients.user_id",
     "diet_plans.coach_id",
     "foods.owner_id",
+    "draft_requests.coach_id",
     "invite_failures.user_id",
     "invites.coach_id",
     "programs.owner_id",

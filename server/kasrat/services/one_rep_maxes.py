@@ -1,7 +1,7 @@
 """Entered and estimated 1RMs, and the one that each exercise's loads are computed from."""
 
 from collections import defaultdict
-from collections.abc import Collection, Iterable
+from collections.abc import Collection, Iterable, Sequence
 from datetime import UTC, date, datetime, time, timedelta
 from fractions import Fraction
 from http import HTTPStatus
@@ -37,7 +37,7 @@ from kasrat.schemas.one_rep_maxes import (
 )
 from kasrat.services.live_updates import emit_change
 
-CHANGE_TOPICS = ("oneRepMaxes", "programs", "exercises")
+CHANGE_TOPICS = ("oneRepMaxes", "programs")
 
 
 def resolve_one_rep_maxes(
@@ -71,21 +71,23 @@ def save_one_rep_max(
         .on_conflict_do_update(index_elements=["user_id", "exercise_id"], set_=values)
     )
     grant_exercises(athlete.id, [exercise])
-    return _commit_change(athlete)
+    return _commit_change(
+        athlete, CHANGE_TOPICS if exercise.vetted else (*CHANGE_TOPICS, "exercises")
+    )
 
 
 def delete_one_rep_max(viewer: User, user_id: UUID, exercise_id: str) -> OneRepMaxListResponse:
     athlete = get_writable_athlete_access(viewer, user_id).athlete
     get_visible_exercises({viewer.id, athlete.id}, [exercise_id])
     db.session.execute(delete(OneRM).filter_by(user_id=athlete.id, exercise_id=exercise_id))
-    return _commit_change(athlete)
+    return _commit_change(athlete, CHANGE_TOPICS)
 
 
-def _commit_change(athlete: User) -> OneRepMaxListResponse:
+def _commit_change(athlete: User, topics: Sequence[str]) -> OneRepMaxListResponse:
     db.session.commit()
-    emit_change(athlete.id, CHANGE_TOPICS)
+    emit_change(athlete.id, topics)
     if client := find_active_client(athlete.id):
-        emit_change(client.coach_id, CHANGE_TOPICS)
+        emit_change(client.coach_id, topics)
     return _build_list(athlete)
 
 

@@ -810,6 +810,50 @@ def upgrade() -> None:
     op.create_index(op.f("ix_diet_plans_client_id"), "diet_plans", ["client_id"], unique=False)
     op.create_index(op.f("ix_diet_plans_coach_id"), "diet_plans", ["coach_id"], unique=False)
     op.create_table(
+        "draft_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("coach_id", sa.Uuid(), nullable=False),
+        sa.Column("client_id", sa.Uuid(), nullable=True),
+        sa.Column("program_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "completed",
+                "failed",
+                name="status",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("is_dismissed", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["client_id"],
+            ["clients.id"],
+            name=op.f("fk_draft_requests_client_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["coach_id"], ["users.id"], name=op.f("fk_draft_requests_coach_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_draft_requests")),
+    )
+    op.create_index(
+        op.f("ix_draft_requests_client_id_created_at"),
+        "draft_requests",
+        ["client_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_draft_requests_coach_id_created_at"),
+        "draft_requests",
+        ["coach_id", "created_at"],
+        unique=False,
+    )
+    op.create_table(
         "exercise_grants",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("exercise_id", sa.Text(), nullable=False),
@@ -826,6 +870,18 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_exercise_grants_exercise_id"), "exercise_grants", ["exercise_id"], unique=False
+    )
+    op.create_table(
+        "health_reviews",
+        sa.Column("client_id", sa.Uuid(), nullable=False),
+        sa.Column("acknowledged_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["client_id"],
+            ["clients.id"],
+            name=op.f("fk_health_reviews_client_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("client_id", name=op.f("pk_health_reviews")),
     )
     op.create_table(
         "invites",
@@ -1090,6 +1146,18 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_appointments_client_id_at"), "appointments", ["client_id", "at"], unique=False
+    )
+    op.create_table(
+        "draft_reports",
+        sa.Column("program_id", sa.Uuid(), nullable=False),
+        sa.Column("facts", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["program_id"],
+            ["programs.id"],
+            name=op.f("fk_draft_reports_program_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("program_id", name=op.f("pk_draft_reports")),
     )
     op.create_table(
         "planned_workouts",
@@ -1390,6 +1458,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_planned_workouts_program_id"), table_name="planned_workouts")
     op.drop_index(op.f("ix_planned_workouts_athlete_id_due_date"), table_name="planned_workouts")
     op.drop_table("planned_workouts")
+    op.drop_table("draft_reports")
     op.drop_index(op.f("ix_appointments_client_id_at"), table_name="appointments")
     op.drop_table("appointments")
     op.drop_table("weekly_summaries")
@@ -1416,8 +1485,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_invites_coach_id"), table_name="invites")
     op.drop_index(op.f("ix_invites_client_id"), table_name="invites")
     op.drop_table("invites")
+    op.drop_table("health_reviews")
     op.drop_index(op.f("ix_exercise_grants_exercise_id"), table_name="exercise_grants")
     op.drop_table("exercise_grants")
+    op.drop_index(op.f("ix_draft_requests_coach_id_created_at"), table_name="draft_requests")
+    op.drop_index(op.f("ix_draft_requests_client_id_created_at"), table_name="draft_requests")
+    op.drop_table("draft_requests")
     op.drop_index(op.f("ix_diet_plans_coach_id"), table_name="diet_plans")
     op.drop_index(op.f("ix_diet_plans_client_id"), table_name="diet_plans")
     op.drop_index(op.f("ix_diet_plans_athlete_id"), table_name="diet_plans")

@@ -3,7 +3,7 @@ import pytest
 from kasrat.domain.drafting.expansion import expand_day, find_lighter_weeks
 from kasrat.domain.drafting.reply import parse_reply
 from kasrat.domain.drafting.template import DraftProgression
-from tests.drafts.builders import build_brief, build_reply, build_row
+from tests.support.draft_factories import build_brief, build_reply, build_row
 
 
 def expand_row(row, week_count):

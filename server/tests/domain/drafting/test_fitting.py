@@ -2,7 +2,7 @@ from kasrat.domain.drafting.fitting import fit_template
 from kasrat.domain.drafting.reply import parse_reply
 from kasrat.domain.drafting.template import DraftCorrection
 from kasrat.domain.enums import Experience
-from tests.drafts.builders import build_brief, build_reply, build_row
+from tests.support.draft_factories import build_brief, build_reply, build_row
 
 
 def fit_reply(*rows_by_day, **brief_values):

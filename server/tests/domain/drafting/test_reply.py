@@ -1,7 +1,7 @@
 import pytest
 
 from kasrat.domain.drafting.reply import InvalidReplyError, parse_reply
-from tests.drafts.builders import build_brief, build_reply, build_row
+from tests.support.draft_factories import build_brief, build_reply, build_row
 
 BRIEF = build_brief()
 

@@ -4,7 +4,7 @@ from dev.stand_in_draft_model import StandInDraftModel
 from kasrat.domain.drafting.fitting import fit_template
 from kasrat.domain.drafting.reply import parse_reply
 from kasrat.domain.enums import Equipment, InjuryArea
-from tests.drafts.builders import build_brief
+from tests.support.draft_factories import build_brief
 
 
 def draft_template(brief):

@@ -1,12 +1,15 @@
-"""Builders of draft briefs and model replies."""
+"""Draft briefs, model replies, and a model that returns them."""
 
 import json
+from collections.abc import Callable
+from dataclasses import dataclass, field
 from decimal import Decimal
 
 from kasrat.catalog.exercise_catalog import load_exercise_catalog
 from kasrat.domain.drafting.brief import DraftBrief
 from kasrat.domain.drafting.pool import filter_pool
 from kasrat.domain.enums import Equipment, Experience, Goal, Sex
+from tests.support.factories import create_client, create_intake
 
 
 def build_brief(equipment=tuple(Equipment), injury_areas=(), **overrides):
@@ -59,3 +62,27 @@ def build_reply(*rows_by_day, **overrides):
         }
         | overrides
     )
+
+
+@dataclass
+class ScriptedDraftModel:
+    """Runs on_request, as if it happened during the model call, then returns reply."""
+
+    reply: str = field(default_factory=lambda: build_reply([build_row()]))
+    on_request: Callable[[], object] = lambda: None
+    briefs: list[DraftBrief] = field(default_factory=list)
+
+    def request_draft(self, brief):
+        self.briefs.append(brief)
+        self.on_request()
+        return self.reply
+
+
+def create_draftable_client(coach=None, **intake_fields):
+    client = create_client(coach)
+    create_intake(client.user, **intake_fields)
+    return client
+
+
+def post_draft(coach_api, client, **fields):
+    return coach_api.post("/programs/draft", {"clientId": str(client.id)} | fields)
