@@ -1,0 +1,1 @@
+"""Workout log CSV files: the exports of Strong, Hevy, FitNotes and Kasrat."""
