@@ -1,5 +1,7 @@
 """Test logins. Only the development entry registers these routes, and OpenAPI omits them."""
 
+from http import HTTPStatus
+
 from flask import Blueprint, request
 from sqlalchemy import select
 
@@ -9,8 +11,9 @@ from kasrat.errors import NotFoundError
 from kasrat.gateways.registry import get_gateways
 from kasrat.models.base import db
 from kasrat.models.user import User
-from kasrat.routes.support.authentication import allow_anonymous
+from kasrat.routes.support.authentication import allow_anonymous, get_current_user
 from kasrat.services.sign_in import sign_in_user, validate_identifier
+from kasrat.services.tiers import lapse_tier
 
 blueprint = Blueprint("dev", __name__, url_prefix="/dev")
 
@@ -46,6 +49,12 @@ def get_sign_in_code() -> dict[str, object]:
     if code is None:
         raise NotFoundError("sign-in code")
     return {"code": code}
+
+
+@blueprint.post("/lapse-tier")
+def lapse_own_tier() -> tuple[str, HTTPStatus]:
+    lapse_tier(get_current_user())
+    return "", HTTPStatus.NO_CONTENT
 
 
 def find_test_user(key: str) -> User | None:

@@ -30,7 +30,7 @@ class Settings(BaseSettings):
     draft_model_name: str | None = None
     draft_model_api_key: SecretStr | None = None
 
-    android_package: str = "in.kasrat.app"
+    android_package: str = "app.kasrat.mobile"
     android_certificate_sha256: str | None = None
     ios_app_id: str | None = None
     app_store_url: str | None = None

@@ -29,7 +29,6 @@ class User(Entity):
     default_rest_sec: Mapped[int] = mapped_column(default=90)
     intake_completed_at: Mapped[datetime | None]
     disclaimer_accepted_at: Mapped[datetime | None]
-    demo_client_created_at: Mapped[datetime | None]
 
     @property
     def is_managed(self) -> bool:

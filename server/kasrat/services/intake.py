@@ -12,6 +12,7 @@ from kasrat.models.intake import Intake
 from kasrat.models.user import User
 from kasrat.schemas.intake import IntakeRequest, IntakeResponse
 from kasrat.services.activity import record_activity
+from kasrat.services.check_ins import recalculate_body_fat
 from kasrat.services.health_screen import update_health_risks
 from kasrat.services.jobs import enqueue_job
 from kasrat.services.live_updates import emit_change
@@ -28,6 +29,7 @@ def save_intake(viewer: User, user_id: UUID, request: IntakeRequest) -> IntakeRe
     intake = store_intake(
         athlete, request, is_coach_review_required=bool(client) and viewer is athlete
     )
+    recalculate_body_fat(intake)
     if client and is_first_intake:
         record_activity(client, ActivityType.INTAKE, {"isFlagged": intake.health_flagged})
     db.session.commit()

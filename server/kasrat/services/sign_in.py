@@ -11,6 +11,7 @@ from kasrat.schemas.auth import SignInResponse, VerifyCodeRequest
 from kasrat.schemas.users import UserResponse
 from kasrat.services import sign_in_codes
 from kasrat.services.auth_tokens import issue_token
+from kasrat.services.demo_client import create_demo_client
 
 
 def request_code(identifier_text: str) -> None:
@@ -61,4 +62,6 @@ def create_user(identifier: Identifier, request: VerifyCodeRequest) -> User:
     )
     db.session.add(user)
     db.session.flush()
+    if user.role is Role.TRAINER:
+        create_demo_client(user)
     return user
