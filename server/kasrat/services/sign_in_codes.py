@@ -89,6 +89,12 @@ def consume_code(identifier: Identifier, code: str) -> None:
     stored_code.used_at = get_now()
 
 
+def delete_codes(identifiers: list[str]) -> None:
+    """The caller commits."""
+    identifier_hashes = [hash_secret(identifier) for identifier in identifiers]
+    db.session.execute(delete(SignInCode).where(SignInCode.identifier_hash.in_(identifier_hashes)))
+
+
 def delete_expired_codes() -> None:
     db.session.execute(delete(SignInCode).where(SignInCode.created_at < get_now() - SEND_WINDOW))
     db.session.commit()

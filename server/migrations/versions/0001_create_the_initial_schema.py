@@ -74,7 +74,6 @@ def upgrade() -> None:
         sa.Column("default_rest_sec", sa.Integer(), nullable=False),
         sa.Column("intake_completed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("disclaimer_accepted_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("demo_client_created_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
             "default_rest_sec BETWEEN 0 AND 900", name=op.f("ck_users_default_rest_sec_range")

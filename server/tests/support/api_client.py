@@ -30,7 +30,9 @@ class ApiClient:
         headers = {"Authorization": f"Bearer {self.token}"} if self.token else {}
         headers.update(options.pop("headers", {}))
         client = self.app.test_client()
-        response = Context().run(client.open, path, method=method, headers=headers, **options)
+        response = Context().run(
+            client.open, path, method=method, headers=headers, buffered=True, **options
+        )
         if has_app_context():
             expire_loaded_rows()
         return response

@@ -6,6 +6,7 @@ from http import HTTPStatus
 from typing import Any, get_type_hints
 
 from flask import Request, request
+from flask import Response as FlaskResponse
 from pydantic import BaseModel, ValidationError
 from spectree import Response, SecurityScheme, SpecTree
 from spectree.models import SecureType, SecuritySchemeData
@@ -83,8 +84,11 @@ def declare_endpoint(
             security={} if is_public else None,
         )
         @wraps(view)
-        def validated_view(**arguments: object) -> tuple[object, int]:
+        def validated_view(**arguments: object) -> tuple[object, ...]:
             result = view(**arguments)
+            if isinstance(result, FlaskResponse):
+                # spectree would read a Flask response into memory; it passes an iterator through.
+                return iter(result.iter_encoded()), result.status_code, result.headers
             return ("" if result is None else result), success_status.value
 
         @wraps(validated_view)

@@ -27,6 +27,11 @@ ROWS = [
     build_shared_row("POST", "/auth/sign-out", status=204),
     build_shared_row("GET", "/me"),
     build_shared_row("PATCH", "/me", lambda _: Call(json={"units": "lb"})),
+    build_shared_row("DELETE", "/me", status=204),
+    build_shared_row("GET", "/me/export.csv"),
+    build_shared_row("GET", "/me/export.json"),
+    build_shared_row("GET", "/privacy", is_public=True),
+    build_shared_row("GET", "/delete-account", is_public=True),
     build_shared_row("GET", "/health-questions"),
     AccessRow("GET", "/users/<uuid:user_id>/intake", arrange_intake),
     AccessRow(

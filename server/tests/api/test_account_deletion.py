@@ -1,0 +1,132 @@
+import pytest
+from sqlalchemy import Text, cast, func, select
+
+from kasrat.access.programs import ProgramTarget
+from kasrat.clock import get_now
+from kasrat.models.base import Base, db
+from kasrat.models.user import User
+from kasrat.services.weekly_summary_job import write_client_summaries
+from tests.imports.samples import HEVY_KG, import_file
+from tests.support.check_in_factories import create_check_in, create_photo
+from tests.support.coaching_factories import create_established_client
+from tests.support.diet_factories import create_signed_diet_plan
+from tests.support.exercises import create_custom_exercise
+from tests.support.factories import (
+    create_client,
+    create_intake,
+    create_lifter,
+    create_managed_client,
+)
+from tests.support.program_factories import (
+    build_program_body,
+    create_draft,
+    create_published_program,
+    get_client_target,
+)
+from tests.support.schedule_factories import create_appointment
+from tests.support.session_factories import log_session
+
+NAME = "Zubeida Qureshi"
+PRIVATE_TEXT = "Zubeida slept badly"
+
+
+@pytest.fixture
+def client(api):
+    """A client whose name and private text are in every place that can hold them."""
+    athlete = create_lifter(display_name=NAME, email="zubeida@example.com", phone="+919812345678")
+    client = create_established_client(user=athlete, name=NAME, goal=PRIVATE_TEXT)
+    athlete_api, coach_api = api.as_user(athlete), api.as_user(client.coach)
+    program_body = build_program_body(note=PRIVATE_TEXT) | {"title": "Zubeida's block"}
+    create_intake(athlete, injuries=PRIVATE_TEXT)
+    create_published_program(get_client_target(client), program_body)
+    create_draft(get_client_target(client), program_body)
+    create_draft(ProgramTarget(client.coach, None, None), program_body)
+    create_signed_diet_plan(client).note = PRIVATE_TEXT
+    create_photo(create_check_in(athlete, note=PRIVATE_TEXT))
+    create_appointment(client)
+    exercise = create_custom_exercise(athlete, name="Zubeida squat")
+    session_path = f"/sessions/{log_session(athlete_api, {'exerciseId': exercise.id})['id']}"
+    responses = [
+        athlete_api.put(f"{session_path}/note", {"text": PRIVATE_TEXT}),
+        coach_api.put(f"{session_path}/reply", {"text": PRIVATE_TEXT}),
+        coach_api.post(f"/clients/{client.id}/notes", {"text": PRIVATE_TEXT}),
+        coach_api.put(f"/reports/{client.id}/comment", {"text": PRIVATE_TEXT}),
+        import_file(athlete_api, HEVY_KG.replace("Arms", NAME)),
+    ]
+    assert all(response.status_code < 300 for response in responses)
+    write_client_summaries(client.id, None, get_now())
+    return client
+
+
+def find_tables_containing(pattern):
+    return [
+        table.name
+        for table in Base.metadata.sorted_tables
+        if db.session.scalar(
+            select(func.count())
+            .select_from(table)
+            .where(cast(table.table_valued(), Text).regexp_match(pattern, "i"))
+        )
+    ]
+
+
+def test_no_table_keeps_a_trace_of_a_deleted_client(api, client):
+    pattern = f"zubeida|qureshi|9812345678|{client.user_id}|\\\\xffd8"
+    assert {"users", "check_in_photos", "client_notes"} <= set(find_tables_containing(pattern))
+
+    api.as_user(client.user).delete("/me")
+
+    assert find_tables_containing(pattern) == []
+
+
+def test_coach_keeps_an_archived_deleted_client(api, client):
+    coach_api = api.as_user(client.coach)
+
+    api.as_user(client.user).delete("/me")
+
+    [item] = coach_api.get("/clients").json["items"]
+    assert (item["name"], item["status"]) == ("Deleted client", "archived")
+
+
+def test_token_of_a_deleted_account_is_refused(lifter_api):
+    lifter_api.delete("/me")
+
+    assert lifter_api.get("/me").status_code == 401
+
+
+def test_client_keeps_their_log_and_plans_when_the_coach_deletes(api, client):
+    athlete_api, user_path = api.as_user(client.user), f"/users/{client.user_id}"
+
+    api.as_user(client.coach).delete("/me")
+
+    assert len(athlete_api.get(f"{user_path}/sessions").json["items"]) == 3
+    assert athlete_api.get(f"{user_path}/today").json["program"]["title"] == "Zubeida's block"
+    assert len(athlete_api.get(f"{user_path}/diet-plans").json["items"]) == 1
+
+
+def test_client_becomes_a_lifter_when_the_coach_deletes(api):
+    client = create_client()
+    athlete_api = api.as_user(client.user)
+
+    api.as_user(client.coach).delete("/me")
+
+    assert athlete_api.get("/me").json["role"] == "lifter"
+
+
+def test_prescribed_custom_exercise_outlives_its_coach(api):
+    client = create_client()
+    exercise_id = create_custom_exercise(client.coach).id
+    create_published_program(
+        get_client_target(client), build_program_body(exercise_ids=[exercise_id])
+    )
+    athlete_api, user_path = api.as_user(client.user), f"/users/{client.user_id}"
+
+    api.as_user(client.coach).delete("/me")
+
+    assert athlete_api.get(f"{user_path}/today").json["exercises"][0]["id"] == exercise_id
+
+
+def test_managed_users_are_deleted_with_their_coach(api):
+    api.as_user(create_managed_client().coach).delete("/me")
+
+    assert db.session.scalars(select(User.id)).all() == []
