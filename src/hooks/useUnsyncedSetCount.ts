@@ -1,3 +1,5 @@
+import { useSetQueueStore } from '../store/setQueueStore';
+
 export function useUnsyncedSetCount(): number {
-  return 0;
+  return useSetQueueStore(({ queue }) => queue.length);
 }

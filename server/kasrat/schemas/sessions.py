@@ -85,6 +85,7 @@ class WorkoutSessionResponse(ResponseModel):
     coach_name: str | None = Field(description="The athlete's current coach")
     is_logged_by_coach: bool
     can_edit: bool = Field(description="Whether the caller may change or delete the session")
+    can_comment: bool = Field(description="Whether the caller may write the note or the reply")
     program_day_ref: UUID | None
     title: str | None
     status: SessionStatus

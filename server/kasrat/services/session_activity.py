@@ -16,8 +16,8 @@ from kasrat.models.workout_session import WorkoutSession
 from kasrat.services.live_updates import emit_change
 
 OPEN_SESSION_TOPICS = ["sessions"]
-HISTORY_TOPICS = ["sessions", "today", "lastValues", "progress", "oneRepMaxes"]
-COACH_TOPICS = ["clients", "activity", "schedule"]
+HISTORY_TOPICS = ["sessions", "today", "lastValues", "progress", "oneRepMaxes", "schedule"]
+COACH_TOPICS = ["clients", "activity"]
 
 
 def rewrite_session_activity(client: Client | None, since: datetime) -> None:

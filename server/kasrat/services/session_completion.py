@@ -16,6 +16,7 @@ from kasrat.models.client import Client
 from kasrat.models.user import User
 from kasrat.models.workout_session import LoggedSet, WorkoutSession
 from kasrat.schemas.sessions import FinishedSessionResponse
+from kasrat.services.appointments import complete_nearest_appointment
 from kasrat.services.session_activity import emit_history_change, rewrite_session_activity
 from kasrat.services.session_responses import build_session_response
 from kasrat.services.session_totals import (
@@ -43,6 +44,8 @@ def finish_session(viewer: User, session_id: UUID, note: str | None) -> Finished
         is_abandoned = get_now() - last_activity_at > MAX_IDLE_DURATION
         session.note = note or session.note
         close_session(session, client, last_activity_at if is_abandoned else get_now())
+        if access.client:
+            complete_nearest_appointment(access.client, session.started_at)
 
     response = FinishedSessionResponse(
         **dict(build_session_response(session, access)),

@@ -38,13 +38,15 @@ def build_session_response(
     exercise_ids = {entry.exercise_id for entry in prescription} | {s.exercise_id for s in sets}
     is_open = session.status is SessionStatus.IN_PROGRESS
     can_see_notes = access.can_see_private_content(session.created_at)
+    can_edit = can_edit_sessions(access)
     return WorkoutSessionResponse(
         id=session.id,
         user_id=session.user_id,
         athlete_name=access.client.name if access.client else access.athlete.display_name,
         coach_name=None if access.visible_until else find_coach_name(session.user_id),
         is_logged_by_coach=session.logged_by_id != session.user_id,
-        can_edit=can_edit_sessions(access),
+        can_edit=can_edit,
+        can_comment=can_edit and can_see_notes,
         program_day_ref=session.planned_workout_id,
         title=session.title,
         status=session.status,

@@ -29,7 +29,9 @@ def get_planned_day_count(user_id: UUID, day: date) -> int:
     return planned_count or intake_count or DEFAULT_PLANNED_DAY_COUNT
 
 
-def list_training_weeks(user_id: UUID) -> list[TrainingWeek]:
+def list_training_weeks(
+    user_id: UUID, start_date: date = date.min, end_date: date = date.max
+) -> list[TrainingWeek]:
     """Return each week with a counted set. Its target is that of its latest session."""
     week_start = cast(func.date_trunc("week", WorkoutSession.local_date), Date)
     planned_day_counts = func.array_agg(
@@ -38,7 +40,11 @@ def list_training_weeks(user_id: UUID) -> list[TrainingWeek]:
     )
     rows = db.session.execute(
         select(week_start, func.count(WorkoutSession.local_date.distinct()), planned_day_counts[1])
-        .where(WorkoutSession.user_id == user_id, WorkoutSession.working_set_count > 0)
+        .where(
+            WorkoutSession.user_id == user_id,
+            WorkoutSession.working_set_count > 0,
+            WorkoutSession.local_date.between(start_date, end_date),
+        )
         .group_by(week_start)
     )
     return [TrainingWeek(*row) for row in rows]

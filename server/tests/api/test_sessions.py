@@ -1,12 +1,17 @@
 from datetime import datetime, timedelta
 from uuid import uuid4
 
+import pytest
 import time_machine
+from sqlalchemy import select
 
 from kasrat.clock import get_now
-from kasrat.domain.enums import ClientStatus
+from kasrat.domain.enums import AppointmentOutcome, ClientStatus
+from kasrat.models.appointment import Appointment
+from kasrat.models.base import db
 from tests.support.api_client import run_concurrently
 from tests.support.factories import create_client, create_lifter
+from tests.support.schedule_factories import create_appointment
 from tests.support.session_factories import (
     build_set,
     create_planned_workout,
@@ -131,3 +136,29 @@ def test_coach_reply_appears_on_today(api, lifter, lifter_api):
 
     today = lifter_api.get(f"/users/{lifter.id}/today").json
     assert today["coachReply"]["text"] == "Go up next week"
+
+
+def test_coach_cannot_comment_on_a_session_from_before_the_link(api, lifter, lifter_api):
+    session_id = log_session(lifter_api, {})["id"]
+    client = create_client(user=lifter)
+
+    assert api.as_user(client.coach).get(f"/sessions/{session_id}").json["canComment"] is False
+
+
+@pytest.mark.parametrize(
+    ("is_logged_by_coach", "expected_outcome"),
+    [(True, AppointmentOutcome.COMPLETED), (False, AppointmentOutcome.SCHEDULED)],
+)
+@time_machine.travel("2027-01-11T06:00:00Z")
+def test_only_an_in_person_session_completes_the_appointment(
+    api, lifter, is_logged_by_coach, expected_outcome
+):
+    client = create_client(user=lifter)
+    appointment = create_appointment(client)
+
+    log_session(api.as_user(client.coach if is_logged_by_coach else lifter), {}, userId=lifter.id)
+
+    assert (
+        db.session.scalar(select(Appointment.outcome).filter_by(id=appointment.id))
+        is expected_outcome
+    )

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+
+import { IconBadge, ListRow, RowGroup } from '../../../components/ui';
+import type { Schemas } from '../../../services/api/types';
+
+export function StreakProgressRow({
+  streak,
+}: {
+  streak: Schemas['StreakResponse'];
+}) {
+  const { t } = useTranslation();
+  const { weekCount, isCurrentWeekMet, trainedDayCount, plannedDayCount } =
+    streak;
+
+  return (
+    <RowGroup>
+      <ListRow
+        leading={<IconBadge icon="flame" tone="warning" />}
+        title={t('session.summary.week', {
+          trained: trainedDayCount,
+          count: plannedDayCount,
+        })}
+        subtitle={
+          isCurrentWeekMet
+            ? t('session.summary.streakMet', { weeks: weekCount })
+            : t('session.summary.streakAhead', {
+                count: plannedDayCount - trainedDayCount,
+                weeks: weekCount + 1,
+              })
+        }
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,152 @@
+import { i18n } from '../../i18n';
+import type { Schemas } from '../../services/api/types';
+import type {
+  PrescribedSet,
+  SessionEntry,
+  SessionExercise,
+  SetRow,
+  SetValues,
+  WorkoutSession,
+} from '../../types/liveSession';
+import { formatLongDate } from '../dates';
+import { formatDuration } from '../durations';
+import {
+  formatSetSeconds,
+  formatSetTarget,
+  LOAD_SIGNS,
+} from '../programs/prescriptionText';
+import { formatWeight, formatWeightValue, type WeightUnit } from '../weight';
+import { getSetNumber } from './setOrder';
+
+export function formatSessionTitle(title: string | null): string {
+  return title ?? i18n.t('session.untitled');
+}
+
+type SessionTimes = Pick<WorkoutSession, 'startedAt' | 'finishedAt'>;
+
+export function getSessionMinutes({
+  startedAt,
+  finishedAt,
+}: SessionTimes): number {
+  const endMs = finishedAt ? Date.parse(finishedAt) : Date.now();
+  return Math.max(1, Math.round((endMs - Date.parse(startedAt)) / 60_000));
+}
+
+/** "52 min · 15 sets · 4,820 kg" */
+export function formatSessionTotals(
+  session: Schemas['SessionHistoryItem'],
+  unit: WeightUnit
+): string {
+  return [
+    formatDuration(getSessionMinutes(session) * 60),
+    i18n.t('session.setCount', { count: session.workingSetCount }),
+    ...(session.volumeKg > 0 ? [formatWeight(session.volumeKg, unit, 0)] : []),
+  ].join(' · ');
+}
+
+/** "Set 2", "Warm-up set" or "Drop set" */
+export function formatSetName(entry: SessionEntry, row: SetRow): string {
+  return i18n.t(`session.set.name.${row.kind}`, {
+    number: getSetNumber(entry, row),
+  });
+}
+
+/** "60 kg × 10", "+5 kg × 8", "12 reps" or "45 s". `isCompact` leaves out the weight's unit. */
+export function formatSetValues(
+  { weightKg, reps, seconds }: Omit<SetValues, 'rpe'>,
+  loadType: SessionExercise['loadType'],
+  unit: WeightUnit,
+  isCompact = false
+): string {
+  if (weightKg === 0) {
+    return seconds
+      ? formatSetSeconds(seconds)
+      : i18n.t('session.set.reps', { count: reps });
+  }
+  const weight = (isCompact ? formatWeightValue : formatWeight)(weightKg, unit);
+  return `${LOAD_SIGNS[loadType]}${weight} × ${seconds ? formatSetSeconds(seconds) : reps}`;
+}
+
+/** "60 kg × 8–10", or the target alone when no load is prescribed. */
+export function formatPrescribedSet(
+  set: PrescribedSet,
+  loadType: SessionExercise['loadType'],
+  unit: WeightUnit
+): string {
+  const target = formatSetTarget(set);
+  if (set.loadKg)
+    return `${LOAD_SIGNS[loadType]}${formatWeight(set.loadKg, unit)} × ${target}`;
+  return set.type === 'timed'
+    ? target
+    : i18n.t('session.set.repTarget', { target });
+}
+
+/** "3 × 8–10", or "3 sets" when the working sets differ. */
+export function formatSetScheme(sets: PrescribedSet[]): string {
+  const workingSets = sets.filter(({ kind }) => kind !== 'warm_up');
+  const targets = (workingSets.length > 0 ? workingSets : sets).map(
+    formatSetTarget
+  );
+  return new Set(targets).size === 1
+    ? `${targets.length} × ${targets[0]}`
+    : i18n.t('session.setCount', { count: targets.length });
+}
+
+export function formatSuggestion(
+  { action, stepKg, targetReps }: Schemas['SuggestionResponse'],
+  unit: WeightUnit
+): string {
+  return i18n.t(`session.suggestion.${action}`, {
+    step: formatWeight(stepKg, unit),
+    reps: targetReps,
+  });
+}
+
+export function formatRecord(
+  record: Schemas['SessionRecordResponse'],
+  loadType: SessionExercise['loadType'],
+  unit: WeightUnit
+) {
+  const { type, gain, e1rmKg } = record;
+  const isEstimate = type === 'e1rm';
+  const value = isEstimate
+    ? formatWeight(e1rmKg ?? 0, unit, 1)
+    : formatSetValues(record, loadType, unit);
+  const gains = {
+    weight: `+${formatWeight(gain, unit)}`,
+    e1rm: `+${formatWeight(gain, unit, gain < 0.1 ? 2 : 1)}`,
+    assistance: `−${formatWeight(gain, unit)}`,
+    reps: `+${i18n.t('session.set.reps', { count: gain })}`,
+    seconds: `+${i18n.t('common.duration.seconds', { seconds: gain })}`,
+  };
+  return {
+    description: i18n.t(`session.record.${type}`, { value }),
+    gain: gains[type],
+  };
+}
+
+/** Plain text for WhatsApp or the share sheet, without warm-ups or notes. */
+export function formatShareText(
+  session: WorkoutSession,
+  unit: WeightUnit
+): string {
+  const workingSets = session.sets.filter(({ kind }) => kind !== 'warm_up');
+  const exerciseIds = new Set(workingSets.map(({ exerciseId }) => exerciseId));
+  const lines = [...exerciseIds].flatMap((exerciseId) => {
+    const exercise = session.exercises.find(({ id }) => id === exerciseId);
+    if (!exercise) return [];
+    const sets = workingSets
+      .filter((set) => set.exerciseId === exerciseId)
+      .map((set) => formatSetValues(set, exercise.loadType, unit));
+    const isRecord = session.records.some(
+      (record) => record.exerciseId === exerciseId
+    );
+    const key = isRecord ? 'recordLine' : 'line';
+    return i18n.t(`session.share.${key}`, {
+      exercise: exercise.name,
+      sets: sets.join(', '),
+    });
+  });
+  const heading = `${formatSessionTitle(session.title)} · ${formatLongDate(session.localDate)}`;
+  return [heading, '', ...lines, '', i18n.t('session.share.footer')].join('\n');
+}
