@@ -12,17 +12,30 @@ export function useCurrentUserQuery() {
   });
 }
 
-export function useUpdateCurrentUser() {
+type UserChanges = Schemas['UserUpdateRequest'];
+
+function useUserMutation<Variables = void>(
+  getChanges: (variables: Variables) => UserChanges
+) {
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (body: Schemas['UserUpdateRequest']) =>
-      api.patch('/me', { body }),
-    onSuccess(user, { units, timeZone, role }) {
-      queryClient.setQueryData(CURRENT_USER_QUERY_KEY, user);
+    mutationFn: (variables: Variables) =>
+      api.patch('/me', { body: getChanges(variables) }),
+    onSuccess(user, variables) {
+      const { units, timeZone, role } = getChanges(variables);
       // The server computes loads in the user's units and dates in their time zone.
       if (units || timeZone || role) {
         void queryClient.invalidateQueries();
       }
+      queryClient.setQueryData(CURRENT_USER_QUERY_KEY, user);
     },
   });
+}
+
+export function useUpdateCurrentUser() {
+  return useUserMutation((changes: UserChanges) => changes);
+}
+
+export function useBecomeTrainer() {
+  return useUserMutation(() => ({ role: 'trainer' }));
 }

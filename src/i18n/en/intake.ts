@@ -147,7 +147,6 @@ export const intake = {
     fillIn: 'Fill in intake',
     archivedTitle: 'Intake isn’t shared',
     archivedMessage: 'You see a client’s intake only while you coach them.',
-    lifts: 'One-rep maxes',
   },
   disclaimer: {
     title: 'Before your first plan',

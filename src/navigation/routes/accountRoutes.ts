@@ -1,3 +1,4 @@
+import type { ImportOptions, ImportPreview } from '../../hooks/queries/imports';
 import type { IntakeStep } from '../../schemas/intakeForm';
 
 export type AccountRoutes = {
@@ -7,4 +8,7 @@ export type AccountRoutes = {
   Profile: undefined;
   ConnectCoach: { code?: string } | undefined;
   ImportHistory: undefined;
+  ImportPreview: { options: ImportOptions; preview: ImportPreview };
+  OneRepMaxes: undefined;
+  DeleteAccount: undefined;
 };
