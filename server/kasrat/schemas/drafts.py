@@ -61,7 +61,7 @@ class DraftRationaleResponse(DraftFacts):
     """`volumes` and `exerciseIdsWithoutOneRepMax` follow the program's saved edits."""
 
     rationale: str
-    client_id: UUID | None
+    client_id: UUID
     volumes: list[DraftVolumeResponse]
     exercise_ids_without_one_rep_max: list[str]
     is_draft: bool

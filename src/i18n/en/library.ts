@@ -75,9 +75,6 @@ export const library = {
     videoUrl: 'Video link (optional)',
     videoUrlInvalid: 'Paste a link that starts with https://',
     save: 'Save exercise',
-    discardTitle: 'Discard your changes?',
-    discard: 'Discard',
-    keepEditing: 'Keep editing',
   },
   oneRepMax: {
     title: '1RMs',

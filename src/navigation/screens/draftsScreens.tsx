@@ -1,1 +1,6 @@
-export const draftsScreens = <></>;
+import { ProgramDraftScreen } from '../../screens/drafts/ProgramDraftScreen';
+import { RootStack } from '../RootStack';
+
+export const draftsScreens = (
+  <RootStack.Screen name="ProgramDraft" component={ProgramDraftScreen} />
+);

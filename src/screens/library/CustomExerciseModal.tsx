@@ -4,12 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Screen, StackHeader } from '../../components/layout';
-import {
-  Banner,
-  Button,
-  ConfirmationSheet,
-  FullScreenModal,
-} from '../../components/ui';
+import { Banner, Button, FullScreenModal } from '../../components/ui';
 import { type Exercise, useSaveExercise } from '../../hooks/queries/exercises';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import {
@@ -18,6 +13,7 @@ import {
 } from '../../schemas/customExercise';
 import type { Schemas } from '../../services/api/types';
 import { createId } from '../../services/ids';
+import { DiscardChangesSheet } from '../fields/DiscardChangesGuard';
 import { CustomExerciseFields } from './CustomExerciseFields';
 
 function getInitialValues(
@@ -57,9 +53,7 @@ export function CustomExerciseModal({
   const { t } = useTranslation();
   const saveMutation = useSaveExercise();
   const [newId, setNewId] = useState(createId);
-  const [discardStep, setDiscardStep] = useState<
-    'none' | 'asking' | 'confirmed'
-  >('none');
+  const [isDiscardVisible, setIsDiscardVisible] = useState(false);
   const {
     control,
     handleSubmit,
@@ -74,7 +68,6 @@ export function CustomExerciseModal({
     reset(getInitialValues(exercise, initialName));
     saveMutation.reset();
     setNewId(createId());
-    setDiscardStep('none');
   });
   useEffect(() => {
     if (isVisible) {
@@ -82,7 +75,7 @@ export function CustomExerciseModal({
     }
   }, [isVisible]);
 
-  const requestClose = () => (isDirty ? setDiscardStep('asking') : onClose());
+  const requestClose = () => (isDirty ? setIsDiscardVisible(true) : onClose());
   const saveExercise = handleSubmit((body) =>
     saveMutation.mutate(
       { id: exercise?.id ?? newId, isNew: !exercise, body },
@@ -129,15 +122,13 @@ export function CustomExerciseModal({
       >
         <CustomExerciseFields control={control} />
       </Screen>
-      <ConfirmationSheet
-        isVisible={discardStep === 'asking'}
-        isDestructive
-        title={t('library.form.discardTitle')}
-        confirmLabel={t('library.form.discard')}
-        cancelLabel={t('library.form.keepEditing')}
-        onConfirm={() => setDiscardStep('confirmed')}
-        onClose={() => setDiscardStep('none')}
-        onDismissed={() => discardStep === 'confirmed' && onClose()}
+      <DiscardChangesSheet
+        isVisible={isDiscardVisible}
+        onClose={() => setIsDiscardVisible(false)}
+        onDiscard={() => {
+          setIsDiscardVisible(false);
+          onClose();
+        }}
       />
     </FullScreenModal>
   );
