@@ -68,9 +68,9 @@ class DietDraftRequest(RequestModel):
     base_version: Annotated[
         int | None, Field(description="The version of the draft that was edited; null for none")
     ] = None
-    is_revision: Annotated[bool, Field(description="A new draft that edits the signed plan")] = (
-        False
-    )
+    is_from_scratch: Annotated[
+        bool, Field(description="The meals edit neither the draft nor the signed plan")
+    ] = False
     targets: DietTargets
     meals: Annotated[list[DietMeal], Field(max_length=MAX_MEAL_COUNT)]
     note: Note = ""

@@ -97,9 +97,19 @@ def test_a_revision_of_a_generated_plan_also_rechecks_the_health_flag(api):
     create_signed_diet_plan(client)
     create_intake(client.user, healthAnswers=FLAGGED_ANSWERS)
 
-    response = save_and_sign(api, client, *FULL_DAY_ITEMS, isRevision=True)
+    response = save_and_sign(api, client, *FULL_DAY_ITEMS)
 
     assert response.json["code"] == "health_flagged"
+
+
+def test_a_plan_from_scratch_can_replace_a_generated_one_for_a_flagged_client(api):
+    client = create_client_with_intake()
+    create_signed_diet_plan(client)
+    create_intake(client.user, healthAnswers=FLAGGED_ANSWERS)
+
+    response = save_and_sign(api, client, *FULL_DAY_ITEMS, isFromScratch=True)
+
+    assert (response.json["status"], response.json["source"]) == ("signed", "manual")
 
 
 def test_a_manual_plan_can_be_signed_for_a_flagged_client(api):
@@ -121,7 +131,7 @@ def test_signing_a_revision_replaces_the_signed_plan(api):
     client = create_client_with_intake()
     create_signed_diet_plan(client)
 
-    revision = save_and_sign(api, client, *FULL_DAY_ITEMS, isRevision=True).json
+    revision = save_and_sign(api, client, *FULL_DAY_ITEMS).json
 
     assert [plan["id"] for plan in list_plans(api, client.user)] == [revision["id"]]
 

@@ -43,7 +43,7 @@ def test_the_cursor_continues_the_list(api):
 
     second_page = coach_api.get("/foods", query_string={"cursor": first_page["nextCursor"]}).json
 
-    assert len({food["id"] for food in first_page["items"] + second_page["items"]}) == 120
+    assert len({food["id"] for food in first_page["items"] + second_page["items"]}) == 160
 
 
 def test_search_applies_a_diet_type_and_allergens(api):

@@ -45,10 +45,9 @@ def save_draft(coach: User, client_id: UUID, request: DietDraftRequest) -> DietP
     contents = PlanContents.from_library(coach, request.meals)
     contents.require_no_conflict(preferences)
 
-    if draft is None:
-        draft = create_draft(client, plans)
-        if request.is_revision and (signed := plans.get(DietPlanStatus.SIGNED)):
-            draft.source, draft.cuisine = signed.source, signed.cuisine
+    draft = draft or create_draft(client, plans)
+    if request.is_from_scratch:
+        draft.source, draft.cuisine = DietPlanSource.MANUAL, None
     draft.note = request.note
     store_draft(draft, request.targets, contents)
     return build_plan_response(draft, contents, preferences)
@@ -104,7 +103,7 @@ def lock_client_plans(client: Client) -> dict[DietPlanStatus, DietPlan]:
 
 
 def create_draft(client: Client, plans: dict[DietPlanStatus, DietPlan]) -> DietPlan:
-    """Return an unsaved draft. Its versions continue from the signed plan's."""
+    """Return an unsaved draft, which revises the signed plan where there is one."""
     signed = plans.get(DietPlanStatus.SIGNED)
     return DietPlan(
         coach_id=client.coach_id,
@@ -112,7 +111,9 @@ def create_draft(client: Client, plans: dict[DietPlanStatus, DietPlan]) -> DietP
         draft_client_id=client.id,
         athlete_id=client.user_id,
         status=DietPlanStatus.DRAFT,
-        source=DietPlanSource.MANUAL,
+        source=signed.source if signed else DietPlanSource.MANUAL,
+        cuisine=signed.cuisine if signed else None,
+        note=signed.note if signed else "",
         version=signed.version if signed else 0,
     )
 

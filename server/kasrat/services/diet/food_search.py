@@ -13,7 +13,7 @@ from kasrat.models.user import User
 from kasrat.schemas.foods import FoodListQuery, FoodListResponse, FoodOrigin, FoodResponse
 from kasrat.services.diet.profiles import build_preferences, find_client_intake
 
-PAGE_SIZE = 60
+PAGE_SIZE = 80
 BASE_FOOD_ID = func.regexp_replace(Food.id, f"{JAIN_VARIANT_ID_SUFFIX}$", "")
 
 

@@ -2,6 +2,7 @@
 
 from http import HTTPStatus
 
+from kasrat.catalog.foods.loader import load_dishes
 from kasrat.clock import get_today
 from kasrat.domain.dates import ADULT_AGE_YEARS, calculate_age
 from kasrat.domain.diet.preferences import FoodPreferences
@@ -62,10 +63,13 @@ def require_target_above_floor(target_kcal: int, energy: EnergyTargets) -> None:
 def build_profile_response(intake: Intake) -> DietProfileResponse:
     inputs = _build_target_inputs(intake)
     energy = calculate_energy_targets(inputs)
+    preferences = build_preferences(intake)
     return DietProfileResponse(
         diet_type=intake.diet_type,
         allergens=intake.allergens,
-        confirmed_food_ids=intake.confirmed_food_ids,
+        confirmed_food_ids=[
+            dish.food.id for dish in load_dishes() if preferences.is_confirmed(dish.food)
+        ],
         health_flagged=intake.health_flagged,
         sex=inputs.sex,
         weight_kg=inputs.weight_kg,
