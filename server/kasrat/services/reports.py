@@ -10,7 +10,6 @@ from sqlalchemy import func, select
 
 from kasrat.access.athletes import AthleteAccess
 from kasrat.access.clients import get_client_for_coach
-from kasrat.blocking import run_blocking
 from kasrat.clock import get_now
 from kasrat.domain.chart_layout import DatedValue
 from kasrat.domain.compliance import calculate_compliance
@@ -61,7 +60,7 @@ def create_report_pdf(coach: User, client_id: UUID, period: ReportPeriodQuery) -
     report = ReportBuilder(client, access, start_date, end_date).build_report(today)
     # Rendering takes a second or more, during which the connection serves other requests.
     db.session.close()
-    return run_blocking(lambda: render_report_pdf(report))
+    return render_report_pdf(report)
 
 
 class ReportBuilder:

@@ -1,7 +1,7 @@
 """One month of trained days, with the weeks that count toward the streak."""
 
 import calendar
-from datetime import date
+from datetime import date, timedelta
 from uuid import UUID
 
 from sqlalchemy import func, select
@@ -45,7 +45,9 @@ def get_training_calendar(
     current_week_start = get_week_start(today)
     met_week_starts = {
         week.week_start
-        for week in list_training_weeks(user_id)
+        for week in list_training_weeks(
+            user_id, first_week_start, week_starts[-1] + timedelta(days=6)
+        )
         if week.is_met and week.week_start < current_week_start
     }
     # A former coach's last week can have been completed after the link ended.

@@ -2,9 +2,10 @@
 
 import logging
 from collections import defaultdict
-from datetime import date, datetime, timedelta
+from datetime import date, datetime, time, timedelta
 from decimal import Decimal
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import select, tuple_
 from sqlalchemy.dialects.postgresql import insert
@@ -72,7 +73,7 @@ def write_client_summaries(client_id: UUID, revised_week_count: int | None, now:
     summaries = build_summaries(client, athlete, due_weeks)
     has_changes = store_summaries(summaries)
     if weeks[-1] not in stored_weeks:
-        record_summary_activity(client, summaries[-1])
+        record_summary_activity(client, summaries[-1], athlete.time_zone)
     db.session.commit()
     if has_changes:
         emit_change(athlete.id, ["progress"])
@@ -144,7 +145,7 @@ def store_summaries(summaries: list[WeeklySummary]) -> bool:
     return bool(changed_weeks.all())
 
 
-def record_summary_activity(client: Client, summary: WeeklySummary) -> None:
+def record_summary_activity(client: Client, summary: WeeklySummary, time_zone: str) -> None:
     if summary.sets_done == 0 and summary.sets_prescribed == 0:
         return
     record_activity(
@@ -155,5 +156,6 @@ def record_summary_activity(client: Client, summary: WeeklySummary) -> None:
             "setsDone": summary.sets_done,
             "setsPrescribed": summary.sets_prescribed,
         },
+        at=datetime.combine(summary.week_start + WEEK, time.min, ZoneInfo(time_zone)),
         deduplication_key=f"weekly_summary:{summary.week_start}",
     )

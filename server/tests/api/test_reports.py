@@ -82,6 +82,12 @@ def test_markup_in_names_stays_text(api, client):
     assert "</style><h1>Gym" in text
 
 
+def test_emoji_are_left_out(api, client):
+    api.as_user(client.coach).put(f"/reports/{client.id}/comment", {"text": "Strong 💪🏽 month ❤️!"})
+
+    assert "Strong month!" in read_text(api, client)
+
+
 def test_logo_is_printed_at_a_small_size(api, client):
     logo = build_image((1024, 512), "PNG")
     api.as_user(client.coach).put("/me/branding/logo", data=build_upload(logo))

@@ -26,7 +26,7 @@
       {% endif %}
       <div class="marker" style="left: {{ last_x }}%; top: {{ last_y }}%"></div>
     </div>
-    <div class="date-axis{{ ' centered' if layout.date_ticks | length == 1 }}">
+    <div class="date-axis">
       {% for tick in layout.date_ticks %}<span>{{ tick.strftime("%b %Y") if is_multi_year else tick | date("%b") }}</span>{% endfor %}
     </div>
   </div>
@@ -34,7 +34,7 @@
 
 {% macro chart_grid(series_list, palette) %}
   {% for row in series_list | batch(2) %}
-    <div class="chart-row">{% for series in row %}{{ line_chart(series, palette) }}{% endfor %}</div>
+    <div class="chart-row">{% for series in row %}{{ line_chart(series, palette) | trim }}{% endfor %}</div>
   {% endfor %}
 {% endmacro %}
 
@@ -55,20 +55,23 @@
 {% macro set_bars(weeks, palette) %}
   {% set max_count = [weeks | map(attribute="sets_done") | max, weeks | map(attribute="sets_prescribed") | max, 1] | max %}
   {% set slot_width = 100 / ([weeks | length, 8] | max) %}
+  {% set label_interval = weeks | length // 6 %}
   {% set has_labels = weeks | length <= 14 %}
   <div class="bar-card">
     <div class="bars">
+      <svg viewBox="0 0 100 100" preserveAspectRatio="none">
+        {% for attribute, color in [("sets_prescribed", palette.light), ("sets_done", palette.main)] %}
+          <path fill="{{ color }}" d="{% for week in weeks %}M{{ (loop.index0 + 0.18) * slot_width }} 100v{{ -100 * week[attribute] / max_count }}h{{ 0.64 * slot_width }}V100z{% endfor %}"/>
+        {% endfor %}
+      </svg>
       {% for week in weeks %}
-        <div class="bar-slot" style="left: {{ loop.index0 * slot_width }}%; width: {{ slot_width }}%">
-          <div class="bar planned" style="height: {{ 100 * week.sets_prescribed / max_count }}%"></div>
-          <div class="bar" style="height: {{ 100 * week.sets_done / max_count }}%"></div>
-          {% if has_labels %}
-            <b style="bottom: {{ 100 * ([week.sets_done, week.sets_prescribed] | max) / max_count }}%">{{ week.sets_done }}</b>
-          {% endif %}
-          {% if has_labels or loop.index0 % (weeks | length // 6) == 0 %}
-            <span>{{ week.week_start | date("%b") if weeks | length <= 40 else week.week_start.strftime("%b %Y") }}</span>
-          {% endif %}
-        </div>
+        {% set center = (loop.index0 + 0.5) * slot_width %}
+        {% if has_labels %}
+          <b style="left: {{ center }}%; bottom: {{ 100 * ([week.sets_done, week.sets_prescribed] | max) / max_count }}%">{{ week.sets_done }}</b>
+        {% endif %}
+        {% if has_labels or loop.index0 % label_interval == label_interval // 2 %}
+          <span style="left: {{ center }}%">{{ week.week_start | date("%b") if weeks | length <= 40 else week.week_start.strftime("%b %Y") }}</span>
+        {% endif %}
       {% endfor %}
     </div>
     <p class="legend"><i></i> Sets logged <i class="planned"></i> Sets planned</p>

@@ -33,7 +33,7 @@
   <table class="figures"><tr>
     <td class="compliance">
       {{ ring(report.compliance_percent, palette) }}
-      {% if report.compliance_percent is none %}<b>–</b>No sets due yet
+      {% if report.compliance_percent is none %}<b>–</b>No sets planned
       {% else %}<b>{{ report.compliance_percent }}<small>%</small></b>of planned sets done{% endif %}
     </td>
     <td><b>{{ report.workout_count | number }}</b>{{ "workout" if report.workout_count == 1 else "workouts" }}</td>
@@ -91,7 +91,7 @@
     {% if measurements %}{{ change_table("Measurement", measurements) }}{% endif %}
   </section>
 
-  <section>
+  <section class="unbroken">
     <h2>Week by week {% if report.weeks | length > listed_week_count %}<small>The latest {{ listed_week_count }} of {{ report.weeks | length }} weeks are listed</small>{% endif %}</h2>
     {% if report.weeks %}
       {{ set_bars(report.weeks, palette) }}
