@@ -1,3 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { LargeHeader, Screen } from '../../components/layout';
+import { Button } from '../../components/ui';
+import { useRefreshProgress } from '../../hooks/queries/progress';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { useGoBack } from '../../hooks/useGoBack';
+import {
+  ProgressSection,
+  type ProgressSectionName,
+  ProgressTabs,
+} from './ProgressSection';
+
 export function ProgressScreen() {
-  return null;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const user = useCurrentUser();
+  const [section, setSection] = useState<ProgressSectionName>('strength');
+
+  return (
+    <Screen
+      onRefresh={useRefreshProgress()}
+      header={
+        <>
+          <LargeHeader
+            title={t('progress.title')}
+            onBack={useGoBack()}
+            trailing={
+              <Button
+                label={t('progress.checkIn.action')}
+                icon="add"
+                variant="translucent"
+                isCompact
+                onPress={() => navigation.navigate('CheckInForm')}
+              />
+            }
+          />
+          <ProgressTabs value={section} onChange={setSection} />
+        </>
+      }
+    >
+      <ProgressSection name={section} userId={user.id} canCheckIn />
+    </Screen>
+  );
 }

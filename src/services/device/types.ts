@@ -48,7 +48,12 @@ export type Files = {
   ): Promise<void>;
 };
 
-export type PhotoPickOptions = { source: 'camera' | 'library'; limit: number };
+export type PhotoPickOptions = {
+  source: 'camera' | 'library';
+  limit: number;
+  /** Defaults to JPEG. PNG keeps transparency. */
+  format?: 'jpeg' | 'png';
+};
 
 export type PhotoPickResult =
   | { status: 'picked'; files: LocalFile[] }
@@ -56,7 +61,7 @@ export type PhotoPickResult =
   | { status: 'cancelled' };
 
 export type Photos = {
-  /** Asks for permission if the source needs it. Every picked file is a JPEG. */
+  /** Asks for permission if the source needs it. */
   pick(options: PhotoPickOptions): Promise<PhotoPickResult>;
 };
 

@@ -5,13 +5,13 @@ import type { LocalFile, Photos } from '../types';
 
 const MAX_SIDE_PX = 1600;
 const JPEG_QUALITY = 0.85;
+const SAVE_FORMATS = { jpeg: SaveFormat.JPEG, png: SaveFormat.PNG };
 
 /** The server cannot read HEIC, and stores no more than `MAX_SIDE_PX`. */
-async function convertToJpeg({
-  uri,
-  width,
-  height,
-}: ImagePicker.ImagePickerAsset): Promise<LocalFile> {
+async function convertImage(
+  { uri, width, height }: ImagePicker.ImagePickerAsset,
+  format: keyof typeof SAVE_FORMATS
+): Promise<LocalFile> {
   const context = ImageManipulator.manipulate(uri);
   if (Math.max(width, height) > MAX_SIDE_PX) {
     context.resize(
@@ -19,17 +19,21 @@ async function convertToJpeg({
     );
   }
   const image = await context.renderAsync();
-  const jpeg = await image.saveAsync({
-    format: SaveFormat.JPEG,
+  const saved = await image.saveAsync({
+    format: SAVE_FORMATS[format],
     compress: JPEG_QUALITY,
   });
   image.release();
   context.release();
-  return { uri: jpeg.uri, name: 'photo.jpg', mimeType: 'image/jpeg' };
+  return {
+    uri: saved.uri,
+    name: `photo.${format}`,
+    mimeType: `image/${format}`,
+  };
 }
 
 export const photos: Photos = {
-  async pick({ source, limit }) {
+  async pick({ source, limit, format = 'jpeg' }) {
     // The system's library picker runs outside the app and needs no permission.
     if (
       source === 'camera' &&
@@ -51,7 +55,7 @@ export const photos: Photos = {
     // One at a time: a decoded 50-megapixel photo takes 200 MB.
     const files: LocalFile[] = [];
     for (const asset of result.assets.slice(0, limit)) {
-      files.push(await convertToJpeg(asset));
+      files.push(await convertImage(asset, format));
     }
     return { status: 'picked', files };
   },

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  QueryState,
+  Screen,
+  ScreenList,
+  StackHeader,
+} from '../../../components/layout';
+import { EmptyState, RowGroupItem, SkeletonRows } from '../../../components/ui';
+import { useCheckIns } from '../../../hooks/queries/checkIns';
+import type { RootScreenProps } from '../../../navigation/types';
+import { CheckInRow } from './CheckInRow';
+
+export function CheckInHistoryScreen({
+  navigation,
+  route,
+}: RootScreenProps<'CheckInHistory'>) {
+  const { t } = useTranslation();
+  const query = useCheckIns(route.params.userId);
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <StackHeader
+          title={t('progress.checkIn.listTitle')}
+          onBack={navigation.goBack}
+        />
+      }
+    >
+      <QueryState
+        query={query}
+        skeleton={<SkeletonRows count={6} />}
+        isEmpty={(checkIns) => checkIns.length === 0}
+        empty={
+          <EmptyState
+            icon="body"
+            title={t('progress.body.emptyTitle')}
+            message={t('progress.body.emptyCoachMessage')}
+          />
+        }
+      >
+        {(checkIns) => (
+          <ScreenList
+            data={checkIns}
+            renderItem={({ item, index }) => (
+              <RowGroupItem index={index} count={checkIns.length}>
+                <CheckInRow checkIn={item} />
+              </RowGroupItem>
+            )}
+            onRefresh={query.refetch}
+            onEndReached={() =>
+              void query.fetchNextPage({ cancelRefetch: false })
+            }
+          />
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
