@@ -3,17 +3,21 @@ import path from 'node:path';
 
 import { defineConfig } from '@playwright/test';
 
-const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// In order of preference: the headless shell has no browser UI to render.
+const CHROMIUM_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 function findChromium(): string {
   const directories: string[] = process.env.PATH?.split(path.delimiter) ?? [];
   const executablePath =
     process.env.CHROMIUM_PATH ??
-    directories
-      .flatMap((directory) =>
-        CHROMIUM_NAMES.map((name) => path.join(directory, name))
-      )
-      .find((candidate) => existsSync(candidate));
+    CHROMIUM_NAMES.flatMap((name) =>
+      directories.map((directory) => path.join(directory, name))
+    ).find((candidate) => existsSync(candidate));
   if (!executablePath) {
     throw new Error('Chromium is not on PATH; install it or set CHROMIUM_PATH');
   }
@@ -33,7 +37,7 @@ export default defineConfig({
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   use: {
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
     viewport: { width, height },
     deviceScaleFactor: process.env.SCREENSHOTS ? 2 : 1,
     locale: 'en-IN',
