@@ -58,7 +58,11 @@ export function EmptyState({
 }: EmptyStateProps) {
   return (
     <Column align="center" style={styles.container}>
-      {isCompact ? emblem : <CardStackPicture emblem={emblem} tone={tone} />}
+      {isCompact ? (
+        <View style={styles.halo}>{emblem}</View>
+      ) : (
+        <CardStackPicture emblem={emblem} tone={tone} />
+      )}
       <Column gap="xs" style={styles.text}>
         <AppText
           role="heading"
@@ -77,7 +81,9 @@ export function EmptyState({
           </AppText>
         ) : null}
       </Column>
-      {action && <Button {...action} isCompact={isCompact} />}
+      {action && (
+        <Button {...action} isCompact={isCompact} style={styles.action} />
+      )}
     </Column>
   );
 }
@@ -85,6 +91,12 @@ export function EmptyState({
 const styles = StyleSheet.create({
   container: { paddingVertical: spacing.lg },
   text: { maxWidth: 310 },
+  action: { minWidth: 140, marginTop: spacing.xs },
+  halo: {
+    padding: 6,
+    borderRadius: radii.pill,
+    backgroundColor: colors.translucentLight,
+  },
   picture: { marginVertical: spacing.md },
   card: {
     width: 184,

@@ -1,13 +1,11 @@
 import { type ComponentRef, useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { colors, COMPACT_HIT_SLOP, radii, sizes, spacing } from '../../theme';
 import { AppText } from './AppText';
 import type { SingleSelectProps } from './selection';
 import { Touchable } from './Touchable';
 import { useReducedMotion } from './useReducedMotion';
-
-const SELECTED_TAB_LEFT_MARGIN = 96;
 
 /** A horizontally scrolling tab row that extends into the screen's gutters. */
 export function PillTabs<Value extends string | number>({
@@ -17,18 +15,19 @@ export function PillTabs<Value extends string | number>({
   accessibilityLabel,
 }: SingleSelectProps<Value>) {
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const [offsets, setOffsets] = useState<Record<string, number>>({});
+  const [centers, setCenters] = useState<Record<string, number>>({});
   const isMotionReduced = useReducedMotion();
-  const selectedOffset = offsets[String(value)];
+  const { width } = useWindowDimensions();
+  const selectedCenter = centers[String(value)];
 
   useEffect(() => {
-    if (selectedOffset !== undefined) {
+    if (selectedCenter !== undefined) {
       scrollRef.current?.scrollTo({
-        x: Math.max(0, selectedOffset - SELECTED_TAB_LEFT_MARGIN),
+        x: Math.max(0, selectedCenter - width / 2),
         animated: !isMotionReduced,
       });
     }
-  }, [selectedOffset, isMotionReduced]);
+  }, [selectedCenter, width, isMotionReduced]);
 
   return (
     <ScrollView
@@ -51,9 +50,9 @@ export function PillTabs<Value extends string | number>({
             hitSlop={COMPACT_HIT_SLOP}
             isOnLight={isSelected}
             onLayout={({ nativeEvent: { layout } }) =>
-              setOffsets((current) => ({
+              setCenters((current) => ({
                 ...current,
-                [option.value]: layout.x,
+                [option.value]: layout.x + layout.width / 2,
               }))
             }
             onPress={() => onChange(option.value)}

@@ -22,7 +22,7 @@ export const schedule = {
   },
   outcomePrompt: 'How did it go?',
   movedFrom: 'Moved from {{date}}',
-  movedTo: 'Now {{date}}, {{time}}',
+  movedTo: 'Now on {{date}}',
   overlaps: 'Overlaps with {{names}}',
   everyDay: 'Every day',
   everyWeekday: 'Every {{weekdays}}',

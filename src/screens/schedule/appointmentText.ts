@@ -47,7 +47,6 @@ export function describeAppointment({
   if (movedTo) {
     return i18n.t('schedule.movedTo', {
       date: formatWeekdayDate(movedTo),
-      time: formatTime(movedTo),
     });
   }
   if (movedFrom) {

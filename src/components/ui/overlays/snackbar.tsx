@@ -3,6 +3,7 @@ import {
   type ReactNode,
   useCallback,
   useContext,
+  useEffect,
   useState,
 } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -41,10 +42,28 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
     AccessibilityInfo.announceForAccessibility(message);
   }, []);
 
+  // The timer lives here because the outlet moves when a modal opens or closes.
+  useEffect(() => {
+    if (!entry) {
+      return undefined;
+    }
+    const timeout = setTimeout(
+      () => setEntry(null),
+      entry.onUndo || entry.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS
+    );
+    return () => clearTimeout(timeout);
+  }, [entry]);
+
   return (
     <ShowSnackbarContext value={showSnackbar}>
       <SnackbarEntryContext
-        value={entry && { entry, dismiss: () => setEntry(null) }}
+        value={
+          entry && {
+            entry,
+            dismiss: () =>
+              setEntry((current) => (current === entry ? null : current)),
+          }
+        }
       >
         {children}
       </SnackbarEntryContext>
@@ -79,7 +98,7 @@ export function SnackbarOutlet({ position }: { position: 'top' | 'bottom' }) {
       key={id}
       visible
       action={action}
-      duration={action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
+      duration={Number.POSITIVE_INFINITY}
       onDismiss={state.dismiss}
       style={styles.snackbar}
       wrapperStyle={

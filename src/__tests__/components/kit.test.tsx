@@ -1,0 +1,220 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { type ReactElement, useState } from 'react';
+
+import {
+  type QueryLike,
+  QueryState,
+  UiProvider,
+} from '../../components/layout';
+import {
+  ActionSheet,
+  AppText,
+  BottomSheet,
+  Button,
+  CodeInput,
+  NumberField,
+  Stepper,
+  useSnackbar,
+  WeekdaySelector,
+} from '../../components/ui';
+
+function renderInProvider(element: ReactElement, { isOffline = false } = {}) {
+  return render(element, {
+    wrapper: ({ children }) => (
+      <UiProvider isOffline={isOffline}>{children}</UiProvider>
+    ),
+  });
+}
+
+async function pressButton(name: string) {
+  await fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+describe('NumberField', () => {
+  function WeightField() {
+    const [value, setValue] = useState<number | null>(null);
+    return (
+      <>
+        <NumberField label="Weight" value={value} onChange={setValue} />
+        <AppText>{`value: ${value}`}</AppText>
+      </>
+    );
+  }
+
+  test.each([
+    ['62.', 62],
+    ['62,5', 62.5],
+    ['62.50', 62.5],
+  ])('keeps the text %s and reports %d', async (text, expected) => {
+    await renderInProvider(<WeightField />);
+
+    await fireEvent.changeText(screen.getByLabelText('Weight'), text);
+
+    expect(screen.getByLabelText('Weight')).toHaveDisplayValue(text);
+    expect(screen.getByText(`value: ${expected}`)).toBeOnTheScreen();
+  });
+
+  test('ignores a second decimal separator', async () => {
+    await renderInProvider(<WeightField />);
+    await fireEvent.changeText(screen.getByLabelText('Weight'), '62,5');
+
+    await fireEvent.changeText(screen.getByLabelText('Weight'), '62,5.');
+
+    expect(screen.getByLabelText('Weight')).toHaveDisplayValue('62,5');
+  });
+
+  test('shows the parsed value after blur', async () => {
+    await renderInProvider(<WeightField />);
+    await fireEvent.changeText(screen.getByLabelText('Weight'), '062,50');
+
+    await fireEvent(screen.getByLabelText('Weight'), 'blur');
+
+    expect(screen.getByLabelText('Weight')).toHaveDisplayValue('62.5');
+  });
+});
+
+test.each([
+  [0.2, 0.3],
+  [0.95, 1],
+])(
+  'Stepper steps from %d to %d, exactly and within max',
+  async (value, expected) => {
+    const onChange = jest.fn();
+    await renderInProvider(
+      <Stepper
+        label="Load"
+        value={value}
+        step={0.1}
+        max={1}
+        onChange={onChange}
+      />
+    );
+
+    await pressButton('Increase Load');
+
+    expect(onChange).toHaveBeenCalledWith(expected);
+  }
+);
+
+test('CodeInput accepts lower case and spaces', async () => {
+  const onChange = jest.fn();
+  await renderInProvider(
+    <CodeInput label="Code" value="" onChange={onChange} />
+  );
+
+  await fireEvent.changeText(screen.getByLabelText('Code'), ' k7q m3x ');
+
+  expect(onChange).toHaveBeenCalledWith('K7QM3X');
+});
+
+test('WeekdaySelector reports ISO weekdays in order', async () => {
+  const onChange = jest.fn();
+  await renderInProvider(
+    <WeekdaySelector label="Days" value={[7]} onChange={onChange} />
+  );
+
+  await fireEvent.press(screen.getByRole('checkbox', { name: 'Monday' }));
+
+  expect(onChange).toHaveBeenCalledWith([1, 7]);
+});
+
+describe('QueryState', () => {
+  async function renderQuery(
+    state: Partial<QueryLike<string>>,
+    isOffline = false
+  ) {
+    const query = {
+      data: undefined,
+      isError: false,
+      isFetching: false,
+      refetch: jest.fn(),
+      ...state,
+    };
+    await renderInProvider(
+      <QueryState query={query}>
+        {(data) => <AppText>{data}</AppText>}
+      </QueryState>,
+      { isOffline }
+    );
+    return query;
+  }
+
+  test('offers Retry after a failed load', async () => {
+    const { refetch } = await renderQuery({ isError: true });
+
+    await pressButton('Retry');
+
+    expect(refetch).toHaveBeenCalledTimes(1);
+  });
+
+  test('keeps the old data after a failed refresh', async () => {
+    await renderQuery({ data: 'Push A', isError: true });
+
+    expect(screen.getByText('Push A')).toBeOnTheScreen();
+    expect(screen.getByText(/Couldn’t refresh/)).toBeOnTheScreen();
+  });
+
+  test('says that it is offline instead of loading forever', async () => {
+    await renderQuery({}, true);
+
+    expect(screen.getByText('You’re offline')).toBeOnTheScreen();
+  });
+});
+
+describe('overlays', () => {
+  function SheetPair({ isFirstVisible }: { isFirstVisible: boolean }) {
+    return (
+      <>
+        <BottomSheet
+          title="First"
+          isVisible={isFirstVisible}
+          onClose={jest.fn()}
+        />
+        <BottomSheet title="Second" isVisible onClose={jest.fn()} />
+      </>
+    );
+  }
+
+  test('a sibling sheet appears only after the open one has closed', async () => {
+    await renderInProvider(<SheetPair isFirstVisible />);
+    expect(screen.queryByText('Second')).toBeNull();
+
+    await screen.rerender(<SheetPair isFirstVisible={false} />);
+
+    expect(await screen.findByText('Second')).toBeOnTheScreen();
+  });
+
+  function ConditionalMenu({ onUndo }: { onUndo: () => void }) {
+    const showSnackbar = useSnackbar();
+    const [isOpen, setIsOpen] = useState(true);
+    const onPress = () => showSnackbar('Archived', { onUndo });
+    return (
+      isOpen && (
+        <ActionSheet
+          isVisible
+          actions={[{ label: 'Archive', icon: 'archive', onPress }]}
+          onClose={() => setIsOpen(false)}
+        />
+      )
+    );
+  }
+
+  test('an action runs although its sheet was unmounted, and can be undone', async () => {
+    const onUndo = jest.fn();
+    await renderInProvider(<ConditionalMenu onUndo={onUndo} />);
+
+    await pressButton('Archive');
+    await pressButton('Undo');
+
+    expect(onUndo).toHaveBeenCalledTimes(1);
+  });
+});
+
+test('a loading button ignores a second press', async () => {
+  const onPress = jest.fn();
+  await renderInProvider(<Button label="Save" isLoading onPress={onPress} />);
+
+  await pressButton('Save');
+
+  expect(onPress).not.toHaveBeenCalled();
+});
