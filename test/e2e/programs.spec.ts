@@ -2,23 +2,57 @@ import type { Page } from '@playwright/test';
 
 import { createClient, createCoach, createLifter } from '../support/accounts';
 import { saveTestedMax } from '../support/programs';
-import { expect, failRequests, holdRequests, setOffline, takeScreenshot, test } from './support/app';
+import {
+  expect,
+  failRequests,
+  holdRequests,
+  setOffline,
+  takeScreenshot,
+  test,
+} from './support/app';
 
 const MAX_BUILD_TAP_COUNT = 80;
 const MAX_ASSIGN_TAP_COUNT = 6;
 
 const EXERCISES_BY_DAY = {
-  'Upper A': { Chest: 'Bench press', Back: 'Lat pulldown', Shoulders: 'Overhead press', Biceps: 'Dumbbell curl', Triceps: 'Triceps pushdown' },
-  'Lower A': { Quads: 'Back squat', Hamstrings: 'Romanian deadlift', Glutes: 'Barbell hip thrust', Calves: 'Standing calf raise', Abs: 'Plank' },
-  'Upper B': { Chest: 'Incline dumbbell press', Back: 'Seated cable row', Shoulders: 'Lateral raise', Biceps: 'Hammer curl', Triceps: 'Rope pushdown' },
-  'Lower B': { Glutes: 'Deadlift', Quads: 'Leg press', Hamstrings: 'Lying leg curl', Calves: 'Seated calf raise', Abs: 'Cable crunch' },
+  'Upper A': {
+    Chest: 'Bench press',
+    Back: 'Lat pulldown',
+    Shoulders: 'Overhead press',
+    Biceps: 'Dumbbell curl',
+    Triceps: 'Triceps pushdown',
+  },
+  'Lower A': {
+    Quads: 'Back squat',
+    Hamstrings: 'Romanian deadlift',
+    Glutes: 'Barbell hip thrust',
+    Calves: 'Standing calf raise',
+    Abs: 'Plank',
+  },
+  'Upper B': {
+    Chest: 'Incline dumbbell press',
+    Back: 'Seated cable row',
+    Shoulders: 'Lateral raise',
+    Biceps: 'Hammer curl',
+    Triceps: 'Rope pushdown',
+  },
+  'Lower B': {
+    Glutes: 'Deadlift',
+    Quads: 'Leg press',
+    Hamstrings: 'Lying leg curl',
+    Calves: 'Seated calf raise',
+    Abs: 'Cable crunch',
+  },
 };
 
 /** Every interaction of a flow goes through `tap`, and none types. */
 function createTapCounter(page: Page) {
   const counter = {
     count: 0,
-    async tap(name: string | RegExp, role: 'button' | 'tab' | 'radio' = 'button') {
+    async tap(
+      name: string | RegExp,
+      role: 'button' | 'tab' | 'radio' = 'button'
+    ) {
       await page.getByRole(role, { name, exact: true }).first().click();
       counter.count += 1;
     },
@@ -30,7 +64,9 @@ function reportTapCount(description: string, count: number) {
   process.stdout.write(`${description}: ${count} taps\n`);
 }
 
-test('a coach builds and publishes 4 days for 8 weeks in at most 80 taps', async ({ openApp }) => {
+test('a coach builds and publishes 4 days for 8 weeks in at most 80 taps', async ({
+  openApp,
+}) => {
   const coach = await createCoach();
   const client = await createClient(coach);
   await saveTestedMax(client, 'bench-press', 60);
@@ -48,7 +84,9 @@ test('a coach builds and publishes 4 days for 8 weeks in at most 80 taps', async
   await tap('Start building');
   await expect(page.getByText('Day 4 · Workout D')).toBeVisible();
   await takeScreenshot(page, 'programs-builder-blank');
-  for (const [index, [title, exercises]] of Object.entries(EXERCISES_BY_DAY).entries()) {
+  for (const [index, [title, exercises]] of Object.entries(
+    EXERCISES_BY_DAY
+  ).entries()) {
     await tap(`Options for Workout ${'ABCD'[index]}`);
     await tap('Rename day');
     if (index === 1) await takeScreenshot(page, 'programs-rename-day');
@@ -78,14 +116,21 @@ test('a coach builds and publishes 4 days for 8 weeks in at most 80 taps', async
     path: { programId: String(items[0]?.id) },
   });
   expect(days.map((day) => day.exercises.length)).toEqual(Array(32).fill(5));
-  expect(days[28]?.exercises[0]?.sets[0]).toMatchObject({ pct1RM: 0.77, loadKg: 45 });
+  expect(days[28]?.exercises[0]?.sets[0]).toMatchObject({
+    pct1RM: 0.77,
+    loadKg: 45,
+  });
   reportTapCount('Building and publishing', counter.count);
   expect(counter.count).toBeLessThanOrEqual(MAX_BUILD_TAP_COUNT);
 });
 
-test('a coach assigns a template in at most 6 taps, then shares it', async ({ openApp }) => {
+test('a coach assigns a template in at most 6 taps, then shares it', async ({
+  openApp,
+}) => {
   const coach = await createCoach();
-  const client = await createClient(coach, { displayName: 'Venkatanarasimha Subramanian Rajagopalan' });
+  const client = await createClient(coach, {
+    displayName: 'Venkatanarasimha Subramanian Rajagopalan',
+  });
   await saveTestedMax(client, 'back-squat', 100);
   await saveTestedMax(client, 'bench-press', 80);
   await coach.api.post('/starter-plans/{planId}/copy', {
@@ -119,12 +164,17 @@ test('a coach assigns a template in at most 6 taps, then shares it', async ({ op
   await tap('Options for Bench press');
   await takeScreenshot(page, 'programs-exercise-menu');
   await tap('Add warm-up set');
-  await expect(page.getByRole('button', { name: /Warm-up: 35 kg × 8/ })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /Warm-up: 35 kg × 8/ })
+  ).toBeVisible();
   await tap('Week options');
   await takeScreenshot(page, 'programs-week-menu');
   await tap('Duplicate week');
   await page.getByRole('button', { name: 'Add day' }).scrollIntoViewIfNeeded();
-  await page.getByText(/^A helping muscle/).last().scrollIntoViewIfNeeded();
+  await page
+    .getByText(/^A helping muscle/)
+    .last()
+    .scrollIntoViewIfNeeded();
   await takeScreenshot(page, 'programs-builder-end');
   await tap(/Not saved yet/);
   await takeScreenshot(page, 'programs-details');
@@ -143,7 +193,9 @@ test('a coach assigns a template in at most 6 taps, then shares it', async ({ op
   await takeScreenshot(clientPage, 'programs-plans-client');
 });
 
-test('a lifter starts a starter plan and reads it offline', async ({ openApp }) => {
+test('a lifter starts a starter plan and reads it offline', async ({
+  openApp,
+}) => {
   const page = await openApp(await createLifter());
   const { tap } = createTapCounter(page);
   const endFailure = await failRequests(page, /^\/(programs|starter-plans)$/);
@@ -171,6 +223,8 @@ test('a lifter starts a starter plan and reads it offline', async ({ openApp }) 
   await tap('View plan');
   await tap('Week 4', 'tab');
 
-  await expect(page.getByLabel('Baithak, set 2, Working: 15–30 reps')).toBeVisible();
+  await expect(
+    page.getByLabel('Baithak, set 2, Working: 15–30 reps')
+  ).toBeVisible();
   await takeScreenshot(page, 'programs-viewer-offline');
 });

@@ -53,7 +53,11 @@ export function createProgramDraft(
   });
 }
 
-export function saveTestedMax(athlete: TestAccount, exerciseId: string, kg: number) {
+export function saveTestedMax(
+  athlete: TestAccount,
+  exerciseId: string,
+  kg: number
+) {
   return athlete.api.put('/users/{userId}/one-rep-maxes/{exerciseId}', {
     path: { userId: athlete.user.id, exerciseId },
     body: { kg, source: 'tested' },

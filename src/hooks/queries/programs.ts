@@ -88,15 +88,14 @@ export function useProgram(
 
 export function useProgramWorkouts(programId: string) {
   return useQuery({
-    queryKey: ['programs', 'workouts', programId],
+    // Under 'today', because each finished or deleted session changes this list.
+    queryKey: ['today', 'programWorkouts', programId],
     queryFn: ({ signal }) =>
       api.get('/programs/{programId}/workouts', {
         path: { programId },
         signal,
       }),
     select: (page) => page.items,
-    // Finishing a workout changes this list.
-    staleTime: 0,
   });
 }
 

@@ -1,7 +1,7 @@
 /** The builder's share of the `programs` strings. */
 export const programBuilder = {
   builder: {
-    defaultTitle: 'New plan',
+    defaultTitle: '{{month}} plan',
     saveDraft: 'Save draft',
     publish: 'Publish',
     start: 'Start plan',
@@ -29,6 +29,7 @@ export const programBuilder = {
     options: 'Week options',
     repeatState: {
       repeated: 'Edits here repeat in later weeks',
+      partlyRepeated: 'Edits repeat where later weeks match',
       following: 'Follows week 1 until you edit it',
       single: 'Edits here change only this week',
     },

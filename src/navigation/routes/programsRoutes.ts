@@ -12,6 +12,6 @@ export type ProgramsRoutes = {
         size?: ProgramSize;
       }
     | undefined;
-  ProgramViewer: { programId: string };
+  ProgramViewer: { programId: string; dayId?: string };
   Plans: undefined;
 };

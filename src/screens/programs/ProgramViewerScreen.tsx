@@ -6,7 +6,7 @@ import { ProgramViewer } from './viewer/ProgramViewer';
 export function ProgramViewerScreen({
   route,
 }: RootScreenProps<'ProgramViewer'>) {
-  const { programId } = route.params;
+  const { programId, dayId } = route.params;
   const isActive = useActiveProgram()?.id === programId;
   const query = useProgram(programId, { isPersisted: isActive });
 
@@ -14,6 +14,7 @@ export function ProgramViewerScreen({
     <ProgramViewer
       key={programId}
       program={query.data}
+      initialDayId={dayId}
       onRefresh={query.refetch}
     />
   ) : (

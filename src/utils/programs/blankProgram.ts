@@ -1,3 +1,5 @@
+import { format } from 'date-fns/format';
+
 import { i18n } from '../../i18n';
 import {
   type BuilderDocument,
@@ -21,7 +23,9 @@ export function createBlankDocument(
     days.push({ id: createId(), title, exercises: [] });
   }
   return {
-    title: i18n.t('programs.builder.defaultTitle'),
+    title: i18n.t('programs.builder.defaultTitle', {
+      month: format(new Date(), 'MMMM'),
+    }),
     pctCap: DEFAULT_INTENSITY_CAP,
     weeks: setWeekCount([days], weekCount),
   };

@@ -1,7 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import { i18n } from '../../i18n';
-import type { LoadTable, ProgramSummary } from '../../types/programs';
+import type { LoadTable, Program, ProgramSummary } from '../../types/programs';
 import {
   formatDate,
   formatWeekday,
@@ -28,6 +28,15 @@ export function formatWeekdays(weekdays: number[]): string {
 
 export function isProgramComplete(program: ProgramSummary): boolean {
   return (program.currentWeek ?? 0) > program.weeks;
+}
+
+/** Returns the index of the week that is being trained, or of the nearest one. */
+export function getCurrentWeekIndex({ currentWeek, weeks }: ProgramSummary) {
+  return Math.min(Math.max(currentWeek ?? 1, 1), weeks) - 1;
+}
+
+export function listTrainingDays({ days }: Program, week: number) {
+  return days.filter((day) => day.week === week && day.exercises.length > 0);
 }
 
 export function getElapsedFraction({ startDate, weeks }: ProgramSummary) {

@@ -41,16 +41,18 @@ function splitIntoFieldGroups(set: PrescribedSet): SetPatch[] {
 
 /**
  * Returns the changed fields, so that a new rest time does not flatten a pyramid or a
- * progression. With no change it returns every field, which copies the set.
+ * progression. An edit that changes nothing returns every field, which copies the set.
  */
-function createPatch(previous: PrescribedSet, next: PrescribedSet): SetPatch {
+function createPatch(previous: PrescribedSet, edit: SetEdit): SetPatch {
   const previousGroups = splitIntoFieldGroups(previous);
-  const nextGroups = splitIntoFieldGroups(next);
+  const nextGroups = splitIntoFieldGroups(edit.set);
   const changedGroups = nextGroups.filter(
     (group, index) => !isDeepEqual(group, previousGroups[index])
   );
-  const groups = changedGroups.length > 0 ? changedGroups : nextGroups;
-  return groups.reduce((patch, group) => ({ ...patch, ...group }));
+  const hasIncrement = edit.scope === 'program' && edit.weeklyIncrement !== 0;
+  const groups =
+    changedGroups.length > 0 || hasIncrement ? changedGroups : nextGroups;
+  return groups.reduce((patch, group) => ({ ...patch, ...group }), {});
 }
 
 function clampAndRound(value: number, minimum: number, maximum: number) {
@@ -85,39 +87,46 @@ function patchSets(
 export function applySetEdit(
   weeks: BuilderWeek[],
   address: SetAddress,
-  { set: nextSet, scope, weeklyIncrement }: SetEdit
+  edit: SetEdit
 ): BuilderWeek[] {
-  const sourceExercise = findExercise(weeks, address);
-  const previousSet = sourceExercise?.sets[address.setIndex];
+  const { set: nextSet, scope, weeklyIncrement } = edit;
+  const sourceRow = findExercise(weeks, address);
+  const previousSet = sourceRow?.sets[address.setIndex];
   if (!previousSet) return weeks;
 
-  const patch = createPatch(previousSet, nextSet);
-  const isKindUnchanged = previousSet.kind === nextSet.kind;
-  const patchRow = (row: PrescribedExercise, loadPatch: SetPatch = {}) =>
-    patchSets(row, (set, setIndex) => {
-      if (setIndex === address.setIndex && set.kind === previousSet.kind) {
-        return { ...patch, ...loadPatch, kind: nextSet.kind };
-      }
-      const isInScope =
-        scope !== 'set' && isKindUnchanged && set.kind === nextSet.kind;
-      return isInScope ? { ...patch, ...loadPatch } : {};
-    });
+  const patch = { ...createPatch(previousSet, edit), kind: nextSet.kind };
+  const isSingleSet = scope === 'set' || previousSet.kind !== nextSet.kind;
+  const isInScope = (set: PrescribedSet, setIndex: number) =>
+    set.kind === previousSet.kind &&
+    (!isSingleSet || setIndex === address.setIndex);
+  const patchRow = (row: PrescribedExercise) =>
+    patchSets(row, (set, setIndex) => (isInScope(set, setIndex) ? patch : {}));
   if (scope !== 'program') return editExercise(weeks, address, patchRow);
 
-  return mapShared(weeks, (days, weekIndex) => {
-    const offset = weeklyIncrement * (weekIndex - address.weekIndex);
-    const loadPatch = weeklyIncrement === 0 ? {} : offsetLoad(nextSet, offset);
-    return mapShared(days, (day) =>
+  // Each set progresses from its counterpart in the edited week.
+  const baseSets = patchRow(sourceRow).sets;
+  const progressRow = (row: PrescribedExercise, weekOffset: number) =>
+    patchSets(row, (set, setIndex) => {
+      if (!isInScope(set, setIndex)) return {};
+      if (weeklyIncrement === 0) return patch;
+      const counterpart = baseSets[setIndex];
+      const isComparable =
+        counterpart?.kind === nextSet.kind &&
+        (counterpart.pct1RM === null) === (nextSet.pct1RM === null);
+      const baseSet = isComparable ? counterpart : nextSet;
+      return { ...patch, ...offsetLoad(baseSet, weeklyIncrement * weekOffset) };
+    });
+  return mapShared(weeks, (days, weekIndex) =>
+    mapShared(days, (day) =>
       day.id === address.dayId
         ? mapExercises(day, (row) =>
-            row.id === address.rowId &&
-            row.exerciseId === sourceExercise.exerciseId
-              ? patchRow(row, loadPatch)
+            row.id === address.rowId && row.exerciseId === sourceRow.exerciseId
+              ? progressRow(row, weekIndex - address.weekIndex)
               : row
           )
         : day
-    );
-  });
+    )
+  );
 }
 
 /** Repeats the last set. */

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { StackHeader } from '../../../components/layout';
-import { AppText, IconButton, Touchable } from '../../../components/ui';
+import { AppText, IconButton, Row, Touchable } from '../../../components/ui';
 import { radii, sizes } from '../../../theme';
 import type { Program } from '../../../types/programs';
-import { joinDetails } from '../../../utils/programs/prescriptionText';
 import { getDraftKind } from '../../../utils/programs/programText';
 import type { BuilderSheet } from './builderSheet';
 import type { BuilderDocumentState } from './useBuilderDocument';
@@ -56,15 +55,26 @@ export function BuilderHeader({
         <AppText variant="heading" numberOfLines={1}>
           {title}
         </AppText>
-        <AppText variant="small" tone="secondary" numberOfLines={1}>
-          {joinDetails([program.clientName, status])}
-        </AppText>
+        <Row gap="none">
+          <AppText
+            variant="small"
+            tone="secondary"
+            numberOfLines={1}
+            style={styles.clientName}
+          >
+            {program.clientName}
+          </AppText>
+          <AppText variant="small" tone="secondary">
+            {program.clientName ? `\u00a0· ${status}` : status}
+          </AppText>
+        </Row>
       </Touchable>
     </StackHeader>
   );
 }
 
 const styles = StyleSheet.create({
+  clientName: { flexShrink: 1 },
   title: {
     minHeight: sizes.touchTarget,
     justifyContent: 'center',

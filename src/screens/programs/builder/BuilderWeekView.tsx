@@ -29,7 +29,12 @@ type BuilderWeekViewProps = {
 };
 
 function getRepeatState(weeks: BuilderWeek[], address: WeekAddress) {
-  if (address.isRepeated) return 'repeated';
+  if (address.isRepeated) {
+    const isUniform = weeks.every(
+      (_, index) => index === 0 || isRepeatOfFirstWeek(weeks, index)
+    );
+    return isUniform ? 'repeated' : 'partlyRepeated';
+  }
   return isRepeatOfFirstWeek(weeks, address.weekIndex) ? 'following' : 'single';
 }
 

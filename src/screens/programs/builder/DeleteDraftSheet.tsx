@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmationSheet } from '../../../components/ui';
 import { useDeleteProgramDraft } from '../../../hooks/queries/programs';
-import { getErrorMessage } from '../../../i18n/errorMessages';
 import { setBuilderDraft } from '../../../store/builderDraftStore';
 import type { Program } from '../../../types/programs';
 import { getDraftKind } from '../../../utils/programs/programText';
+import { MutationConfirmationSheet } from '../../clients/MutationConfirmationSheet';
 
 type DeleteDraftSheetProps = {
   isVisible: boolean;
@@ -28,21 +27,19 @@ export function DeleteDraftSheet({
   function leaveBuilder() {
     setBuilderDraft(program.id, null);
     onDeleted();
-    sheetProps.onClose();
     navigation.goBack();
   }
 
   return (
-    <ConfirmationSheet
+    <MutationConfirmationSheet
       {...sheetProps}
       isDestructive
       icon="trash"
       title={t(`programs.delete.${kind}.title`)}
       message={t(`programs.delete.${kind}.message`)}
       confirmLabel={t(`programs.delete.${kind}.action`)}
-      isLoading={deletion.isPending}
-      error={deletion.error && getErrorMessage(deletion.error)}
-      onConfirm={() => deletion.mutate(undefined, { onSuccess: leaveBuilder })}
+      mutation={deletion}
+      onSuccess={leaveBuilder}
     />
   );
 }

@@ -6,6 +6,7 @@ import { Button, Row, useSnackbar } from '../../../components/ui';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import type { Program } from '../../../types/programs';
 import { hasErrorCode } from '../../../utils/apiError';
+import { getCurrentWeekIndex } from '../../../utils/programs/programText';
 import { countTrainingDays } from '../../../utils/programs/publishReview';
 import { DraftRationaleCard } from '../../drafts/DraftRationaleCard';
 import { ProgramSkeleton } from '../prescription/ProgramSkeleton';
@@ -36,7 +37,7 @@ export function ProgramEditor({ program }: { program: Program }) {
 
   // A revision opens on the week that is being trained.
   const [selectedWeekIndex, setSelectedWeekIndex] = useState(
-    Math.max((program.currentWeek ?? 1) - 1, 0)
+    getCurrentWeekIndex(program)
   );
   const [isRepeatEnabled, setIsRepeatEnabled] = useState(true);
   const weekIndex = Math.min(selectedWeekIndex, weeks.length - 1);

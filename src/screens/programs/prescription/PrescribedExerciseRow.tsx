@@ -92,7 +92,7 @@ export function PrescribedExerciseRow({
           </Column>
         )}
       </Row>
-      <Row isWrapping style={styles.chips}>
+      <Row gap="sm" isWrapping>
         {sets.map((set, setIndex) => (
           <SetChip
             key={setIndex}
@@ -142,5 +142,4 @@ const styles = StyleSheet.create({
   },
   heading: { borderRadius: radii.control },
   menuButton: { marginRight: -spacing.sm },
-  chips: { columnGap: 6, rowGap: spacing.sm },
 });

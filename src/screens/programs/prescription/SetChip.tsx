@@ -77,7 +77,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: 9,
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.tag,
     backgroundColor: colors.raised,
   },

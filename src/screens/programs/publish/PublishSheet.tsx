@@ -7,6 +7,7 @@ import {
   BottomSheet,
   Button,
   FieldError,
+  FormTextField,
   useSnackbar,
   WeekdaySelector,
 } from '../../../components/ui';
@@ -16,6 +17,7 @@ import type { RootNavigation } from '../../../navigation/types';
 import type { Program } from '../../../types/programs';
 import { hasErrorCode } from '../../../utils/apiError';
 import { formatRelativeDate, getTodayIsoDate } from '../../../utils/dates';
+import { MAX_TITLE_LENGTH } from '../../../utils/programs/builderDocument';
 import {
   countTrainingDays,
   findFirstDueDate,
@@ -54,6 +56,7 @@ export function PublishSheet({
   const today = getTodayIsoDate();
   const { control, handleSubmit, formState } = useForm({
     defaultValues: {
+      title,
       startDate: program.startDate ?? today,
       weekdays: suggestWeekdays(dayCount, program.weekdays),
     },
@@ -67,7 +70,11 @@ export function PublishSheet({
   const audience = name ? 'client' : 'own';
   const action = program.revisionOfId ? 'revision' : audience;
 
-  const publish = handleSubmit(async (schedule) => {
+  const publish = handleSubmit(async ({ title: typedTitle, ...schedule }) => {
+    builder.edit((document) => ({
+      ...document,
+      title: typedTitle.trim() || title,
+    }));
     setErrorMessage(undefined);
     try {
       const version = await builder.save();
@@ -86,7 +93,6 @@ export function PublishSheet({
     <BottomSheet
       {...sheetProps}
       title={t(`programs.publish.title.${action}`)}
-      subtitle={title}
       footer={
         <>
           <FieldError message={errorMessage} />
@@ -98,6 +104,13 @@ export function PublishSheet({
         </>
       }
     >
+      <FormTextField
+        control={control}
+        name="title"
+        label={t('programs.details.name')}
+        maxLength={MAX_TITLE_LENGTH}
+        selectTextOnFocus
+      />
       <Controller
         control={control}
         name="startDate"

@@ -35,6 +35,7 @@ import {
   createSetFormValues,
 } from '../../../utils/programs/setForm';
 import { getSetLoadKg } from '../../../utils/programs/setLoads';
+import { DiscardChangesSheet } from '../../fields/DiscardChangesGuard';
 import { OneRepMaxSheet } from '../../library/OneRepMaxSheet';
 import type { EditSheetProps } from '../builder/builderSheet';
 import { LoadFields } from './LoadFields';
@@ -72,6 +73,7 @@ function SetForm({
 }: PrescribedSetSheetProps & { row: PrescribedExercise; set: PrescribedSet }) {
   const { t } = useTranslation();
   const [isOneRepMaxVisible, setIsOneRepMaxVisible] = useState(false);
+  const [isDiscardVisible, setIsDiscardVisible] = useState(false);
   const { unit } = lookup;
   const similarSets = listSetsOfSameKind(sets, address.setIndex);
   const form = useForm({
@@ -85,6 +87,8 @@ function SetForm({
     }),
   });
   const { control } = form;
+  const { dirtyFields } = form.formState;
+  const hasTypedText = dirtyFields.note || dirtyFields.tempo;
   const table = lookup.loads?.tablesByExerciseId.get(exerciseId);
 
   const apply = form.handleSubmit((values) => {
@@ -96,7 +100,7 @@ function SetForm({
   return (
     <BottomSheet
       isVisible={isVisible}
-      onClose={onClose}
+      onClose={hasTypedText ? () => setIsDiscardVisible(true) : onClose}
       title={getExerciseName(exerciseId, lookup)}
       subtitle={joinDetails([
         t('programs.set.position', {
@@ -186,6 +190,14 @@ function SetForm({
             }))}
           />
         )}
+      />
+      <DiscardChangesSheet
+        isVisible={isDiscardVisible}
+        onClose={() => setIsDiscardVisible(false)}
+        onDiscard={() => {
+          setIsDiscardVisible(false);
+          onClose();
+        }}
       />
       {athleteId && (
         <OneRepMaxSheet

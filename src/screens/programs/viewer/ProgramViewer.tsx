@@ -19,7 +19,10 @@ import { getErrorMessage } from '../../../i18n/errorMessages';
 import type { RootNavigation } from '../../../navigation/types';
 import type { Program } from '../../../types/programs';
 import { joinDetails } from '../../../utils/programs/prescriptionText';
-import { formatProgramPosition } from '../../../utils/programs/programText';
+import {
+  formatProgramPosition,
+  getCurrentWeekIndex,
+} from '../../../utils/programs/programText';
 import { MedicalDisclaimerGate } from '../../intake/MedicalDisclaimerGate';
 import { ProgramSkeleton } from '../prescription/ProgramSkeleton';
 import { ProgramWeekTabs } from '../prescription/ProgramWeekTabs';
@@ -30,10 +33,15 @@ import { ViewerWeek } from './ViewerWeek';
 
 type ProgramViewerProps = {
   program: Program;
+  initialDayId?: string;
   onRefresh: () => Promise<unknown>;
 };
 
-export function ProgramViewer({ program, onRefresh }: ProgramViewerProps) {
+export function ProgramViewer({
+  program,
+  initialDayId,
+  onRefresh,
+}: ProgramViewerProps) {
   const { t } = useTranslation();
   const navigation = useNavigation<RootNavigation>();
   const showSnackbar = useSnackbar();
@@ -47,7 +55,7 @@ export function ProgramViewer({ program, onRefresh }: ProgramViewerProps) {
   const revising = useReviseProgram(program.id);
   const { sheet, key, isVisible, open, close } = useSheetState<ViewerSheet>();
   const [selectedWeekIndex, setSelectedWeekIndex] = useState(
-    isPublished ? Math.max((program.currentWeek ?? 1) - 1, 0) : 0
+    isPublished ? getCurrentWeekIndex(program) : 0
   );
   const weekIndex = Math.min(selectedWeekIndex, program.weeks - 1);
   const isReadOnly =
@@ -130,6 +138,7 @@ export function ProgramViewer({ program, onRefresh }: ProgramViewerProps) {
                 key={weekIndex}
                 program={program}
                 weekIndex={weekIndex}
+                initialDayId={initialDayId}
                 workouts={workouts.data ?? []}
                 lookup={lookup}
               />

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet, ConfirmationSheet } from '../../../components/ui';
+import { ActionSheet } from '../../../components/ui';
 import { useArchiveProgram } from '../../../hooks/queries/programs';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
-import { getErrorMessage } from '../../../i18n/errorMessages';
 import type { RootNavigation } from '../../../navigation/types';
 import type { Program } from '../../../types/programs';
 import type { PrescriptionLookup } from '../../../utils/programs/setLoads';
+import { MutationConfirmationSheet } from '../../clients/MutationConfirmationSheet';
 import { CopyToClientSheet } from '../lists/CopyToClientSheet';
 import { useProgramCopying, useTemplateSaving } from '../useProgramCopying';
 import { ShareProgramSheet } from './ShareProgramSheet';
@@ -65,18 +65,14 @@ export function ViewerSheets({
       return <CopyToClientSheet {...sheetProps} program={program} />;
     case 'archive':
       return (
-        <ConfirmationSheet
+        <MutationConfirmationSheet
           {...sheetProps}
           isDestructive
           icon="archive"
           title={t('programs.archive.title')}
           message={t('programs.archive.message')}
           confirmLabel={t('programs.archive.action')}
-          isLoading={archiving.isPending}
-          error={archiving.error && getErrorMessage(archiving.error)}
-          onConfirm={() =>
-            archiving.mutate(undefined, { onSuccess: sheetProps.onClose })
-          }
+          mutation={archiving}
         />
       );
     case 'menu':

@@ -2,20 +2,23 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, EmptyState, Tag } from '../../../components/ui';
+import { Button, EmptyState } from '../../../components/ui';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { spacing } from '../../../theme';
 import type { Program, ProgramWorkout } from '../../../types/programs';
-import { formatRelativeDate, getTodayIsoDate } from '../../../utils/dates';
+import { getTodayIsoDate } from '../../../utils/dates';
+import { listTrainingDays } from '../../../utils/programs/programText';
 import type { PrescriptionLookup } from '../../../utils/programs/setLoads';
 import { useSessionStarter } from '../../session/useSessionStarter';
 import { ReadOnlyDayCard } from '../prescription/ReadOnlyDayCard';
 import { WeeklySetsCard } from '../prescription/WeeklySetsCard';
+import { WorkoutTag } from './WorkoutTag';
 
 type ViewerWeekProps = {
   program: Program;
   weekIndex: number;
+  initialDayId?: string;
   workouts: ProgramWorkout[];
   lookup: PrescriptionLookup;
 };
@@ -23,6 +26,7 @@ type ViewerWeekProps = {
 export function ViewerWeek({
   program,
   weekIndex,
+  initialDayId,
   workouts,
   lookup,
 }: ViewerWeekProps) {
@@ -36,24 +40,13 @@ export function ViewerWeek({
     isAthlete || program.canEdit ? (program.athleteId ?? undefined) : undefined;
   const week = weekIndex + 1;
   const today = getTodayIsoDate();
-  const days = program.days.filter(
-    (day) => day.week === week && day.exercises.length > 0
-  );
+  const days = listTrainingDays(program, week);
   const weekWorkouts = workouts.filter((workout) => workout.week === week);
   const nextWorkout = weekWorkouts.find(
     ({ finishedSessionId, dueDate }) => !finishedSessionId && dueDate >= today
   );
 
-  function renderBadge({ finishedSessionId, dueDate }: ProgramWorkout) {
-    return finishedSessionId ? (
-      <Tag tone="success" icon="checkmark" label={t('programs.viewer.done')} />
-    ) : (
-      <Tag
-        tone={dueDate === today ? 'accent' : 'neutral'}
-        label={formatRelativeDate(dueDate)}
-      />
-    );
-  }
+  const expandedDayId = initialDayId ?? nextWorkout?.dayId ?? days[0]?.id;
 
   function renderAction({ id, finishedSessionId }: ProgramWorkout) {
     if (finishedSessionId) {
@@ -107,13 +100,11 @@ export function ViewerWeek({
             day={day}
             dayIndex={dayIndex}
             lookup={lookup}
-            isInitiallyExpanded={
-              nextWorkout ? workout === nextWorkout : dayIndex === 0
-            }
+            isInitiallyExpanded={day.id === expandedDayId}
             onOpenExercise={(exerciseId) =>
               navigation.navigate('ExerciseOverview', { exerciseId, userId })
             }
-            badge={workout && renderBadge(workout)}
+            badge={workout && <WorkoutTag workout={workout} />}
             footer={workout && renderAction(workout)}
           />
         );
