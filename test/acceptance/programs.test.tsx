@@ -17,7 +17,7 @@ const FIRST_SQUAT_SET = /^Back squat, set 1/;
 
 async function openOwnDraft() {
   await pressControl('Plans', 'tab');
-  await pressControl(/^Strength base/);
+  await pressControl(/Strength base/);
   await screen.findByRole('button', { name: FIRST_SQUAT_SET });
 }
 
