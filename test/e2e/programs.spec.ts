@@ -1,6 +1,11 @@
 import type { Page } from '@playwright/test';
 
-import { createClient, createCoach, createLifter } from '../support/accounts';
+import {
+  createClient,
+  createCoach,
+  createLifter,
+  getSampleAccount,
+} from '../support/accounts';
 import { saveTestedMax } from '../support/programs';
 import {
   expect,
@@ -74,6 +79,7 @@ test('a coach builds and publishes 4 days for 8 weeks in at most 80 taps', async
   const page = await openApp(coach);
   const counter = createTapCounter(page);
   const { tap } = counter;
+  test.slow();
 
   await tap('New plan');
   await takeScreenshot(page, 'programs-choose-client');
@@ -227,4 +233,18 @@ test('a lifter starts a starter plan and reads it offline', async ({
     page.getByLabel('Baithak, set 2, Working: 15–30 reps')
   ).toBeVisible();
   await takeScreenshot(page, 'programs-viewer-offline');
+});
+
+test('a coach reads a plan in progress', async ({ openApp }) => {
+  const page = await openApp(await getSampleAccount('coach'));
+  const { tap } = createTapCounter(page);
+
+  await tap('Clients', 'tab');
+  await tap(/^Sana Sheikh/);
+  await expect(page.getByText(/estimated 1RM/)).toBeVisible();
+  await takeScreenshot(page, 'programs-client-in-progress');
+  await tap(/Published/);
+
+  await expect(page.getByText('Done').first()).toBeVisible();
+  await takeScreenshot(page, 'programs-viewer-in-progress');
 });

@@ -16,6 +16,7 @@ import { useProgramList } from '../../hooks/queries/programs';
 import { radii } from '../../theme';
 import type { ProgramSummary } from '../../types/programs';
 import { isProgramComplete } from '../../utils/programs/programText';
+import { FeaturedLiftTrend } from './lists/FeaturedLiftTrend';
 import { ProgramProgress } from './lists/ProgramProgress';
 import { DraftProgramRows, PastProgramRows } from './lists/ProgramRows';
 
@@ -64,6 +65,7 @@ export function ClientProgramsTab({ clientId }: { clientId: string }) {
 function PublishedProgramCard({ program }: { program: ProgramSummary }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { athleteId, featuredExerciseId } = program;
 
   return (
     <Card
@@ -84,6 +86,9 @@ function PublishedProgramCard({ program }: { program: ProgramSummary }) {
         )}
       </Row>
       <ProgramProgress program={program} />
+      {athleteId && featuredExerciseId && (
+        <FeaturedLiftTrend userId={athleteId} exerciseId={featuredExerciseId} />
+      )}
     </Card>
   );
 }
