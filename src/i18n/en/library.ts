@@ -45,7 +45,7 @@ export const library = {
     noHistoryTitle: 'Not logged yet',
     noHistoryMessage: 'Finished workouts with this exercise appear here.',
     record: 'Record',
-    showOlder: 'Show older',
+    ratedSet: '{{values}} · RPE {{rpe}}',
     warmUpCount_one: '{{count}} warm-up set',
     warmUpCount_other: '{{count}} warm-up sets',
     options: 'Exercise options',

@@ -1,22 +1,18 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { QueryState, Screen, StackHeader } from '../../components/layout';
-import { Banner, EmptyState, SkeletonBlock } from '../../components/ui';
+import { EmptyState, SkeletonBlock } from '../../components/ui';
 import { useExerciseLibrary } from '../../hooks/queries/exercises';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import type { RootScreenProps } from '../../navigation/types';
-import { ExerciseTrendCard } from '../progress/ExerciseTrendCard';
 import { CustomExerciseMenu } from './overview/CustomExerciseMenu';
-import { ExerciseGuide } from './overview/ExerciseGuide';
-import { OneRepMaxSection } from './overview/OneRepMaxSection';
+import { ExerciseOverviewList } from './overview/ExerciseOverviewList';
 
 export function ExerciseOverviewScreen({
   route,
   navigation,
 }: RootScreenProps<'ExerciseOverview'>) {
   const { t } = useTranslation();
-  const queryClient = useQueryClient();
   const currentUserId = useCurrentUser().id;
   const { exerciseId, userId = currentUserId } = route.params;
   const libraryQuery = useExerciseLibrary();
@@ -25,7 +21,7 @@ export function ExerciseOverviewScreen({
 
   return (
     <Screen
-      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+      isScrollable={false}
       header={
         <StackHeader
           onBack={navigation.goBack}
@@ -58,16 +54,11 @@ export function ExerciseOverviewScreen({
       >
         {() =>
           exercise ? (
-            <>
-              {isOwned && !exercise.isSelectable && (
-                <Banner tone="neutral" title={t('library.overview.deleted')} />
-              )}
-              <ExerciseGuide exercise={exercise} />
-              {exercise.loadType === 'weight' && (
-                <OneRepMaxSection userId={userId} exerciseId={exerciseId} />
-              )}
-              <ExerciseTrendCard userId={userId} exerciseId={exerciseId} />
-            </>
+            <ExerciseOverviewList
+              exercise={exercise}
+              userId={userId}
+              isDeleted={isOwned && !exercise.isSelectable}
+            />
           ) : (
             <EmptyState
               title={t('library.overview.missingTitle')}

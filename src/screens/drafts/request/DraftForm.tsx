@@ -14,9 +14,8 @@ import {
 } from '../../../components/ui';
 import { useIntake } from '../../../hooks/queries/intake';
 import { MAX_NOTE_LENGTH } from '../../../schemas/clients';
+import { MAX_WEEK_COUNT } from '../../../utils/programs/builderDocument';
 import type { DraftFormValues } from './useDraftRequest';
-
-const MAX_WEEK_COUNT = 16;
 
 function IntakeSummary({ userId, name }: { userId: string; name: string }) {
   const { t } = useTranslation();

@@ -1,4 +1,3 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -13,11 +12,11 @@ import {
   SectionLabel,
 } from '../../../components/ui';
 import { DRAFT_TIMEOUT_MS } from '../../../hooks/queries/drafts';
+import { useClockValue } from '../../../hooks/useClockValue';
 import { spacing } from '../../../theme';
 import { formatTimer } from '../../../utils/durations';
 
 const USUAL_DURATION_MS = 30_000;
-const TICK_INTERVAL_MS = 500;
 const CHECKS = [
   { key: 'pool', icon: 'shield-checkmark' },
   { key: 'volume', icon: 'time' },
@@ -29,13 +28,10 @@ type DraftProgressProps = { name: string; startedAtMs: number };
 /** The model reports no progress, so the bar shows only the time used of the limit. */
 export function DraftProgress({ name, startedAtMs }: DraftProgressProps) {
   const { t } = useTranslation();
-  const [nowMs, setNowMs] = useState(Date.now);
-  const elapsedMs = Math.min(nowMs - startedAtMs, DRAFT_TIMEOUT_MS);
-
-  useEffect(() => {
-    const interval = setInterval(() => setNowMs(Date.now()), TICK_INTERVAL_MS);
-    return () => clearInterval(interval);
-  }, []);
+  const elapsedSeconds = useClockValue((nowMs) =>
+    Math.floor((nowMs - startedAtMs) / 1000)
+  );
+  const elapsedMs = Math.min(elapsedSeconds * 1000, DRAFT_TIMEOUT_MS);
 
   return (
     <>
