@@ -115,7 +115,7 @@ test('a lifter enters a 1RM, removes it and undoes that', async ({
 }) => {
   const page = await openApp(await createLifter());
   await page.getByRole('tab', { name: 'Profile' }).click();
-  await getButton(page, /^1RMs/).click();
+  await getButton(page, /^One-rep maxes/).click();
   await takeScreenshot(page, 'one-rep-max-empty');
   await getButton(page, 'Add a 1RM').click();
   await page.getByRole('searchbox').fill('rdl');
