@@ -107,7 +107,7 @@ class StandInDraftModel:
 
 
 def _select_week(split: Split, brief: DraftBrief) -> dict[str, list[PoolExercise]]:
-    """Fill each muscle slot with the exercise used least so far, preferring equipment."""
+    """Fill each muscle slot with the exercise used least so far, preferring a 1RM, then equipment."""
     max_exercise_count = max(MIN_EXERCISE_COUNT, brief.session_minutes // MINUTES_PER_EXERCISE)
     lifts = [
         exercise
@@ -125,15 +125,19 @@ def _select_week(split: Split, brief: DraftBrief) -> dict[str, list[PoolExercise
                 lift for lift in lifts if lift.primary_muscle is muscle and lift not in selection
             ]
             if candidates and len(selection) < limit:
-                selection.append(min(candidates, key=lambda lift: _rank_lift(lift, use_counts)))
+                selection.append(min(candidates, key=lambda lift: _rank_lift(lift, use_counts, brief)))
                 use_counts[selection[-1].id] += 1
-        exercises_by_title[title] = selection
+        exercises_by_title[title] = sorted(selection, key=_is_accessory)
     return exercises_by_title
 
 
-def _rank_lift(lift: PoolExercise, use_counts: Counter[str]) -> tuple[int, bool]:
+def _rank_lift(lift: PoolExercise, use_counts: Counter[str], brief: DraftBrief) -> tuple[int, ...]:
     is_unloaded = lift.equipment is Equipment.BODYWEIGHT and lift.primary_muscle in MAJOR_MUSCLES
-    return use_counts[lift.id], is_unloaded
+    return use_counts[lift.id], lift.id not in brief.one_rep_max_exercise_ids, is_unloaded
+
+
+def _is_accessory(exercise: PoolExercise) -> bool:
+    return exercise.movement_pattern in (MovementPattern.ISOLATION, MovementPattern.CORE)
 
 
 def _allocate_sets(
@@ -154,9 +158,8 @@ def _allocate_sets(
 def _build_row(exercise: PoolExercise, set_count: int, goal: Goal) -> dict[str, object]:
     is_weighted = exercise.load_type is LoadType.WEIGHT
     is_timed = exercise.load_type is LoadType.TIMED
-    is_accessory = exercise.movement_pattern in (MovementPattern.ISOLATION, MovementPattern.CORE)
     main_scheme = MAIN_SCHEMES_BY_GOAL[goal if is_weighted else Goal.MAINTAIN]
-    scheme = ACCESSORY_SCHEME if is_accessory else main_scheme
+    scheme = ACCESSORY_SCHEME if _is_accessory(exercise) else main_scheme
     return {
         "exerciseId": exercise.id,
         "sets": set_count,

@@ -48,7 +48,7 @@ export function RationaleDetails({ rationale }: { rationale: DraftRationale }) {
       <AppText variant="small" tone="muted">
         {t('drafts.rationale.volumeHint')}
       </AppText>
-      <Column gap="none">
+      <Column gap="xs">
         <SectionLabel
           title={t(
             rationale.isDraft

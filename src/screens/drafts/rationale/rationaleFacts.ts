@@ -102,7 +102,7 @@ export function listNotes(
       tone: 'neutral',
       title: i18n.t('drafts.rationale.lighterTitle', {
         count: lighterWeeks.length,
-        weeks: lighterWeeks.join(', '),
+        lastWeek: lighterWeeks.at(-1), earlierWeeks: lighterWeeks.slice(0, -1).join(', '),
       }),
       message: i18n.t('drafts.rationale.lighter'),
     });
