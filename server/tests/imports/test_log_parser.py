@@ -26,6 +26,8 @@ def parse_content(content, **options):
         CLEAN_FILE.replace(";", ","),
         CLEAN_FILE.replace(";", "\t"),
         CLEAN_FILE.replace("62.5", "62,5"),
+        CLEAN_FILE.replace("62.5", "6.25E+01"),
+        CLEAN_FILE.replace("62.5", "६२.५"),
         CLEAN_FILE.replace("\n", "\n;;;;\n\n"),
         CLEAN_FILE.replace("\n", ";;\n"),
         "My workouts;;;;\n\n" + CLEAN_FILE,

@@ -10,7 +10,7 @@ from kasrat.domain.log_files.errors import RowError, SkipReason
 from kasrat.domain.log_files.table import Row
 from kasrat.domain.units import convert_to_kg, round_half_up
 
-DECIMAL_PATTERN = re.compile(r"-?\d{0,12}[.,]?\d{1,20}", re.ASCII)
+DECIMAL_PATTERN = re.compile(r"-?\d{0,12}[.,]?\d{1,20}([eE][+-]?0?\d)?")
 GROUPED_INTEGER_PATTERN = re.compile(r"[1-9]\d{0,2}[,.\s]\d{3}")
 CLOCK_PATTERN = re.compile(r"(?:(\d{1,3}):)?(\d{1,3}):(\d\d)")
 SPELLED_DURATION_PATTERN = re.compile(

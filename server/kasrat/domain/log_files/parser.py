@@ -1,5 +1,6 @@
 """Turns a log file into workouts. Rows are grouped by start time and never deduplicated."""
 
+import unicodedata
 from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 
@@ -116,7 +117,7 @@ class LogBuilder:
 
 
 def read_exercise(row: Row) -> ParsedExercise:
-    name = " ".join(row.get_text(Column.EXERCISE).split())
+    name = " ".join(unicodedata.normalize("NFC", row.get_text(Column.EXERCISE)).split())
     if not name:
         raise cells.build_row_error(SkipReason.MISSING_VALUE, row, Column.EXERCISE)
     return ParsedExercise(
