@@ -36,7 +36,6 @@ def save_intake(viewer: User, user_id: UUID, request: IntakeRequest) -> IntakeRe
 
     if client:
         emit_change(client.coach_id, ["clients", "activity", "intake"])
-    if not is_first_intake:
         enqueue_job("recheck_health", str(athlete.id))
     return IntakeResponse.model_validate(intake)
 
