@@ -7,6 +7,7 @@ import {
   discardLiveSession,
   openLiveSession,
 } from '../../store/liveSessionActions';
+import { selectSessionsInProgress, useLiveSessionStore } from '../../store/liveSessionStore';
 import { flushSetQueue } from '../../store/setQueueUpload';
 import { hasErrorCode } from '../../utils/apiError';
 import { useCurrentUser } from '../useCurrentUser';
@@ -25,6 +26,11 @@ export function useStartSession() {
       if (body.replaceOpenSession) await flushSetQueue();
       const session = await api.post('/sessions/start', { body });
       await openLiveSession(ownerId, session);
+      // An athlete has one session in progress, so any other has ended on the server.
+      const endedSession = selectSessionsInProgress(useLiveSessionStore.getState()).find(
+        ({ id, userId }) => userId === session.userId && id !== session.id
+      );
+      if (endedSession) await closeLiveSession(ownerId, endedSession.id);
       return session;
     },
     onSuccess(_session, { replaceOpenSession }) {

@@ -32,6 +32,7 @@ export const session = {
     thisWeek: 'This week',
     weekProgress_one: '{{trained}} of {{count}} day',
     weekProgress_other: '{{trained}} of {{count}} days',
+    weekExceeded: '{{trained}} days',
     dayStatus: {
       trained: '{{day}}: trained',
       planned: '{{day}}: workout planned',
@@ -222,8 +223,7 @@ export const session = {
     minutes: 'min',
     sets: 'Sets',
     volume: 'Volume ({{unit}})',
-    week_one: '{{trained}} of {{count}} day this week',
-    week_other: '{{trained}} of {{count}} days this week',
+    week: '{{progress}} this week',
     streakMet: 'That makes a {{weeks}}-week streak.',
     streakAhead_one: 'One more makes it a {{weeks}}-week streak.',
     streakAhead_other: '{{count}} more make it a {{weeks}}-week streak.',

@@ -13,6 +13,7 @@ import {
 import type { Schemas } from '../../services/api/types';
 import { colors, radii } from '../../theme';
 import { formatWeekday, parseDate } from '../../utils/dates';
+import { formatWeekProgress } from '../../utils/session/sessionText';
 
 type WeekCardProps = { today: Schemas['TodayResponse']; currentDate: string };
 
@@ -26,10 +27,7 @@ export function WeekCard({
     <Card>
       <SectionHeading
         title={t('session.today.thisWeek')}
-        detail={t('session.today.weekProgress', {
-          trained: streak.trainedDayCount,
-          count: streak.plannedDayCount,
-        })}
+        detail={formatWeekProgress(streak)}
       />
       <Row gap="none" justify="space-between">
         {weekDays.map(({ localDate, isPlanned, isTrained }) => {

@@ -150,3 +150,8 @@ export function formatShareText(
   const heading = `${formatSessionTitle(session.title)} · ${formatLongDate(session.localDate)}`;
   return [heading, '', ...lines, '', i18n.t('session.share.footer')].join('\n');
 }
+
+/** "2 of 4 days", or "5 days" once the plan is exceeded. */
+export function formatWeekProgress({ trainedDayCount: trained, plannedDayCount: count }: Schemas['StreakResponse']): string {
+  return trained > count ? i18n.t('session.today.weekExceeded', { trained }) : i18n.t('session.today.weekProgress', { trained, count });
+}

@@ -35,8 +35,9 @@ function getLatestLogTime(group: SessionEntry[]): number {
   return Math.max(0, ...times);
 }
 
-/** Returns the set to do next, starting from the exercise that was logged last. */
+/** Returns the set that is counting down, else the next one after the exercise that was logged last. */
 export function findNextRow(session: LiveSession) {
+  if (session.timer?.rowId) return findRow(session, session.timer.rowId);
   const groups = groupEntries(session.entries);
   const logTimes = groups.map(getLatestLogTime);
   const startIndex = Math.max(0, logTimes.indexOf(Math.max(...logTimes)));

@@ -12,7 +12,7 @@ import {
 import { useSessionControls } from './liveSessionContext';
 
 /** The button both logs and undoes, so the second tap of a double tap is ignored. */
-const DOUBLE_TAP_INTERVAL_MS = 600;
+export const DOUBLE_TAP_INTERVAL_MS = 600;
 
 export type SetStatus = 'open' | 'timed' | 'logged' | 'queued' | 'rejected';
 

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconBadge, ListRow, RowGroup } from '../../../components/ui';
 import type { Schemas } from '../../../services/api/types';
+import { formatWeekProgress } from '../../../utils/session/sessionText';
 
 export function StreakProgressRow({
   streak,
@@ -16,10 +17,7 @@ export function StreakProgressRow({
     <RowGroup>
       <ListRow
         leading={<IconBadge icon="flame" tone="warning" />}
-        title={t('session.summary.week', {
-          trained: trainedDayCount,
-          count: plannedDayCount,
-        })}
+        title={t('session.summary.week', { progress: formatWeekProgress(streak) })}
         subtitle={
           isCurrentWeekMet
             ? t('session.summary.streakMet', { weeks: weekCount })
