@@ -8,11 +8,18 @@ import type { AddressInfo } from 'node:net';
 import { text } from 'node:stream/consumers';
 
 import { accountRoutes, signIn } from './accountRoutes';
+import { clientRoutes } from './clientRoutes';
+import { planRoutes } from './planRoutes';
 import { HttpError, type Route } from './route';
 import { sessionRoutes } from './sessionRoutes';
 import { createState } from './state';
 
-const ROUTES = [...accountRoutes, ...sessionRoutes];
+const ROUTES = [
+  ...accountRoutes,
+  ...clientRoutes,
+  ...planRoutes,
+  ...sessionRoutes,
+];
 
 /** `stall` never answers. `drop_response` handles the request and then closes the connection. */
 export type Fault =

@@ -5,7 +5,7 @@ import { useAuthStore } from './authStore';
 import { useLiveSessionStore } from './liveSessionStore';
 import { useSetQueueStore } from './setQueueStore';
 
-type WorkoutLog = { sessions: LiveSession[]; queue: QueuedSet[] };
+type StoredLog = { sessions: LiveSession[]; queue: QueuedSet[] };
 
 let lastTransaction: Promise<unknown> = Promise.resolve();
 
@@ -60,7 +60,7 @@ export function unloadWorkoutLog(): Promise<void> {
  */
 export function commitWorkoutLog(
   ownerId: string | undefined,
-  update: (log: WorkoutLog) => WorkoutLog
+  update: (log: StoredLog) => StoredLog
 ): Promise<void> {
   return runTransaction(async () => {
     if (!ownerId) return;

@@ -89,6 +89,24 @@ test('a first unplanned set of a known exercise takes 3 taps from launch', async
   );
 });
 
+test('a first unplanned set of a new exercise takes 4 taps and its weight', async () => {
+  const account = await createLifter();
+  await launchApp({ account });
+
+  for (const name of [
+    'Start session',
+    /^Bench press/,
+    'Log Bench press, Set 1',
+  ])
+    await pressControl(name);
+  await enterText('Weight (kg)', '40');
+  await pressControl('Log set');
+
+  await waitFor(async () =>
+    expect(await listOpenSessionSets(account)).toMatchObject([{ weightKg: 40 }])
+  );
+});
+
 test('135 lb stays 135 lb after ten unit changes, and repeating it is no record', async () => {
   const account = await createLifter();
   await logPastSession(account, [{ ...BENCH_SET, weightKg: 61.235, reps: 8 }]);

@@ -1,22 +1,80 @@
 import type { Page } from '@playwright/test';
 
-import { buildPrescribedExercise, buildPrescribedSet } from '../../dev/stand-in-server/sampleWorkout';
-import { createClient, createCoach, createLifter, getSampleAccount } from '../support/accounts';
-import { listOpenSessionSets, logPastSession, publishWorkout } from '../support/workouts';
-import { expect, failRequests, holdRequests, setOffline, takeScreenshot, test } from './support/app';
+import {
+  buildPrescribedExercise,
+  buildPrescribedSet,
+} from '../../dev/stand-in-server/sampleWorkout';
+import {
+  createClient,
+  createCoach,
+  createLifter,
+  getSampleAccount,
+} from '../support/accounts';
+import {
+  listOpenSessionSets,
+  logPastSession,
+  publishWorkout,
+} from '../support/workouts';
+import {
+  expect,
+  failRequests,
+  holdRequests,
+  setOffline,
+  takeScreenshot,
+  test,
+} from './support/app';
 
-const BENCH_SET = buildPrescribedSet({ tempo: '3-1-1-0', note: 'Pause on the chest, and keep your feet flat.' });
+const BENCH_SET = buildPrescribedSet({
+  tempo: '3-1-1-0',
+  note: 'Pause on the chest, and keep your feet flat.',
+});
 const BENCH = buildPrescribedExercise('bench-press', BENCH_SET);
 const PUSH_DAY = [
-  { ...BENCH, sets: [buildPrescribedSet({ kind: 'warm_up', loadKg: 40, restSec: 60 }), ...BENCH.sets] },
-  { ...buildPrescribedExercise('overhead-press', buildPrescribedSet({ loadKg: 35 }), 2), isSupersetWithNext: true },
-  buildPrescribedExercise('assisted-pull-up', buildPrescribedSet({ loadKg: 20 }), 2),
-  buildPrescribedExercise('plank', buildPrescribedSet({ type: 'timed', repRange: null, seconds: 45 }), 1),
+  {
+    ...BENCH,
+    sets: [
+      buildPrescribedSet({ kind: 'warm_up', loadKg: 40, restSec: 60 }),
+      ...BENCH.sets,
+    ],
+  },
+  {
+    ...buildPrescribedExercise(
+      'overhead-press',
+      buildPrescribedSet({ loadKg: 35 }),
+      2
+    ),
+    isSupersetWithNext: true,
+  },
+  buildPrescribedExercise(
+    'assisted-pull-up',
+    buildPrescribedSet({ loadKg: 20 }),
+    2
+  ),
+  buildPrescribedExercise(
+    'plank',
+    buildPrescribedSet({ type: 'timed', repRange: null, seconds: 45 }),
+    1
+  ),
 ];
 const LAST_SETS = [
-  { exerciseId: 'bench-press', weightKg: 40, reps: 8, kind: 'warm_up' as const },
-  ...Array.from({ length: 3 }, () => ({ exerciseId: 'bench-press', weightKg: 60, reps: 10, rpe: 8 })),
-  ...[9, 8].map((reps) => ({ exerciseId: 'overhead-press', weightKg: 35, reps, exercisePosition: 1 })),
+  {
+    exerciseId: 'bench-press',
+    weightKg: 40,
+    reps: 8,
+    kind: 'warm_up' as const,
+  },
+  ...Array.from({ length: 3 }, () => ({
+    exerciseId: 'bench-press',
+    weightKg: 60,
+    reps: 10,
+    rpe: 8,
+  })),
+  ...[9, 8].map((reps) => ({
+    exerciseId: 'overhead-press',
+    weightKg: 35,
+    reps,
+    exercisePosition: 1,
+  })),
 ];
 
 function getButton(page: Page, name: string | RegExp) {
@@ -27,7 +85,9 @@ async function pressButtons(page: Page, ...names: (string | RegExp)[]) {
   for (const name of names) await getButton(page, name).click();
 }
 
-test('a client trains through a loss of signal, and the coach replies', async ({ openApp }) => {
+test('a client trains through a loss of signal, and the coach replies', async ({
+  openApp,
+}) => {
   const coach = await createCoach();
   const client = await createClient(coach, { displayName: 'Kabir Singh' });
   await logPastSession(client, LAST_SETS);
@@ -36,7 +96,12 @@ test('a client trains through a loss of signal, and the coach replies', async ({
 
   await expect(getButton(page, 'Start session')).toBeVisible();
   await takeScreenshot(page, 'session-today');
-  await pressButtons(page, 'Start session', 'Log Bench press, Warm-up set', 'Log Bench press, Set 1');
+  await pressButtons(
+    page,
+    'Start session',
+    'Log Bench press, Warm-up set',
+    'Log Bench press, Set 1'
+  );
   await expect(page.getByText('20 + 1.25 each side')).toBeVisible();
   await takeScreenshot(page, 'session-live');
 
@@ -66,18 +131,26 @@ test('a client trains through a loss of signal, and the coach replies', async ({
   await pressButtons(page, 'Finish workout');
   await expect(page.getByText('Heaviest: 62.5 kg × 8')).toBeVisible();
   await takeScreenshot(page, 'session-summary');
-  await page.getByLabel('Note', { exact: true }).fill('Shoulder felt fine today.');
+  await page
+    .getByLabel('Note', { exact: true })
+    .fill('Shoulder felt fine today.');
   await pressButtons(page, 'Done');
   await expect(page.getByText('Done for today')).toBeVisible();
 
   const coachPage = await openApp(coach);
-  await coachPage.getByRole('button', { name: /Shoulder felt fine today/ }).click();
+  await coachPage
+    .getByRole('button', { name: /Shoulder felt fine today/ })
+    .click();
   await pressButtons(coachPage, /Reply to Kabir/);
-  await coachPage.getByRole('textbox', { name: 'Reply' }).fill('Great pressing. Go up next week.');
+  await coachPage
+    .getByRole('textbox', { name: 'Reply' })
+    .fill('Great pressing. Go up next week.');
   await pressButtons(coachPage, 'Save');
   await expect(getButton(coachPage, 'Edit reply')).toBeVisible();
   await takeScreenshot(coachPage, 'session-detail');
-  await expect(page.getByText('“Great pressing. Go up next week.”')).toBeVisible();
+  await expect(
+    page.getByText('“Great pressing. Go up next week.”')
+  ).toBeVisible();
   await takeScreenshot(page, 'session-today-done');
 });
 
@@ -85,22 +158,39 @@ test('a coach logs for two clients in person', async ({ openApp }) => {
   const coach = await createCoach();
   const clients = [
     await createClient(coach, { displayName: 'Priya Nair' }),
-    await createClient(coach, { displayName: 'Venkatanarasimharajuvaripeta Subramaniam' }),
+    await createClient(coach, {
+      displayName: 'Venkatanarasimharajuvaripeta Subramaniam',
+    }),
   ];
-  for (const { clientId } of clients) await publishWorkout(coach, PUSH_DAY, { clientId });
-  await coach.api.post('/sessions/start', { body: { userId: clients[0]?.user.id } });
+  for (const { clientId } of clients)
+    await publishWorkout(coach, PUSH_DAY, { clientId });
+  await coach.api.post('/sessions/start', {
+    body: { userId: clients[0]?.user.id },
+  });
   const page = await openApp(coach);
 
   await pressButtons(page, 'Resume Priya Nair');
-  await page.getByRole('searchbox', { name: 'Search exercises' }).or(page.getByRole('textbox', { name: 'Search exercises' })).fill('push-up');
-  await pressButtons(page, 'Push-up', 'Log Push-up, Set 1', 'Add a client', /Venkata/);
+  await page
+    .getByRole('searchbox', { name: 'Search exercises' })
+    .or(page.getByRole('textbox', { name: 'Search exercises' }))
+    .fill('push-up');
+  await pressButtons(
+    page,
+    'Push-up',
+    'Log Push-up, Set 1',
+    'Add a client',
+    /Venkata/
+  );
   await takeScreenshot(page, 'session-workout-chooser');
   await pressButtons(page, /Week 1/, 'Log Bench press, Warm-up set');
   await takeScreenshot(page, 'session-in-person');
   await page.getByRole('tab', { name: 'Priya Nair' }).click();
   await pressButtons(page, 'Log Push-up, Set 2');
 
-  const countSets = () => Promise.all(clients.map(async (client) => (await listOpenSessionSets(client)).length));
+  const countSets = () =>
+    Promise.all(
+      clients.map(async (client) => (await listOpenSessionSets(client)).length)
+    );
   await expect.poll(countSets).toEqual([2, 1]);
 });
 
@@ -119,12 +209,21 @@ test('a lifter logs a past workout and deletes it', async ({ openApp }) => {
   await takeScreenshot(page, 'session-past-sheet');
   await pressButtons(page, 'Add the sets', 'Log Overhead press, Set 1');
   await takeScreenshot(page, 'session-correction');
-  await pressButtons(page, 'Done', /^Push A, .*1 set/, 'Workout options', 'Delete workout', 'Delete');
+  await pressButtons(
+    page,
+    'Done',
+    /^Push A, .*1 set/,
+    'Workout options',
+    'Delete workout',
+    'Delete'
+  );
 
   await expect(page.getByText('No workouts yet')).toBeVisible();
 });
 
-test('Today loads, fails, recovers and leads to the history', async ({ openApp }) => {
+test('Today loads, fails, recovers and leads to the history', async ({
+  openApp,
+}) => {
   let releaseRequests = () => {};
   let endFailure = async () => {};
   const page = await openApp(await getSampleAccount('client'), {
@@ -145,6 +244,8 @@ test('Today loads, fails, recovers and leads to the history', async ({ openApp }
   await takeScreenshot(page, 'session-today-sample');
   await pressButtons(page, /Workout history/);
 
-  await expect(page.getByRole('button', { name: /\d+ sets/ }).first()).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /\d+ sets/ }).first()
+  ).toBeVisible();
   await takeScreenshot(page, 'session-history');
 });

@@ -222,7 +222,7 @@ describe('under any interleaving of edits and failures', () => {
   });
   type Step = { command: (typeof COMMANDS)[number]; value: number };
 
-  const summarizeSets = (sets: LoggedSet[]) =>
+  const indexSetValues = (sets: LoggedSet[]) =>
     Object.fromEntries(
       sets.map(({ id, weightKg, exercisePosition, setPosition }) => [
         id,
@@ -302,8 +302,8 @@ describe('under any interleaving of edits and failures', () => {
         await flushSetQueue();
 
         expect(lastSeenSets).toHaveLength(loggedRowIds.size);
-        expect(summarizeSets(listServerSets(sessionId))).toEqual(
-          summarizeSets(lastSeenSets)
+        expect(indexSetValues(listServerSets(sessionId))).toEqual(
+          indexSetValues(lastSeenSets)
         );
       }
     );

@@ -7,7 +7,10 @@ import {
   discardLiveSession,
   openLiveSession,
 } from '../../store/liveSessionActions';
-import { selectSessionsInProgress, useLiveSessionStore } from '../../store/liveSessionStore';
+import {
+  selectSessionsInProgress,
+  useLiveSessionStore,
+} from '../../store/liveSessionStore';
 import { flushSetQueue } from '../../store/setQueueUpload';
 import { hasErrorCode } from '../../utils/apiError';
 import { useCurrentUser } from '../useCurrentUser';
@@ -27,7 +30,9 @@ export function useStartSession() {
       const session = await api.post('/sessions/start', { body });
       await openLiveSession(ownerId, session);
       // An athlete has one session in progress, so any other has ended on the server.
-      const endedSession = selectSessionsInProgress(useLiveSessionStore.getState()).find(
+      const endedSession = selectSessionsInProgress(
+        useLiveSessionStore.getState()
+      ).find(
         ({ id, userId }) => userId === session.userId && id !== session.id
       );
       if (endedSession) await closeLiveSession(ownerId, endedSession.id);

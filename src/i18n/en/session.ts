@@ -251,7 +251,7 @@ export const session = {
     edit: 'Edit sets',
     delete: 'Delete workout',
     deleteTitle: 'Delete this workout?',
-    deleteMessage:
+    deleteWarning:
       'Its sets and any records they set will be removed for good.',
     deleted: 'Workout deleted',
     loggedByCoach: 'Logged by coach',

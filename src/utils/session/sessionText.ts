@@ -152,6 +152,11 @@ export function formatShareText(
 }
 
 /** "2 of 4 days", or "5 days" once the plan is exceeded. */
-export function formatWeekProgress({ trainedDayCount: trained, plannedDayCount: count }: Schemas['StreakResponse']): string {
-  return trained > count ? i18n.t('session.today.weekExceeded', { trained }) : i18n.t('session.today.weekProgress', { trained, count });
+export function formatWeekProgress({
+  trainedDayCount: trained,
+  plannedDayCount: count,
+}: Schemas['StreakResponse']): string {
+  return trained > count
+    ? i18n.t('session.today.weekExceeded', { trained })
+    : i18n.t('session.today.weekProgress', { trained, count });
 }

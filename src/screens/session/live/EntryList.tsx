@@ -4,11 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import { ScreenList } from '../../../components/layout';
-import {
-  Button,
-  Column,
-  EmptyState,
-} from '../../../components/ui';
+import { Button, Column, EmptyState } from '../../../components/ui';
 import {
   selectSession,
   useLiveSessionStore,

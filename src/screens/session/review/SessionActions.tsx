@@ -68,7 +68,7 @@ export function SessionActions({ session }: { session: WorkoutSession }) {
         onClose={() => setSheet(null)}
         isDestructive
         title={t('session.detail.deleteTitle')}
-        message={t('session.detail.deleteMessage')}
+        message={t('session.detail.deleteWarning')}
         confirmLabel={t('common.delete')}
         isLoading={deleteSession.isPending}
         error={deleteSession.error && getErrorMessage(deleteSession.error)}

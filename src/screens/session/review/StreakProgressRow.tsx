@@ -17,7 +17,9 @@ export function StreakProgressRow({
     <RowGroup>
       <ListRow
         leading={<IconBadge icon="flame" tone="warning" />}
-        title={t('session.summary.week', { progress: formatWeekProgress(streak) })}
+        title={t('session.summary.week', {
+          progress: formatWeekProgress(streak),
+        })}
         subtitle={
           isCurrentWeekMet
             ? t('session.summary.streakMet', { weeks: weekCount })
