@@ -1,7 +1,7 @@
 import { i18n } from '../i18n';
 
 const TITLE_PATTERN = /^(dr|mr|mrs|ms|shri|smt)\.?$/i;
-const INITIALS_PATTERN = /^(\p{Lu}\.?|(\p{Lu}\.)+)$/u;
+const INITIALS_PATTERN = /^([A-Z]|([A-Z]\.)+)$/;
 
 /** Skips titles and initials: "Dr. K. Priya Nair" gives "Priya". */
 export function getFirstName(name: string): string {

@@ -34,7 +34,6 @@ class ActivityEventResponse(ResponseModel):
     id: UUID
     client_id: UUID
     client_name: str
-    is_client_deleted: bool
     type: ActivityType
     subject_id: UUID | None = Field(description="The session, check-in, appointment or program")
     values: ActivityValuesResponse

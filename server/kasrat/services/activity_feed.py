@@ -16,7 +16,6 @@ EVENTS = select(
     ActivityEvent.values,
     ActivityEvent.at,
     Client.name.label("client_name"),
-    Client.anonymized_at.is_not(None).label("is_client_deleted"),
 ).join(Client)
 
 

@@ -14,7 +14,7 @@ from kasrat.services.invite_codes import revoke_pending_invite
 from kasrat.services.live_updates import emit_change
 
 COACH_TOPICS = ["clients", "activity", "programs", "schedule"]
-ATHLETE_TOPICS = ["me", "coach", "today", "programs", "schedule"]
+ATHLETE_TOPICS = ["me", "coach", "today", "programs", "diet", "schedule"]
 
 
 def start_link(client: Client, athlete: User, linked_at: datetime) -> None:

@@ -11,13 +11,17 @@ export const home = {
   gettingStarted: {
     title: 'Getting started',
     progress: '{{done}} of {{total}} done',
+    nextStep: 'Your next step',
     publish: 'Publish a program',
     publishHint: 'Try it on {{name}}, your demo client.',
     publishWithoutDemoHint: 'Build one, or start from a template.',
+    publishAction: 'Build a program',
     addClient: 'Add your first client',
     addClientHint: 'A name and a goal are enough.',
+    addClientAction: 'Create an invite',
     link: 'Get your client started',
     linkHint: 'Send the invite, or coach without the app.',
+    linkAction: 'Open the invite',
   },
   activity: {
     title: 'Activity',

@@ -9,7 +9,10 @@ import { NextSessionCard } from '../schedule/NextSessionCard';
 import { LapsedTierBanner } from '../tiers/LapsedTierBanner';
 import { UpgradePromptSheet } from '../tiers/UpgradePromptSheet';
 import { AttentionCard } from './AttentionCard';
-import { GettingStartedList } from './GettingStartedList';
+import { GettingStartedCard } from './gettingStarted/GettingStartedCard';
+import { GettingStartedList } from './gettingStarted/GettingStartedList';
+import { useGettingStartedSteps } from './gettingStarted/useGettingStartedSteps';
+import { useNextCoachAppointment } from '../../hooks/queries/schedule';
 
 const ATTENTION_ROW_COUNT = 2;
 
@@ -20,13 +23,24 @@ export function HomeOverview({ clients }: { clients: Client[] }) {
   const { addClient, upgradePromptProps } = useAddClientAction();
   const attentionClients = clients.filter((client) => client.attentionReason);
   const [mostUrgentClient] = attentionClients;
+  const hasNextSession = Boolean(useNextCoachAppointment().data?.appointment);
+  // Without a next session, the featured card already shows the most urgent client.
+  const listedClients = attentionClients
+    .slice(hasNextSession ? 0 : 1)
+    .slice(0, ATTENTION_ROW_COUNT);
+  const steps = useGettingStartedSteps(clients, addClient);
+  const nextStep = steps.find((step) => !step.isDone);
 
   return (
     <>
       <LapsedTierBanner />
       <NextSessionCard
         fallback={
-          mostUrgentClient && <AttentionCard client={mostUrgentClient} />
+          mostUrgentClient ? (
+            <AttentionCard client={mostUrgentClient} />
+          ) : (
+            nextStep && <GettingStartedCard step={nextStep} />
+          )
         }
       />
       <Row>
@@ -45,8 +59,8 @@ export function HomeOverview({ clients }: { clients: Client[] }) {
           onPress={() => navigation.navigate('NewProgram')}
         />
       </Row>
-      <GettingStartedList clients={clients} onAddClient={addClient} />
-      {mostUrgentClient && (
+      {nextStep && <GettingStartedList steps={steps} />}
+      {listedClients.length > 0 && (
         <>
           <SectionHeading
             title={t('home.needsAttention')}
@@ -56,7 +70,7 @@ export function HomeOverview({ clients }: { clients: Client[] }) {
             }}
           />
           <RowGroup>
-            {attentionClients.slice(0, ATTENTION_ROW_COUNT).map((client) => (
+            {listedClients.map((client) => (
               <ClientRow key={client.id} client={client} />
             ))}
           </RowGroup>

@@ -12,6 +12,8 @@ import type { ClientDetail } from '../../../hooks/queries/clients';
 import { getClientName } from '../../../utils/clientNames';
 import { joinDetails } from '../clientStatus';
 
+const LONG_NAME_LENGTH = 24;
+
 function IntakeTags({ intake }: Pick<ClientDetail, 'intake'>) {
   const { t } = useTranslation();
 
@@ -66,7 +68,7 @@ export function ClientOverview({ client }: { client: ClientDetail }) {
         <Column gap="none" isFlexible>
           <AppText
             role="heading"
-            variant="figure"
+            variant={name.length > LONG_NAME_LENGTH ? 'heading' : 'figure'}
             numberOfLines={3}
             maxFontSizeMultiplier={1.2}
           >

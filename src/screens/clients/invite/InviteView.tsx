@@ -50,14 +50,16 @@ function InviteIntroduction({ client }: { client: Client }) {
       <AppText role="heading" variant="figure" align="center">
         {t('clients.invite.heading', { name })}
       </AppText>
-      <AppText tone="secondary" align="center">
-        {t(
-          client.isManaged
-            ? 'clients.invite.managedExplanation'
-            : 'clients.invite.explanation',
-          { name }
-        )}
-      </AppText>
+      {client.invite?.isExpired === false && (
+        <AppText tone="secondary" align="center">
+          {t(
+            client.isManaged
+              ? 'clients.invite.managedExplanation'
+              : 'clients.invite.explanation',
+            { name }
+          )}
+        </AppText>
+      )}
     </Column>
   );
 }

@@ -37,7 +37,7 @@ export const ActivityRow = memo(function ActivityRow({
   const { icon, tone, tab } = EVENT_TYPES[event.type];
 
   function openSubject() {
-    const subjectId = event.isClientDeleted ? null : event.subjectId;
+    const { subjectId } = event;
     if (subjectId && (event.type === 'workout' || event.type === 'record')) {
       navigation.navigate('SessionDetail', { sessionId: subjectId });
     } else if (subjectId && event.type === 'check_in') {

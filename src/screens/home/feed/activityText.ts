@@ -89,17 +89,13 @@ export function getEventTitle({
   type,
   values,
   clientName,
-  isClientDeleted,
 }: ActivityEvent): string {
-  const name = isClientDeleted
-    ? i18n.t('clients.deletedName')
-    : getFirstName(clientName);
+  const name = getFirstName(clientName);
   return type === 'workout' && values.title
     ? i18n.t('home.activity.titledWorkout', { name, title: values.title })
     : i18n.t(`home.activity.titles.${type}`, { name });
 }
 
-/** A deleted client's events have lost their values, so each may be absent. */
 export function getEventDetail(
   { type, values }: ActivityEvent,
   unit: WeightUnit
