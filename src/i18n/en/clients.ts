@@ -26,7 +26,7 @@ export const clients = {
       archived: 'Archived',
     },
     emptyTitle: 'No clients yet',
-    emptyMessage: 'Add a client and send the invite on WhatsApp.',
+    emptyMessage: 'Add one, then send the invite on WhatsApp.',
     emptyAction: 'Add your first client',
     noMatchTitle: 'No client matches “{{text}}”',
     noMatchMessage: 'Search by name, goal or invite code.',
@@ -132,6 +132,7 @@ export const clients = {
     setsLogged: '{{done}} of {{prescribed}} sets logged in 14 days',
     logWorkout: 'Log a workout for {{name}}',
     logWorkoutHint: 'For a session in person',
+    nextWorkout: '{{title}} · due {{day}}',
     addCheckIn: 'Add a check-in',
     addCheckInHint: 'Weight and measurements',
     notices: {

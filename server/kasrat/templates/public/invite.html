@@ -23,7 +23,7 @@
 {% endblock %}
 
 {% block content %}
-<h1>Your coach has invited you</h1>
+<h1>Train with your coach</h1>
 <p>Get your workout and diet plans, and log every set. Kasrat is free for clients and has no ads.</p>
 
 <section class="invite">

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { IconBadge, ListRow, RowGroup } from '../../../components/ui';
 import type { Client } from '../../../hooks/queries/clients';
+import { useToday } from '../../../hooks/queries/today';
+import { formatInlineDay } from '../clientStatus';
 import { getFirstName } from '../../../utils/clientNames';
 import { useSessionStarter } from '../../session/useSessionStarter';
 
@@ -13,6 +15,8 @@ export function ClientLoggingRows({ client, userId }: ClientLoggingRowsProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { startSession, isStarting } = useSessionStarter();
+  const todayQuery = useToday(userId);
+  const nextWorkout = todayQuery.data?.upcomingWorkouts[0];
 
   return (
     <RowGroup>
@@ -20,10 +24,17 @@ export function ClientLoggingRows({ client, userId }: ClientLoggingRowsProps) {
         title={t('clients.detail.logWorkout', {
           name: getFirstName(client.name),
         })}
-        subtitle={t('clients.detail.logWorkoutHint')}
+        subtitle={
+          nextWorkout
+            ? t('clients.detail.nextWorkout', {
+                title: nextWorkout.title,
+                day: formatInlineDay(nextWorkout.dueDate),
+              })
+            : t('clients.detail.logWorkoutHint')
+        }
         leading={<IconBadge icon="play" />}
-        isDisabled={isStarting}
-        onPress={() => startSession({ userId })}
+        isDisabled={isStarting || todayQuery.isLoading}
+        onPress={() => startSession({ userId, programDayRef: nextWorkout?.id })}
       />
       {client.isManaged && (
         <ListRow

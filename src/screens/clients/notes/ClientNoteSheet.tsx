@@ -23,15 +23,10 @@ import { MutationConfirmationSheet } from '../MutationConfirmationSheet';
 type ClientNoteSheetProps = {
   clientId: string;
   draft: NoteDraft;
-  onDismissed: () => void;
 };
 
-/** Opens when it mounts, and calls `onDismissed` once it has closed. */
-export function ClientNoteSheet({
-  clientId,
-  draft,
-  onDismissed,
-}: ClientNoteSheetProps) {
+/** Opens when it mounts, and closes itself. */
+export function ClientNoteSheet({ clientId, draft }: ClientNoteSheetProps) {
   const { t } = useTranslation();
   const [isVisible, setIsVisible] = useState(true);
   const [confirmation, setConfirmation] = useState<'discard' | 'delete' | null>(
@@ -57,7 +52,6 @@ export function ClientNoteSheet({
     <BottomSheet
       isVisible={isVisible}
       onClose={() => (isDirty ? setConfirmation('discard') : closeSheet())}
-      onDismissed={onDismissed}
       title={t(
         draft.isNew ? 'clients.notes.newTitle' : 'clients.notes.editTitle'
       )}

@@ -45,7 +45,10 @@ function NoteCard({
 export function ClientNotesTab({ client }: { client: Client }) {
   const { t } = useTranslation();
   const notesQuery = useClientNotes(client.id);
-  const [draft, setDraft] = useState<NoteDraft | null>(null);
+  const [editor, setEditor] = useState<{ key: string; draft: NoteDraft }>();
+  // A new key remounts the sheet, also while the previous one is still closing.
+  const openEditor = (draft: NoteDraft) =>
+    setEditor({ key: createId(), draft });
 
   return (
     <>
@@ -55,7 +58,7 @@ export function ClientNotesTab({ client }: { client: Client }) {
           icon="add"
           variant="secondary"
           onPress={() =>
-            setDraft({ noteId: createId(), text: '', isNew: true })
+            openEditor({ noteId: createId(), text: '', isNew: true })
           }
         />
       )}
@@ -81,7 +84,7 @@ export function ClientNotesTab({ client }: { client: Client }) {
                 client.isReadOnly
                   ? undefined
                   : () =>
-                      setDraft({
+                      openEditor({
                         noteId: note.id,
                         text: note.text,
                         isNew: false,
@@ -99,12 +102,11 @@ export function ClientNotesTab({ client }: { client: Client }) {
           onPress={() => void notesQuery.fetchNextPage()}
         />
       )}
-      {draft && (
+      {editor && (
         <ClientNoteSheet
-          key={draft.noteId}
+          key={editor.key}
           clientId={client.id}
-          draft={draft}
-          onDismissed={() => setDraft(null)}
+          draft={editor.draft}
         />
       )}
     </>
