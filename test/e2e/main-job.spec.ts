@@ -129,11 +129,9 @@ test('a coach invites and publishes, a client logs, and the coach sees it', asyn
 
   await test.step('the client logs the workout through a loss of signal', async () => {
     await clickButtons(client, 'Start session');
-    await client
-      .getByRole('textbox', { name: /Bench press, Set 1$/ })
-      .first()
-      .fill('30');
-    await clickButtons(client, 'Log Bench press, Set 1');
+    await clickButtons(client, 'Weight (kg), Bench press, Set 1');
+    await client.getByRole('textbox', { name: 'Weight (kg)' }).fill('30');
+    await clickButtons(client, 'Log set');
     await expect(client.getByRole('timer')).toBeVisible();
 
     await setOffline(client, true);
