@@ -4,6 +4,7 @@ import type { Client } from '../../hooks/queries/clients';
 import { i18n } from '../../i18n';
 import type { Schemas } from '../../services/api/types';
 import { formatDate, formatTime, parseDate } from '../../utils/dates';
+import { joinDetails } from '../../utils/text';
 
 export type StatusLine = { text: string; tone: 'secondary' | 'warning' };
 
@@ -17,12 +18,6 @@ export function formatInlineDay(date: string): string {
     countDaysUntil(date) + 1
   ];
   return key ? i18n.t(`clients.day.${key}`) : formatDate(date);
-}
-
-export function joinDetails(
-  ...details: (string | null | undefined | false)[]
-): string {
-  return details.filter(Boolean).join(' · ');
 }
 
 export function describeReason({
@@ -68,10 +63,11 @@ function describeTraining({
     nextAppointmentAt &&
     countDaysUntil(nextAppointmentAt) <= 1
   ) {
-    return i18n.t('clients.status.nextSession', {
-      day: formatInlineDay(nextAppointmentAt),
-      time: formatTime(nextAppointmentAt),
-    });
+    return countDaysUntil(nextAppointmentAt) === 1
+      ? i18n.t('clients.status.sessionTomorrow')
+      : i18n.t('clients.status.sessionToday', {
+          time: formatTime(nextAppointmentAt),
+        });
   }
   return (
     lastWorkoutDate &&
@@ -132,7 +128,7 @@ export function describeClientStatus(client: Client): StatusLine {
     };
   }
   return {
-    text: joinDetails(describeProgram(client), describeTraining(client)),
+    text: joinDetails([describeProgram(client), describeTraining(client)]),
     tone: 'secondary',
   };
 }

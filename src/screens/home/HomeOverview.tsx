@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Row, RowGroup, SectionHeading } from '../../components/ui';
 import type { Client } from '../../hooks/queries/clients';
+import { useNextCoachAppointment } from '../../hooks/queries/schedule';
 import { ClientRow } from '../clients/ClientRow';
 import { useAddClientAction } from '../clients/useAddClientAction';
 import { NextSessionCard } from '../schedule/NextSessionCard';
@@ -12,7 +13,6 @@ import { AttentionCard } from './AttentionCard';
 import { GettingStartedCard } from './gettingStarted/GettingStartedCard';
 import { GettingStartedList } from './gettingStarted/GettingStartedList';
 import { useGettingStartedSteps } from './gettingStarted/useGettingStartedSteps';
-import { useNextCoachAppointment } from '../../hooks/queries/schedule';
 
 const ATTENTION_ROW_COUNT = 2;
 

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { IconBadge, ListRow, RowGroup } from '../../../components/ui';
 import type { Client } from '../../../hooks/queries/clients';
 import { useToday } from '../../../hooks/queries/today';
-import { formatInlineDay } from '../clientStatus';
 import { getFirstName } from '../../../utils/clientNames';
 import { useSessionStarter } from '../../session/useSessionStarter';
+import { formatInlineDay } from '../clientStatus';
 
 type ClientLoggingRowsProps = { client: Client; userId: string };
 

@@ -5,7 +5,8 @@ import { Banner } from '../../../components/ui';
 import type { ClientDetail } from '../../../hooks/queries/clients';
 import { getFirstName } from '../../../utils/clientNames';
 import { formatDate } from '../../../utils/dates';
-import { describeReason, formatInlineDay, joinDetails } from '../clientStatus';
+import { joinDetails } from '../../../utils/text';
+import { describeReason, formatInlineDay } from '../clientStatus';
 
 function ArchivalNotice({ client }: { client: ClientDetail }) {
   const { t } = useTranslation();
@@ -92,7 +93,7 @@ export function ClientNotice({ client }: { client: ClientDetail }) {
     });
     return (
       <Banner
-        title={joinDetails(...client.attentionReasons.map(describeReason))}
+        title={joinDetails(client.attentionReasons.map(describeReason))}
         message={client.setsPrescribed > 0 ? setsLogged : undefined}
       />
     );

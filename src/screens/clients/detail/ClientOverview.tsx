@@ -10,7 +10,7 @@ import {
 } from '../../../components/ui';
 import type { ClientDetail } from '../../../hooks/queries/clients';
 import { getClientName } from '../../../utils/clientNames';
-import { joinDetails } from '../clientStatus';
+import { joinDetails } from '../../../utils/text';
 
 const LONG_NAME_LENGTH = 24;
 
@@ -75,11 +75,11 @@ export function ClientOverview({ client }: { client: ClientDetail }) {
             {name}
           </AppText>
           <AppText variant="small" tone="secondary">
-            {joinDetails(
+            {joinDetails([
               client.goal,
               intake &&
-                t('clients.detail.daysPerWeek', { count: intake.daysPerWeek })
-            )}
+                t('clients.detail.daysPerWeek', { count: intake.daysPerWeek }),
+            ])}
           </AppText>
         </Column>
         {status === 'active' && (

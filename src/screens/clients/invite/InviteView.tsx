@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { QueryState, Screen, StackHeader } from '../../../components/layout';
 import {
@@ -51,7 +52,7 @@ function InviteIntroduction({ client }: { client: Client }) {
         {t('clients.invite.heading', { name })}
       </AppText>
       {client.invite?.isExpired === false && (
-        <AppText tone="secondary" align="center">
+        <AppText tone="secondary" align="center" style={styles.explanation}>
           {t(
             client.isManaged
               ? 'clients.invite.managedExplanation'
@@ -135,3 +136,7 @@ export function InviteView({ clientId, title }: InviteViewProps) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  explanation: { maxWidth: 270 },
+});

@@ -17,7 +17,7 @@ import {
 import type { Client } from '../../../hooks/queries/clients';
 import { createId } from '../../../services/ids';
 import { formatRelativeDate, formatTime } from '../../../utils/dates';
-import { joinDetails } from '../clientStatus';
+import { joinDetails } from '../../../utils/text';
 import { ClientNoteSheet } from './ClientNoteSheet';
 
 function NoteCard({
@@ -31,10 +31,10 @@ function NoteCard({
     <Card onPress={onPress}>
       <Column gap="xs">
         <AppText variant="small" tone="muted">
-          {joinDetails(
+          {joinDetails([
             formatRelativeDate(note.createdAt),
-            formatTime(note.createdAt)
-          )}
+            formatTime(note.createdAt),
+          ])}
         </AppText>
         <AppText>{note.text}</AppText>
       </Column>

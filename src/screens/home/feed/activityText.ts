@@ -12,8 +12,9 @@ import {
   parseDate,
 } from '../../../utils/dates';
 import { formatDuration } from '../../../utils/durations';
+import { joinDetails } from '../../../utils/text';
 import { formatWeight, type WeightUnit } from '../../../utils/weight';
-import { describeReason, joinDetails } from '../../clients/clientStatus';
+import { describeReason } from '../../clients/clientStatus';
 
 type Values = ActivityEvent['values'];
 
@@ -113,12 +114,16 @@ export function getEventDetail(
     case 'health_change':
       return i18n.t('home.activity.healthChangeDetail');
     case 'workout':
-      return joinDetails(
+      return joinDetails([
         describeSets(values.setCount, values.prescribedSetCount),
-        values.note && i18n.t('home.activity.quotedNote', { note: values.note })
-      );
+        values.note &&
+          i18n.t('home.activity.quotedNote', { note: values.note }),
+      ]);
     case 'record':
-      return joinDetails(values.exerciseName, describeRecordSet(values, unit));
+      return joinDetails([
+        values.exerciseName,
+        describeRecordSet(values, unit),
+      ]);
     case 'check_in':
       return describeBodyWeight(values, unit);
     case 'missed_session':
@@ -129,11 +134,11 @@ export function getEventDetail(
         describeReason({ code: values.reason, value: values.value ?? 0 })
       );
     case 'program_ending':
-      return joinDetails(
+      return joinDetails([
         values.title,
         values.endDate &&
-          i18n.t('home.activity.lastDay', { date: formatDate(values.endDate) })
-      );
+          i18n.t('home.activity.lastDay', { date: formatDate(values.endDate) }),
+      ]);
     case 'renewal_due':
       return values.renewalDate && formatWeekdayDate(values.renewalDate);
     case 'weekly_summary':
