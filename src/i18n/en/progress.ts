@@ -62,10 +62,10 @@ export const progress = {
       'Add waist, neck and hip to a check-in for a body-fat trend.',
   },
   history: {
-    streak_one: '{{count}} week streak',
-    streak_other: '{{count}} week streak',
+    streak_one: '{{count}}-week streak',
+    streak_other: '{{count}}-week streak',
     noStreak: 'No streak yet',
-    streakRule: 'A week counts when every planned day is trained.',
+    streakRule: 'Weeks with every planned day done',
     previousMonth: 'Previous month',
     nextMonth: 'Next month',
     openWorkout: 'Workout on {{date}}',
@@ -75,7 +75,7 @@ export const progress = {
   },
   summaries: {
     title: 'Weekly summaries',
-    week: '{{start}} – {{end}}',
+    week: 'Week of {{date}}',
     sets: 'Sets done',
     setsOfPlanned: '{{done}} / {{prescribed}} sets',
     records_one: '{{count}} record',
@@ -159,7 +159,8 @@ export const progress = {
     to: 'To',
     comment: 'Your comment',
     commentPlaceholder: 'What went well, and what comes next',
-    commentHint: 'Shown on the first page, and kept for next time.',
+    commentHint:
+      'Shown on the first page without emoji, and kept for next time.',
     commentReadOnly:
       'This client is read-only, so the comment can’t be changed.',
     contents:

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { type ComponentRef, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
 import { LargeHeader, Screen } from '../../components/layout';
 import { Button } from '../../components/ui';
@@ -18,9 +19,16 @@ export function ProgressScreen() {
   const navigation = useNavigation();
   const user = useCurrentUser();
   const [section, setSection] = useState<ProgressSectionName>('strength');
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+
+  function selectSection(name: ProgressSectionName) {
+    setSection(name);
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }
 
   return (
     <Screen
+      scrollRef={scrollRef}
       onRefresh={useRefreshProgress()}
       header={
         <>
@@ -37,7 +45,7 @@ export function ProgressScreen() {
               />
             }
           />
-          <ProgressTabs value={section} onChange={setSection} />
+          <ProgressTabs value={section} onChange={selectSection} />
         </>
       }
     >

@@ -1,4 +1,3 @@
-import { addDays } from 'date-fns/addDays';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -11,7 +10,7 @@ import {
 } from '../../../components/ui';
 import { useUnits } from '../../../hooks/useCurrentUser';
 import type { Schemas } from '../../../services/api/types';
-import { formatDate, parseDate } from '../../../utils/dates';
+import { formatDate } from '../../../utils/dates';
 import { formatMeasureChange, getWeightMeasure } from '../../../utils/measures';
 
 type WeeklySummaryCardProps = { summary: Schemas['WeeklySummaryResponse'] };
@@ -26,11 +25,10 @@ export function WeeklySummaryCard({ summary }: WeeklySummaryCardProps) {
       <Row justify="space-between" gap="xs" isWrapping>
         <AppText variant="bodyStrong">
           {t('progress.summaries.week', {
-            start: formatDate(weekStart),
-            end: formatDate(addDays(parseDate(weekStart), 6)),
+            date: formatDate(weekStart),
           })}
         </AppText>
-        {setsPrescribed > 0 && (
+        {setsPrescribed > 0 && setsDone <= setsPrescribed && (
           <AppText variant="small" tone="secondary">
             {t('progress.summaries.setsOfPlanned', {
               done: setsDone,

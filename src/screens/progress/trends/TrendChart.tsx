@@ -110,7 +110,11 @@ export function TrendChart({ userId, trend }: TrendChartProps) {
             emptyMessage={t('progress.trend.emptyRange')}
             formatTick={(value) => formatNumber(value, 1)}
             selectedIndex={selectedPoint ? selectedIndex : null}
-            onSelect={setSelectedIndex}
+            onSelect={(index) =>
+              setSelectedIndex(
+                index === series.points.length - 1 ? null : index
+              )
+            }
           />
         )}
       </QueryState>
