@@ -61,7 +61,11 @@ test('a client reads strength, records, body and history', async ({
   await page.keyboard.press('Escape');
 
   await openTab(page, 'Records');
-  await openTab(page, 'Chest');
+  await page
+    .getByRole('img', { name: /Chest/ })
+    .locator('#chest')
+    .first()
+    .click();
   await expect(getButton(page, /^Bench press.*kg ×/)).toBeVisible();
   await takeScreenshot(page, 'progress-records');
 
@@ -99,6 +103,12 @@ test('a lifter adds, edits and deletes a check-in', async ({ openApp }) => {
   await expect(page.getByText('No lifts to chart yet')).toBeVisible();
   await takeScreenshot(page, 'progress-empty');
 
+  await getButton(page, 'Go to today’s workout').click();
+  await expect(
+    page.getByRole('tab', { name: 'Today', selected: true })
+  ).toBeVisible();
+
+  await openTab(page, 'Progress');
   await openTab(page, 'Body');
   await getButton(page, 'Add a check-in').click();
   await getButton(page, 'Save check-in').click();

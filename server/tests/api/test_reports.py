@@ -1,9 +1,12 @@
+import subprocess
+import sys
 from datetime import UTC, date, datetime
 from io import BytesIO
 
 import pytest
 from pypdf import PdfReader
 
+from dev.jobs import SERVER_DIRECTORY
 from kasrat.domain.enums import ClientStatus, WeightUnit
 from kasrat.services.weekly_summary_job import write_all_summaries
 from tests.support.check_in_factories import create_check_in, create_photo
@@ -12,6 +15,15 @@ from tests.support.images import build_image, build_upload
 from tests.support.session_factories import create_planned_workout, log_past_session
 
 JANUARY = {"from": "2026-01-01", "to": "2026-01-31"}
+GEVENT_REQUEST_SCRIPT = """
+from gevent import monkey
+monkey.patch_all()
+import sys
+from dev.app import create_dev_app
+database_url, path, token = sys.argv[1:]
+client = create_dev_app(database_url).test_client()
+print(client.get(path, headers={"Authorization": f"Bearer {token}"}).status_code)
+"""
 
 
 @pytest.fixture
@@ -125,3 +137,13 @@ def test_invited_client_has_no_report(api):
     response = api.as_user(client.coach).get(f"/reports/{client.id}.pdf")
 
     assert response.json["code"] == "report_unavailable"
+
+
+def test_first_report_of_a_gevent_worker_renders(api, client, database_url):
+    arguments = [database_url, f"/reports/{client.id}.pdf", api.as_user(client.coach).token]
+
+    output = subprocess.check_output(
+        [sys.executable, "-c", GEVENT_REQUEST_SCRIPT, *arguments], cwd=SERVER_DIRECTORY, text=True
+    )
+
+    assert output.strip() == "200"

@@ -60,6 +60,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.field,
+    borderWidth: 2,
+    borderColor: colors.transparent,
   },
-  selected: { borderWidth: 2, borderColor: colors.white },
+  selected: { borderColor: colors.white },
 });
