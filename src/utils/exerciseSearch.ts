@@ -47,7 +47,7 @@ function getIndexEntry(exercise: SearchableExercise): IndexEntry {
 
 /**
  * Returns the exercises that pass `filter`. The order is: an exact name or
- * alias, position in `recentIds`, query words found in the name, input order.
+ * alias, query words found in the name, position in `recentIds`, input order.
  */
 export function searchExercises<Item extends SearchableExercise>(
   exercises: readonly Item[],
@@ -81,8 +81,8 @@ export function searchExercises<Item extends SearchableExercise>(
     .sort(
       (first, second) =>
         Number(second.isExact) - Number(first.isExact) ||
-        first.recentIndex - second.recentIndex ||
         second.nameWordCount - first.nameWordCount ||
+        first.recentIndex - second.recentIndex ||
         first.inputIndex - second.inputIndex
     )
     .map(({ exercise }) => exercise);

@@ -8,14 +8,11 @@ import {
   type LifterOptions,
 } from '../support/accounts';
 import { expect, holdRequests, takeScreenshot, test } from './support/app';
+import { getButton } from './support/locators';
 
 const DRAFT_PATH = /^\/programs\/draft$/;
 const FAILURE_TEXT = 'Draft failed – try again or build manually';
 const FLAGGED_ANSWERS = { ...CLEAR_HEALTH_ANSWERS, chest_pain: true };
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function createCoachAndClient(options?: LifterOptions) {
   const coach = await createCoach();

@@ -5,6 +5,7 @@ import {
   createLifter,
   getSampleAccount,
 } from '../support/accounts';
+import { logPastSession } from '../support/workouts';
 import {
   expect,
   failRequests,
@@ -13,12 +14,9 @@ import {
   takeScreenshot,
   test,
 } from './support/app';
+import { getButton } from './support/locators';
 
 const LIBRARY_PATH = /^\/exercises$/;
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function openExercises(page: Page) {
   await page.getByRole('tab', { name: 'Library' }).click();
@@ -136,4 +134,57 @@ test('a lifter enters a 1RM, removes it and undoes that', async ({
   await getButton(page, 'Undo').click();
   await expect(row).toBeVisible();
   await takeScreenshot(page, 'one-rep-max-list');
+});
+
+test('the exercise page shows the 1RM and the logged sets', async ({
+  openApp,
+}) => {
+  const coach = await createCoach();
+  for (const [daysAgo, weightKg] of [
+    [15, 90],
+    [8, 95],
+    [1, 100],
+  ] as const) {
+    const sets = [7, 8, null].map((rpe) => ({
+      exerciseId: 'back-squat',
+      weightKg,
+      reps: 6,
+      rpe,
+    }));
+    await logPastSession(coach, sets, daysAgo);
+  }
+  const page = await openApp(coach);
+  await openExercises(page);
+  await getButton(page, 'Back squat').click();
+
+  await expect(getButton(page, /^One-rep max.*120 kg/)).toBeVisible();
+  await takeScreenshot(page, 'exercise-overview');
+  await page.getByText('90 kg × 6 · RPE 8').scrollIntoViewIfNeeded();
+  await expect(page.getByText('Record', { exact: true })).toHaveCount(2);
+  await takeScreenshot(page, 'exercise-history');
+});
+
+test('the picker adds several exercises in the order tapped', async ({
+  openApp,
+}) => {
+  const page = await openApp(await createLifter());
+  await page.getByRole('tab', { name: 'Plans' }).click();
+  await getButton(page, 'Build my own').click();
+  await getButton(page, 'Start building').click();
+  await getButton(page, /^Add exercise/)
+    .first()
+    .click();
+  await getButton(page, 'Bench press').click();
+  await getButton(page, 'Back squat').click();
+  await takeScreenshot(page, 'picker-multiple');
+
+  await getButton(page, 'New exercise').click();
+  await page.getByLabel('Name', { exact: true }).fill('Matka carry');
+  await page.getByRole('radio', { name: 'Forearms' }).click();
+  await getButton(page, 'Save exercise').click();
+  await getButton(page, 'Add 3 exercises').click();
+
+  await expect(
+    page.getByText(/^(Bench press|Back squat|Matka carry)$/)
+  ).toHaveText(['Bench press', 'Back squat', 'Matka carry']);
 });

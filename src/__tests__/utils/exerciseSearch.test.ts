@@ -77,6 +77,12 @@ test('recent exercises come first, the latest on top', () => {
   ]);
 });
 
+test('a match in the name beats a recent match by alias', () => {
+  const names = searchNames({ text: 'db bench' }, ['Incline dumbbell press']);
+
+  expect(names[0]).toBe('Dumbbell bench press');
+});
+
 test('the muscle and equipment filters both apply', () => {
   expect(
     searchNames({ muscle: 'hamstrings', equipment: ['dumbbell'] })

@@ -74,6 +74,7 @@ export const library = {
     cuesInvalid: 'Use up to {{count}} lines of {{length}} characters.',
     videoUrl: 'Video link (optional)',
     videoUrlInvalid: 'Paste a link that starts with https://',
+    invalid: 'Some details are missing or need fixing.',
     save: 'Save exercise',
   },
   oneRepMax: {

@@ -58,7 +58,7 @@ export function CustomExerciseModal({
     control,
     handleSubmit,
     reset,
-    formState: { isDirty },
+    formState: { isDirty, errors },
   } = useForm<CustomExerciseValues, unknown, Schemas['CustomExerciseRequest']>({
     resolver: zodResolver(customExerciseSchema),
     defaultValues: getInitialValues(exercise, initialName),
@@ -106,6 +106,9 @@ export function CustomExerciseModal({
         }
         footer={
           <>
+            {Object.keys(errors).length > 0 && (
+              <Banner tone="danger" title={t('library.form.invalid')} />
+            )}
             {saveMutation.isError && (
               <Banner
                 tone="danger"

@@ -3,8 +3,18 @@ import { i18n } from '../../i18n';
 import { enums } from '../../i18n/en/enums';
 import type { Schemas } from '../../services/api/types';
 
+const MAJOR_MUSCLES = [
+  'chest',
+  'back',
+  'shoulders',
+  'quads',
+  'hamstrings',
+  'glutes',
+] as const;
+
+/** The major muscles come first, so that the filter needs less scrolling. */
 export function getMuscleOptions() {
-  return MUSCLES.map((value) => ({
+  return [...new Set([...MAJOR_MUSCLES, ...MUSCLES])].map((value) => ({
     value,
     label: i18n.t(`ui.muscles.${value}`),
   }));

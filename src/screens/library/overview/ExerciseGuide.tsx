@@ -14,7 +14,7 @@ import {
 import type { Exercise } from '../../../hooks/queries/exercises';
 import { useDevice } from '../../../hooks/useDevice';
 
-const MUSCLE_MAP_HEIGHT = 176;
+const MUSCLE_MAP_HEIGHT = 160;
 const VIDEO_SEARCH_URL = 'https://www.youtube.com/results?search_query=';
 
 function LabelledValue({ label, value }: { label: string; value: string }) {
