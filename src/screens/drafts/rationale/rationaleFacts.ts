@@ -96,13 +96,14 @@ export function listNotes(
   name: string
 ): RationaleFact[] {
   const facts: RationaleFact[] = [];
-  if (lighterWeeks.length > 0) {
+  const lastWeek = lighterWeeks.at(-1);
+  if (lastWeek) {
     facts.push({
       icon: 'leaf',
       tone: 'neutral',
       title: i18n.t('drafts.rationale.lighterTitle', {
         count: lighterWeeks.length,
-        lastWeek: lighterWeeks.at(-1), earlierWeeks: lighterWeeks.slice(0, -1).join(', '),
+        lastWeek, earlierWeeks: lighterWeeks.slice(0, -1).join(', '),
       }),
       message: i18n.t('drafts.rationale.lighter'),
     });
