@@ -23,10 +23,11 @@ test('11. Lapsed tier: all 5 clients remain visible and 2 are read-only', async 
 
   const readOnlyNames = [];
   for (const name of CLIENT_NAMES) {
-    const row = await screen.findByRole('button', {
+    // A writable row is followed by its invite button, which also has the name.
+    const buttons = await screen.findAllByRole('button', {
       name: new RegExp(name),
     });
-    if (within(row).queryByText('Read-only')) {
+    if (buttons.some((button) => within(button).queryByText('Read-only'))) {
       readOnlyNames.push(name);
     }
   }

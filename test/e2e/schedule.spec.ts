@@ -16,6 +16,8 @@ import {
 } from './support/app';
 
 const HOUR_MS = 3_600_000;
+/** These waits begin before the page loads. */
+const LAUNCH_TIMEOUT_MS = 60_000;
 
 /** A morning in India on the current date, so that the agenda has a past and a future. */
 function getMorning(): Date {
@@ -110,11 +112,15 @@ test('a booking appears on the client’s open screen', async ({ openApp }) => {
   const coach = await createCoach();
   const client = await createClient(coach);
   let socketJoin: Promise<unknown> | undefined;
+  let initialLoad: Promise<unknown> | undefined;
   const page = await openApp(client, {
     async prepare(newPage) {
+      initialLoad = newPage.waitForResponse(/next-appointment/, {
+        timeout: LAUNCH_TIMEOUT_MS,
+      });
       // A Socket.IO packet that starts with 40 accepts the connection.
       socketJoin = newPage
-        .waitForEvent('websocket')
+        .waitForEvent('websocket', { timeout: LAUNCH_TIMEOUT_MS })
         .then((socket) =>
           socket.waitForEvent('framereceived', ({ payload }) =>
             String(payload).startsWith('40')
@@ -122,7 +128,7 @@ test('a booking appears on the client’s open screen', async ({ openApp }) => {
         );
     },
   });
-  await socketJoin;
+  await Promise.all([socketJoin, initialLoad]);
 
   const at = new Date(Date.now() + HOUR_MS).toISOString();
   await coach.api.post('/appointments', {
