@@ -4,6 +4,7 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import date, timedelta
 from enum import StrEnum, auto
+from typing import NamedTuple
 
 COMPLIANCE_WINDOW_DAYS = 14
 MIN_COMPLIANCE_PERCENT = 60
@@ -27,8 +28,7 @@ class AttentionReason:
     value: int
 
 
-@dataclass(frozen=True, slots=True)
-class DueWorkout:
+class DueWorkout(NamedTuple):
     """`logged_set_count` is the working sets logged against the workout on any date."""
 
     due_date: date

@@ -1,4 +1,4 @@
-from sqlalchemy import exists, select
+from sqlalchemy import bindparam, exists, select
 
 from kasrat.access.clients import require_trainer
 from kasrat.models.base import db
@@ -7,23 +7,19 @@ from kasrat.models.program import Program
 from kasrat.models.user import User
 from kasrat.schemas.activity import GettingStartedResponse
 
+COACH_ID = bindparam("coach_id", type_=User.id.type)
+HAS_PUBLISHED_PROGRAM = exists().where(
+    Program.owner_id == COACH_ID, Program.client_id.is_not(None), Program.published_at.is_not(None)
+)
+HAS_REAL_CLIENT = exists().where(Client.coach_id == COACH_ID, ~Client.is_demo)
+STEPS = select(
+    HAS_PUBLISHED_PROGRAM.label("has_published_program"),
+    HAS_REAL_CLIENT.label("has_added_client"),
+    HAS_REAL_CLIENT.where(Client.linked_at.is_not(None)).label("has_linked_client"),
+)
+
 
 def get_getting_started(coach: User) -> GettingStartedResponse:
     require_trainer(coach)
-    is_real_client = (Client.coach_id == coach.id) & ~Client.is_demo
-    has_published_program = exists().where(
-        Program.owner_id == coach.id,
-        Program.client_id.is_not(None),
-        # The demo client's sample history is dated before the coach signed up.
-        Program.published_at >= coach.created_at,
-    )
-    row = db.session.execute(
-        select(
-            has_published_program.label("has_published_program"),
-            exists().where(is_real_client).label("has_added_client"),
-            exists()
-            .where(is_real_client, Client.linked_at.is_not(None))
-            .label("has_linked_client"),
-        )
-    ).one()
-    return GettingStartedResponse.model_validate(row)
+    steps = db.session.execute(STEPS, {"coach_id": coach.id}).one()
+    return GettingStartedResponse.model_validate(steps)

@@ -83,7 +83,7 @@ def build_fields(
     coach_today = get_local_date(now, coach.time_zone)
     percent = evaluation.compliance.percent if evaluation else None
     return {
-        **row._mapping,
+        **row._asdict(),
         "invite": build_invite_fields(row, now) if row.invite_code else None,
         "renewal_status": get_renewal_status(row.renewal_date, coach_today),
         "compliance_percent": percent,
