@@ -111,7 +111,9 @@ test('a flagged client gets the referral instead of a diet draft', async () => {
 
   await pressControl('Generate draft');
 
-  expect(await screen.findByText(/doctor/)).toBeOnTheScreen();
+  expect(
+    await screen.findByText('Priya should see a doctor first')
+  ).toBeOnTheScreen();
   expect((await getDiet()).draft).toBeNull();
 });
 
@@ -178,5 +180,21 @@ test('a signed plan opens offline after the app restarts', async () => {
 
   expect(
     await screen.findByRole('heading', { name: 'Dinner' })
+  ).toBeOnTheScreen();
+});
+
+test('a draft that cannot reach the protein target shows the shortfall', async () => {
+  const { generateDraft, openBuilder } = await arrangeClient({
+    dietType: 'vegan',
+    allergens: ['soy'],
+    goal: 'fat_loss',
+    weightKg: 120,
+  });
+  await generateDraft();
+
+  await openBuilder();
+
+  expect(
+    await screen.findByText(/^\d+ g short of the protein target$/)
   ).toBeOnTheScreen();
 });

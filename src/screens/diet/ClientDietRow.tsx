@@ -10,6 +10,7 @@ import {
   Tag,
 } from '../../components/ui';
 import { type ClientDiet, useClientDiet } from '../../hooks/queries/diet';
+import { listRowConflicts, resolveMeals } from '../../utils/dietPlans';
 import { formatNutrients } from '../../utils/servings';
 
 type ClientDietRowProps = { clientId: string };
@@ -25,7 +26,7 @@ function getStatus({ draft, signed }: ClientDiet): keyof typeof STATUS_TONES {
   if (!signed) {
     return 'draft';
   }
-  if (signed.conflicts.length > 0) {
+  if (listRowConflicts(signed.conflicts, resolveMeals(signed)).length > 0) {
     return 'conflict';
   }
   return draft ? 'signedWithDraft' : 'signed';

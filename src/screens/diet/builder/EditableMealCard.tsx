@@ -44,7 +44,11 @@ export function EditableMealCard({
   function describeItem(item: MealItem) {
     const grams = formatGrams(getServingGrams(item));
     const isUsual = profile?.confirmedFoodIds.includes(item.food.id);
-    return isUsual ? t('diet.builder.usualFood', { grams }) : grams;
+    const summary = isUsual ? t('diet.builder.usualFood', { grams }) : grams;
+    const servings = item.swaps.map(({ food }) => food.name).join(', ');
+    return servings
+      ? `${summary}\n${t('diet.alternatives', { servings })}`
+      : summary;
   }
 
   function renderItem(item: MealItem, index: number) {
@@ -56,6 +60,7 @@ export function EditableMealCard({
         key={index}
         title={food}
         subtitle={conflict ? formatConflict(conflict) : describeItem(item)}
+        subtitleLineCount={0}
         subtitleTone={conflict ? 'danger' : 'secondary'}
         trailing={isReadOnly && <Tag label={portion} isLarge />}
         action={
