@@ -112,7 +112,7 @@ test('a coach generates, edits and signs a diet plan, and the client reads it', 
 
   const clientPage = await openApp(client);
   await clientPage.getByRole('tab', { name: 'Plans' }).click();
-  await pressButton(clientPage, /^Diet plan/);
+  await pressButton(clientPage, /Signed by Arjun Rao/);
   await expect(
     clientPage.getByText('Keep oil to 3 teaspoons a day.')
   ).toBeVisible();
@@ -139,7 +139,7 @@ test('a new allergy marks foods in the signed plan', async ({ openApp }) => {
 
   const clientPage = await openApp(client);
   await clientPage.getByRole('tab', { name: 'Plans' }).click();
-  await pressButton(clientPage, /^Diet plan/);
+  await pressButton(clientPage, /Signed by Arjun Rao/);
   await setOffline(clientPage, true);
   await expect(
     clientPage.getByText('Do not eat: has milk').first()

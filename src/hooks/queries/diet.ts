@@ -3,6 +3,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { api } from '../../services/api/client';
 import type { paths } from '../../services/api/schema';
 import type { Schemas } from '../../services/api/types';
+import { isTransientError } from '../../utils/apiError';
 
 export type ClientDiet = Schemas['ClientDietResponse'];
 export type DietProfile = Schemas['DietProfileResponse'];
@@ -64,7 +65,11 @@ function useClientDietMutation<Variables, Result>(
         (diet) => diet && { ...diet, ...getChanges(result) }
       );
     },
-    onError: () => void queryClient.invalidateQueries({ queryKey }),
+    // The error shows once the refetch has ended, so that a retry sends the current version.
+    onError: (error) =>
+      isTransientError(error)
+        ? undefined
+        : queryClient.invalidateQueries({ queryKey }),
   });
 }
 

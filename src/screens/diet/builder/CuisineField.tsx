@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Chip, FieldFrame, Row } from '../../../components/ui';
+import { FieldFrame, SegmentedControl } from '../../../components/ui';
 import type { Schemas } from '../../../services/api/types';
 import { getCuisineOptions } from '../dietOptions';
 
@@ -17,7 +17,7 @@ export function CuisineField({
 }: CuisineSelection & { name: string }) {
   const { t } = useTranslation();
   const options = [
-    { value: null, label: t('diet.builder.usualCuisine') },
+    { value: 'auto' as const, label: t('diet.builder.usualCuisine') },
     ...getCuisineOptions(),
   ];
 
@@ -26,17 +26,12 @@ export function CuisineField({
       label={t('diet.builder.cuisine')}
       hint={t('diet.builder.cuisineHint', { name })}
     >
-      <Row gap="xs" isWrapping>
-        {options.map(({ value, label }) => (
-          <Chip
-            key={label}
-            role="radio"
-            label={label}
-            isSelected={value === cuisine}
-            onPress={() => onCuisineChange(value)}
-          />
-        ))}
-      </Row>
+      <SegmentedControl
+        accessibilityLabel={t('diet.builder.cuisine')}
+        options={options}
+        value={cuisine ?? 'auto'}
+        onChange={(value) => onCuisineChange(value === 'auto' ? null : value)}
+      />
     </FieldFrame>
   );
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import {
   Card,
@@ -36,7 +37,7 @@ function TargetFigure({
   const { t } = useTranslation();
 
   return (
-    <Column gap="xs" isFlexible>
+    <Column gap="xs" style={styles.figure}>
       <StatFigure
         label={label}
         value={formatNumber(total ?? target)}
@@ -65,7 +66,7 @@ export function DietTotalsCard({ editor }: { editor: DietEditor }) {
 
   return (
     <Card>
-      <Row gap="lg" align="flex-end">
+      <Row gap="lg" isWrapping>
         <TargetFigure
           label={t(hasPlan ? 'diet.energy' : 'diet.targets.energyField')}
           unit={t('diet.kcalUnit')}
@@ -113,3 +114,8 @@ export function DietTotalsCard({ editor }: { editor: DietEditor }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // Each figure starts from its text's width, so the longer energy line does not wrap.
+  figure: { flexGrow: 1 },
+});
