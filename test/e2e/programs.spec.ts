@@ -244,6 +244,7 @@ test('a coach reads a plan in progress', async ({ openApp }) => {
   await expect(page.getByText(/estimated 1RM/)).toBeVisible();
   await takeScreenshot(page, 'programs-client-in-progress');
   await tap(/Published/);
+  await tap('Week 1', 'tab');
 
   await expect(page.getByText('Done').first()).toBeVisible();
   await takeScreenshot(page, 'programs-viewer-in-progress');

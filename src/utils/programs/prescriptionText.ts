@@ -67,7 +67,7 @@ export function formatSetChip(
   exerciseId: string,
   set: PrescribedSet,
   lookup: PrescriptionLookup,
-  options = { hasUnit: false }
+  options: { hasUnit: boolean }
 ): string {
   const target = formatSetTarget(set);
   const isLoadMissing =

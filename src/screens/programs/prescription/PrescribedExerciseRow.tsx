@@ -97,7 +97,7 @@ export function PrescribedExerciseRow({
           <SetChip
             key={setIndex}
             kind={set.kind}
-            text={formatSetChip(exerciseId, set, lookup)}
+            text={formatSetChip(exerciseId, set, lookup, { hasUnit: !editing })}
             accessibilityLabel={t('programs.set.label', {
               name,
               number: setIndex + 1,

@@ -8,14 +8,15 @@ import {
   ExerciseThumbnail,
   FormTextField,
   IconButton,
-  PillTabs,
   Row,
+  SegmentedControl,
 } from '../../../components/ui';
 import type {
   PrescribedExercise,
   PrescribedSet,
   Program,
 } from '../../../types/programs';
+import { getFirstName } from '../../../utils/clientNames';
 import { formatTimer } from '../../../utils/durations';
 import { findExercise } from '../../../utils/programs/builderDocument';
 import {
@@ -171,7 +172,7 @@ function SetForm({
         label={t('programs.set.note')}
         placeholder={
           clientName
-            ? t('programs.set.noteFor', { name: clientName })
+            ? t('programs.set.noteFor', { name: getFirstName(clientName) })
             : t('programs.set.note')
         }
         maxLength={MAX_NOTE_LENGTH}
@@ -180,7 +181,8 @@ function SetForm({
         control={control}
         name="kind"
         render={({ field }) => (
-          <PillTabs
+          <SegmentedControl
+            role="radio"
             accessibilityLabel={t('programs.set.kind')}
             value={field.value}
             onChange={field.onChange}

@@ -1,7 +1,9 @@
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { Chip, Row } from '../../../components/ui';
+import { useIsKeyboardVisible } from '../../../hooks/useIsKeyboardVisible';
 import { formatNumber } from '../../../utils/numbers';
 import {
   PLATE_STEP_BY_UNIT,
@@ -31,6 +33,8 @@ export function ScopeFields({
     control,
     name: ['scope', 'loadMode', 'load'],
   });
+  // The pinned footer must leave room for the focused field on a small phone.
+  const isKeyboardVisible = useIsKeyboardVisible();
   const isPercent = loadMode === 'percent';
   const step = isPercent ? 1 : PLATE_STEP_BY_UNIT[unit];
   const suffix = isPercent ? '%' : ` ${t(`enums.weightUnit.${unit}`)}`;
@@ -41,23 +45,27 @@ export function ScopeFields({
 
   return (
     <>
-      {scope === 'program' && (isPercent || Boolean(load)) && (
-        <Row>
-          <SetStepper
-            control={control}
-            name={isPercent ? 'weeklyPercentIncrement' : 'weeklyLoadIncrement'}
-            key={loadMode}
-            label={t('programs.set.weeklyIncrement')}
-            step={step}
-            max={step * MAX_INCREMENT_STEP_COUNT}
-            formatValue={(value) =>
-              value === 0
-                ? t('programs.set.noIncrement')
-                : `+${formatNumber(value, 1)}${suffix}`
-            }
-          />
-        </Row>
-      )}
+      {scope === 'program' &&
+        !isKeyboardVisible &&
+        (isPercent || Boolean(load)) && (
+          <Row>
+            <SetStepper
+              control={control}
+              name={
+                isPercent ? 'weeklyPercentIncrement' : 'weeklyLoadIncrement'
+              }
+              key={loadMode}
+              label={t('programs.set.weeklyIncrement')}
+              step={step}
+              max={step * MAX_INCREMENT_STEP_COUNT}
+              formatValue={(value) =>
+                value === 0
+                  ? t('programs.set.noIncrement')
+                  : `+${formatNumber(value, 1)}${suffix}`
+              }
+            />
+          </Row>
+        )}
       {scopes.length > 1 && (
         <Row
           gap="sm"
@@ -71,7 +79,10 @@ export function ScopeFields({
               role="radio"
               label={t(`programs.set.scope.${value}`, { setCount })}
               isSelected={value === scope}
-              onPress={() => setValue('scope', value)}
+              onPress={() => {
+                Keyboard.dismiss();
+                setValue('scope', value);
+              }}
             />
           ))}
         </Row>

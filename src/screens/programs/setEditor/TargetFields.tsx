@@ -9,7 +9,6 @@ import { SetStepper } from './SetStepper';
 const MAX_REPS = 200;
 const MAX_SET_SECONDS = 4 * 60 * 60;
 const REP_PRESETS = [
-  [3, 3],
   [5, 5],
   [6, 8],
   [8, 10],
@@ -93,15 +92,13 @@ export function TargetFields({ form }: { form: UseFormReturn<SetFormValues> }) {
           <Row gap="sm" isWrapping>
             {REP_PRESETS.map(([bottom, top]) => {
               const target = bottom === top ? `${top}` : `${bottom}–${top}`;
+              const label = t('programs.set.reps', { count: top, target });
               const isSelected = bottom === bottomReps && top === topReps;
               return (
                 <Tag
                   key={target}
-                  label={target}
-                  accessibilityLabel={t('programs.set.reps', {
-                    count: top,
-                    target,
-                  })}
+                  label={bottom === top ? label : target}
+                  accessibilityLabel={label}
                   tone={isSelected ? 'accent' : 'neutral'}
                   onPress={() => setReps(bottom, top)}
                 />
