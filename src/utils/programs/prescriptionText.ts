@@ -1,6 +1,7 @@
 import { i18n } from '../../i18n';
 import type { PrescribedExercise, PrescribedSet } from '../../types/programs';
 import { formatDuration, formatTimer } from '../durations';
+import { joinDetails } from '../text';
 import { formatWeight, formatWeightValue } from '../weight';
 import { countWorkingSets, estimateDayMinutes } from './programStats';
 import {
@@ -15,10 +16,6 @@ export const LOAD_SIGNS = {
   bodyweight: '+',
   assisted: '−',
 };
-
-export function joinDetails(details: (string | false | null | undefined)[]) {
-  return details.filter(Boolean).join(' · ');
-}
 
 export function getExerciseName(
   exerciseId: string,

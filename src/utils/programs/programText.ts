@@ -8,8 +8,8 @@ import {
   formatWeekdayDate,
   parseDate,
 } from '../dates';
+import { joinDetails } from '../text';
 import { formatWeight, type WeightUnit } from '../weight';
-import { joinDetails } from './prescriptionText';
 
 /** "8 weeks · 4 days a week" */
 export function formatProgramSize({

@@ -1,6 +1,7 @@
 import { i18n } from '../../i18n';
 import type { PrescribedExercise, Program } from '../../types/programs';
 import { formatWeekdayDate } from '../dates';
+import { joinDetails } from '../text';
 import { type BuilderWeek, groupDaysByWeek } from './builderDocument';
 import {
   formatDayHeading,
@@ -8,7 +9,6 @@ import {
   formatSetLoad,
   formatSetTarget,
   getExerciseName,
-  joinDetails,
   listSetNotes,
 } from './prescriptionText';
 import { formatProgramSize, formatWeekdays } from './programText';

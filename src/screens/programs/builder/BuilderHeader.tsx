@@ -64,7 +64,12 @@ export function BuilderHeader({
           >
             {program.clientName}
           </AppText>
-          <AppText variant="small" tone="secondary">
+          <AppText
+            variant="small"
+            tone="secondary"
+            numberOfLines={1}
+            style={styles.status}
+          >
             {program.clientName ? `\u00a0· ${status}` : status}
           </AppText>
         </Row>
@@ -75,6 +80,7 @@ export function BuilderHeader({
 
 const styles = StyleSheet.create({
   clientName: { flexShrink: 1 },
+  status: { flexShrink: 0 },
   title: {
     minHeight: sizes.touchTarget,
     justifyContent: 'center',

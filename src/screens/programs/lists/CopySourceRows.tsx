@@ -12,8 +12,8 @@ import {
 } from '../../../components/ui';
 import { useProgramList } from '../../../hooks/queries/programs';
 import type { ProgramTarget } from '../../../types/programs';
-import { joinDetails } from '../../../utils/programs/prescriptionText';
 import { formatProgramSize } from '../../../utils/programs/programText';
+import { joinDetails } from '../../../utils/text';
 import { useProgramCopying } from '../useProgramCopying';
 
 const COLLAPSED_COUNT = 4;

@@ -1,11 +1,11 @@
 import { AppText, Column, ProgressBar } from '../../../components/ui';
 import type { ProgramSummary } from '../../../types/programs';
-import { joinDetails } from '../../../utils/programs/prescriptionText';
 import {
   formatProgramPosition,
   formatWeekdays,
   getElapsedFraction,
 } from '../../../utils/programs/programText';
+import { joinDetails } from '../../../utils/text';
 
 /** The current week and weekdays of a published program, above a bar of its weeks. */
 export function ProgramProgress({ program }: { program: ProgramSummary }) {

@@ -11,11 +11,11 @@ import {
 } from '../../../components/ui';
 import type { ProgramSummary } from '../../../types/programs';
 import { formatDate } from '../../../utils/dates';
-import { joinDetails } from '../../../utils/programs/prescriptionText';
 import {
   formatProgramSize,
   getDraftKind,
 } from '../../../utils/programs/programText';
+import { joinDetails } from '../../../utils/text';
 
 const COLLAPSED_PAST_COUNT = 3;
 

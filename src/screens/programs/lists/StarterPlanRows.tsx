@@ -9,7 +9,7 @@ import {
 } from '../../../components/ui';
 import { useStarterPlans } from '../../../hooks/queries/programs';
 import type { ProgramTarget, StarterPlan } from '../../../types/programs';
-import { joinDetails } from '../../../utils/programs/prescriptionText';
+import { joinDetails } from '../../../utils/text';
 import { useSheetState } from '../useSheetState';
 import { StarterPlanSheet } from './StarterPlanSheet';
 

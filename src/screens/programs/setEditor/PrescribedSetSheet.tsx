@@ -19,10 +19,7 @@ import type {
 import { getFirstName } from '../../../utils/clientNames';
 import { formatTimer } from '../../../utils/durations';
 import { findExercise } from '../../../utils/programs/builderDocument';
-import {
-  getExerciseName,
-  joinDetails,
-} from '../../../utils/programs/prescriptionText';
+import { getExerciseName } from '../../../utils/programs/prescriptionText';
 import { formatOneRepMax } from '../../../utils/programs/programText';
 import {
   applySetEdit,
@@ -36,6 +33,7 @@ import {
   createSetFormValues,
 } from '../../../utils/programs/setForm';
 import { getSetLoadKg } from '../../../utils/programs/setLoads';
+import { joinDetails } from '../../../utils/text';
 import { DiscardChangesSheet } from '../../fields/DiscardChangesGuard';
 import { OneRepMaxSheet } from '../../library/OneRepMaxSheet';
 import type { EditSheetProps } from '../builder/builderSheet';

@@ -18,11 +18,11 @@ import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import type { RootNavigation } from '../../../navigation/types';
 import type { Program } from '../../../types/programs';
-import { joinDetails } from '../../../utils/programs/prescriptionText';
 import {
   formatProgramPosition,
   getCurrentWeekIndex,
 } from '../../../utils/programs/programText';
+import { joinDetails } from '../../../utils/text';
 import { MedicalDisclaimerGate } from '../../intake/MedicalDisclaimerGate';
 import { ProgramSkeleton } from '../prescription/ProgramSkeleton';
 import { ProgramWeekTabs } from '../prescription/ProgramWeekTabs';
