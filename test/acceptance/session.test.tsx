@@ -132,7 +132,7 @@ test('correcting 375 kg to 37.5 kg removes the false record', async () => {
   await logPastSession(account, [BENCH_SET], 5);
   await logPastSession(account, [{ ...BENCH_SET, weightKg: 375 }], 2);
   await launchApp({ account });
-  for (const name of ['Workout history', /1 record/]) await pressControl(name);
+  for (const name of [/Workout history/, /1 record/]) await pressControl(name);
   await screen.findByText('Heaviest: 375 kg × 10');
 
   for (const name of [

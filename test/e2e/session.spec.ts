@@ -221,6 +221,37 @@ test('a lifter logs a past workout and deletes it', async ({ openApp }) => {
   await expect(page.getByText('No workouts yet')).toBeVisible();
 });
 
+test('a lifter replaces a forgotten session, swaps an exercise and discards', async ({
+  openApp,
+}) => {
+  const lifter = await createLifter();
+  await publishWorkout(lifter, PUSH_DAY);
+  await lifter.api.post('/sessions/start', { body: {} });
+  const page = await openApp(lifter, {
+    prepare: (newPage) => failRequests(newPage, /\/sessions\/open$/),
+  });
+
+  await pressButtons(page, 'Start session');
+  await expect(page.getByText('Workout is still open')).toBeVisible();
+  await takeScreenshot(page, 'session-still-open');
+  await pressButtons(
+    page,
+    'End it and start new',
+    'Options for Bench press',
+    'Swap exercise'
+  );
+  await takeScreenshot(page, 'session-swap');
+  await pressButtons(page, 'Push-up', 'Log Push-up, Set 1');
+  await expect
+    .poll(() => listOpenSessionSets(lifter))
+    .toMatchObject([{ exerciseId: 'push-up', entryId: BENCH.id }]);
+
+  await pressButtons(page, 'Discard workout', 'Discard');
+
+  await expect(getButton(page, 'Start session')).toBeVisible();
+  expect((await lifter.api.get('/sessions/open')).items).toEqual([]);
+});
+
 test('Today loads, fails, recovers and leads to the history', async ({
   openApp,
 }) => {

@@ -274,6 +274,21 @@ describe('repeated requests', () => {
 });
 
 describe('relaunch', () => {
+  test('a rejected set stays on Today after its session has finished', async () => {
+    standIn.state.isSetRejected = () => true;
+    const { relaunch } = await openLiveSession();
+    await logBenchSet(1);
+    await pressControl('Finish');
+    await pressControl('Finish workout');
+    await screen.findByText('Workout complete');
+
+    await relaunch();
+    await pressControl(/1 set wasn’t uploaded/);
+    await pressControl('Open workout');
+
+    expect(await findButton('Fix Bench press, Set 1')).toBeOnTheScreen();
+  });
+
   test('Today appears from the cache while every request stalls', async () => {
     const { relaunch } = await openToday();
     await waitForPersistedToday();

@@ -16,7 +16,7 @@ export const session = {
     inProgress: 'In progress',
     resume: 'Resume session',
     restDay: 'Rest day',
-    nextWorkout: 'Next: {{title}}, {{date}}',
+    nextWorkout: 'Next: {{title}} · {{date}}',
     restMessage: 'Muscle is built between workouts. Walk, eat well and sleep.',
     startEarly: 'Start {{title}} today',
     done: 'Done for today',

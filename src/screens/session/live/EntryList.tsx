@@ -25,7 +25,7 @@ export const EntryList = memo(function EntryList() {
         selectSession(state, sessionId)?.entries.map(({ id }) => id) ?? []
     )
   );
-  const scrollProps = useScrollToNextSet(sessionId);
+  const scrollProps = useScrollToNextSet(sessionId, !isFinished);
 
   return (
     <ScreenList

@@ -1,14 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactNode, useState } from 'react';
+import { type ComponentRef, memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  type LayoutChangeEvent,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
 import {
   AppText,
   Avatar,
   Column,
-  IconBadge,
+  IconButton,
+  Row,
   Touchable,
 } from '../../../components/ui';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
@@ -18,38 +24,14 @@ import {
   useLiveSessionStore,
 } from '../../../store/liveSessionStore';
 import { colors, radii, spacing } from '../../../theme';
-import type { LiveSession } from '../../../types/liveSession';
+import { getFirstName } from '../../../utils/clientNames';
 import { SessionStatusText } from '../SessionStatusText';
 import { AddAthleteSheet } from './AddAthleteSheet';
 import { useSessionControls } from './liveSessionContext';
 
-const AVATAR_SIZE = 36;
-
-type SwitcherItemProps = {
-  label: string;
-  isSelected?: boolean;
-  onPress: () => void;
-  children: ReactNode;
-};
-
-function SwitcherItem({
-  label,
-  isSelected,
-  onPress,
-  children,
-}: SwitcherItemProps) {
-  return (
-    <Touchable
-      role={isSelected === undefined ? 'button' : 'tab'}
-      aria-label={label}
-      aria-selected={isSelected}
-      onPress={onPress}
-      style={[styles.item, isSelected && styles.selected]}
-    >
-      {children}
-    </Touchable>
-  );
-}
+const AVATAR_SIZE = 32;
+/** How much of the strip stays visible before the selected athlete. */
+const LEADING_WIDTH = 130;
 
 /** Switches between the sessions that a coach is logging, and shows who is resting. */
 export const SessionSwitcher = memo(function SessionSwitcher() {
@@ -60,66 +42,83 @@ export const SessionSwitcher = memo(function SessionSwitcher() {
   const { sessionId, athleteId } = useSessionControls();
   const sessions = useLiveSessionStore(useShallow(selectSessionsInProgress));
   const [isAdding, setIsAdding] = useState(false);
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   if (athleteId === userId && sessions.length < 2) return null;
 
-  const getName = (session: LiveSession) =>
-    session.userId === userId ? t('session.switcher.you') : session.athleteName;
+  function revealItem({ nativeEvent }: LayoutChangeEvent) {
+    scrollRef.current?.scrollTo({
+      x: Math.max(0, nativeEvent.layout.x - LEADING_WIDTH),
+      animated: false,
+    });
+  }
 
   return (
-    <View style={styles.strip}>
+    <Row gap="sm">
       <ScrollView
+        ref={scrollRef}
         horizontal
-        showsHorizontalScrollIndicator={false}
+        role="tablist"
         aria-label={t('session.switcher.label')}
+        showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.items}
       >
-        {sessions.map((session) => (
-          <SwitcherItem
-            key={session.id}
-            label={getName(session)}
-            isSelected={session.id === sessionId}
-            onPress={() => navigation.setParams({ sessionId: session.id })}
-          >
-            <Avatar name={session.athleteName} size={AVATAR_SIZE} />
-            <Column gap="none" style={styles.text}>
-              <AppText variant="smallStrong" numberOfLines={1}>
-                {getName(session).split(' ')[0]}
-              </AppText>
-              <SessionStatusText session={session} />
-            </Column>
-          </SwitcherItem>
-        ))}
-        <SwitcherItem
-          label={t('session.switcher.addLabel')}
-          onPress={() => setIsAdding(true)}
-        >
-          <IconBadge icon="add" size={AVATAR_SIZE} />
-          <AppText variant="smallStrong">{t('common.add')}</AppText>
-        </SwitcherItem>
+        {sessions.map((session) => {
+          const name =
+            session.userId === userId
+              ? t('session.switcher.you')
+              : session.athleteName;
+          const isSelected = session.id === sessionId;
+          return (
+            <View
+              key={session.id}
+              onLayout={isSelected ? revealItem : undefined}
+            >
+              <Touchable
+                role="tab"
+                aria-label={name}
+                aria-selected={isSelected}
+                onPress={() => navigation.setParams({ sessionId: session.id })}
+                style={[styles.item, isSelected && styles.selected]}
+              >
+                <Avatar name={session.athleteName} size={AVATAR_SIZE} />
+                <Column gap="none" style={styles.text}>
+                  <AppText variant="smallStrong" numberOfLines={1}>
+                    {getFirstName(name)}
+                  </AppText>
+                  <SessionStatusText session={session} />
+                </Column>
+              </Touchable>
+            </View>
+          );
+        })}
       </ScrollView>
+      <IconButton
+        icon="person-add"
+        label={t('session.switcher.addLabel')}
+        onPress={() => setIsAdding(true)}
+      />
       <AddAthleteSheet
         isVisible={isAdding}
         onClose={() => setIsAdding(false)}
         trainingUserIds={sessions.map((session) => session.userId)}
       />
-    </View>
+    </Row>
   );
 });
 
 const styles = StyleSheet.create({
-  strip: { marginHorizontal: -spacing.gutter },
-  items: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
+  items: { gap: spacing.xs },
   item: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    gap: 6,
     padding: spacing.xs,
-    paddingRight: spacing.lg,
+    paddingRight: spacing.sm,
     borderWidth: 2,
     borderColor: colors.transparent,
     borderRadius: radii.pill,
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.accentText },
-  text: { minWidth: 72, maxWidth: 130 },
+  text: { minWidth: 68, maxWidth: 92 },
 });

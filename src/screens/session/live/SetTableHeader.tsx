@@ -44,7 +44,7 @@ export function SetTableHeader({ entry }: { entry: SessionEntry }) {
           style={setTableStyles.number}
         />
         <ColumnTitle
-          title={t('session.columns.previous')}
+          title={entry.lastValues ? t('session.columns.previous') : ''}
           style={setTableStyles.previous}
         />
       </View>

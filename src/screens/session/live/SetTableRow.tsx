@@ -23,7 +23,8 @@ import { setTableStyles, TABLE_FONT_SCALE } from './setTableStyles';
 import { type SetStatus, useSetAction } from './useSetAction';
 
 const BLANK = '–';
-const MAX_FULL_SIZE_LENGTH = 4;
+/** The longest text that fits each column at full size. */
+const MAX_FULL_SIZE_LENGTHS = { weight: 4, amount: 3, rpe: 0 };
 
 const STATUS_ICONS: Record<SetStatus, IconName> = {
   open: 'checkmark',
@@ -88,7 +89,7 @@ export function SetTableRow({ entry, row, isNext }: SetTableRowProps) {
 
   function renderCell(column: SetField | 'rpe', field: string, text: string) {
     const isSmall =
-      column === 'rpe' || text === BLANK || text.length > MAX_FULL_SIZE_LENGTH;
+      text === BLANK || text.length > MAX_FULL_SIZE_LENGTHS[column];
     return (
       <Touchable
         aria-label={t('session.set.field', { field, label })}
@@ -145,7 +146,7 @@ export function SetTableRow({ entry, row, isNext }: SetTableRowProps) {
           maxFontSizeMultiplier={TABLE_FONT_SCALE}
           style={setTableStyles.previous}
         >
-          {previousText ?? BLANK}
+          {previousText ?? (entry.lastValues ? BLANK : '')}
         </AppText>
       </Touchable>
       {renderCell(

@@ -33,10 +33,13 @@ function countLoggedRows(session: LiveSession | undefined): number {
 }
 
 /** Returns list props that bring the next set into view on opening and after each logged set. */
-export function useScrollToNextSet(sessionId: string) {
+export function useScrollToNextSet(
+  sessionId: string,
+  shouldScrollOnOpening: boolean
+) {
   const listRef = useRef<FlatList<string>>(null);
   const listHeight = useRef(0);
-  const isScrollPending = useRef(true);
+  const isScrollPending = useRef(shouldScrollOnOpening);
   const isMotionReduced = useReducedMotion();
 
   function scrollToNextSet(
