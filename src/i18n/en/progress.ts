@@ -109,7 +109,7 @@ export const progress = {
       'Check-in saved, but {{count}} photo changes didn’t go through',
     sincePrevious: '{{change}} since the last one',
     deleteTitle: 'Delete this check-in?',
-    deleteMessage: 'Its measurements, note and photos are removed for good.',
+    deleteWarning: 'Its measurements, note and photos are removed for good.',
     deleteAction: 'Delete check-in',
     deleted: 'Check-in deleted',
     reminderTitle: 'Time for a check-in',

@@ -99,7 +99,7 @@ export function CheckInDetailScreen({
         isVisible={isConfirming}
         onClose={() => setIsConfirming(false)}
         title={t('progress.checkIn.deleteTitle')}
-        message={t('progress.checkIn.deleteMessage')}
+        message={t('progress.checkIn.deleteWarning')}
         confirmLabel={t('progress.checkIn.deleteAction')}
         isDestructive
         isLoading={deletion.isPending}
