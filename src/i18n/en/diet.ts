@@ -229,7 +229,7 @@ export const diet = {
     noAllergens: 'None of the listed allergens',
     estimate: 'Worked out from a typical home recipe.',
     deleteTitle: 'Delete {{food}}?',
-    deleteMessage: 'Plans that already use it keep it.',
+    deletionNotice: 'Plans that already use it keep it.',
     deleteConfirm: 'Delete food',
   },
   foodForm: {

@@ -139,7 +139,7 @@ function CustomFoodActions({
       <ConfirmationSheet
         isVisible={action === 'delete'}
         title={t('diet.foods.deleteTitle', { food: food.name })}
-        message={t('diet.foods.deleteMessage')}
+        message={t('diet.foods.deletionNotice')}
         confirmLabel={t('diet.foods.deleteConfirm')}
         isDestructive
         isLoading={deletion.isPending}
