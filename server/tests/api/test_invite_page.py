@@ -6,7 +6,7 @@ def store_settings(app, monkeypatch):
     settings = app.extensions["settings"].model_copy(
         update={
             "android_certificate_sha256": "AB:CD",
-            "ios_app_id": "TEAM123456.in.kasrat.app",
+            "ios_app_id": "TEAM123456.app.kasrat.mobile",
             "app_store_url": "https://apps.example.com/kasrat",
         }
     )
@@ -17,7 +17,7 @@ def test_page_carries_the_code_to_the_app_and_to_google_play(api):
     html = api.get("/invite/k7qm3x").text
 
     assert 'href="kasrat://invite/K7QM3X"' in html
-    assert "id=in.kasrat.app&amp;referrer=invite%3DK7QM3X" in html
+    assert "id=app.kasrat.mobile&amp;referrer=invite%3DK7QM3X" in html
 
 
 @pytest.mark.usefixtures("store_settings")
@@ -40,7 +40,7 @@ def test_asset_links_name_the_android_package_and_certificate(api):
 
     assert statement["target"] == {
         "namespace": "android_app",
-        "package_name": "in.kasrat.app",
+        "package_name": "app.kasrat.mobile",
         "sha256_cert_fingerprints": ["AB:CD"],
     }
 
@@ -50,5 +50,5 @@ def test_site_association_claims_only_invite_links(api):
     association = api.get("/.well-known/apple-app-site-association").json
 
     assert association["applinks"]["details"] == [
-        {"appIDs": ["TEAM123456.in.kasrat.app"], "components": [{"/": "/invite/*"}]}
+        {"appIDs": ["TEAM123456.app.kasrat.mobile"], "components": [{"/": "/invite/*"}]}
     ]

@@ -182,7 +182,7 @@ export const clients = {
     showOlder: 'Show older notes',
     delete: 'Delete note',
     deleteTitle: 'Delete this note?',
-    deleteMessage: 'This can’t be undone.',
+    deleteWarning: 'This can’t be undone.',
   },
   renewal: {
     date: 'Renewal date',

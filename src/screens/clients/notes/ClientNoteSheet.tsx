@@ -101,7 +101,7 @@ export function ClientNoteSheet({ clientId, draft }: ClientNoteSheetProps) {
         onSuccess={closeSheet}
         isDestructive
         title={t('clients.notes.deleteTitle')}
-        message={t('clients.notes.deleteMessage')}
+        message={t('clients.notes.deleteWarning')}
         confirmLabel={t('common.delete')}
       />
     </BottomSheet>
