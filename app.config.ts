@@ -24,10 +24,17 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
   backgroundColor: SCREEN_COLOR,
+  primaryColor: ACCENT_COLOR,
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
     associatedDomains: inviteHost ? [`applinks:${inviteHost}`] : undefined,
+    infoPlist: {
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: false,
+        NSAllowsLocalNetworking: true,
+      },
+    },
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -77,19 +84,6 @@ const config: ExpoConfig = {
     [
       'expo-secure-store',
       { faceIDPermission: false, configureAndroidBackup: false },
-    ],
-    [
-      '@react-native-community/datetimepicker',
-      {
-        android: {
-          datePicker: {
-            colorAccent: { light: ACCENT_COLOR, dark: ACCENT_COLOR },
-          },
-          timePicker: {
-            numbersSelectorColor: { light: ACCENT_COLOR, dark: ACCENT_COLOR },
-          },
-        },
-      },
     ],
   ],
 };

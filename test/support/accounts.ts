@@ -57,7 +57,7 @@ async function sendRequest<Body>(
 }
 
 /** Calls the server directly, whatever the app's account and network state. */
-function createTestApi(token?: string) {
+export function createTestApi(token?: string) {
   const createMethod =
     <Method extends HttpMethod>(method: Method) =>
     <Path extends ApiPath<Method>>(

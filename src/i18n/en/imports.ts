@@ -41,7 +41,7 @@ export const imports = {
     chooseExercise: 'Choose from the library',
     createExercise: 'Keep as a new exercise',
     nothingTitle: 'Nothing new to import',
-    nothingMessage: 'This file has no workout that your log lacks.',
+    nothingMessage: 'We found no new workouts in this file.',
     confirm_one: 'Import {{count}} workout',
     confirm_other: 'Import {{total}} workouts',
   },

@@ -37,6 +37,7 @@ export const profile = {
     title: 'Become a coach',
     subtitle: 'Coach up to 3 clients for free',
     confirmTitle: 'Become a coach?',
+    confirm: 'Start coaching',
     message:
       'You get a client roster, a schedule and plan builders. Your own workouts stay under My log. You can’t switch back.',
   },

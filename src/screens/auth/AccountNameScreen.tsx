@@ -36,6 +36,7 @@ export function AccountNameScreen({
 
   return (
     <Screen
+      hasOfflineBanner={false}
       header={<StackHeader onBack={navigation.goBack} />}
       footer={
         <Button

@@ -52,6 +52,7 @@ export function VerifyScreen({
 
   return (
     <Screen
+      hasOfflineBanner={false}
       header={<StackHeader onBack={navigation.goBack} />}
       footer={
         <Button

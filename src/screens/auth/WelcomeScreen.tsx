@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Screen } from '../../components/layout';
 import {
@@ -20,6 +21,7 @@ import { getErrorMessage } from '../../i18n/errorMessages';
 import type { SignInScreenProps } from '../../navigation/types';
 import { welcomeSchema, type WelcomeValues } from '../../schemas/signInForms';
 import { usePendingInviteStore } from '../../store/pendingInviteStore';
+import { sizes } from '../../theme';
 import { InviteCodeSheet } from '../invite/InviteCodeSheet';
 import { PendingInviteCard } from '../invite/PendingInviteCard';
 import { WelcomeHero } from './WelcomeHero';
@@ -70,6 +72,7 @@ export function WelcomeScreen({ navigation }: SignInScreenProps<'Welcome'>) {
 
   return (
     <Screen
+      hasOfflineBanner={false}
       footer={
         <Column gap="none">
           <Button
@@ -135,7 +138,7 @@ export function WelcomeScreen({ navigation }: SignInScreenProps<'Welcome'>) {
         autoCorrect={false}
         returnKeyType="done"
       />
-      <Row>
+      <Row align="flex-start">
         <Column isFlexible>
           <Controller
             control={control}
@@ -150,11 +153,13 @@ export function WelcomeScreen({ navigation }: SignInScreenProps<'Welcome'>) {
             )}
           />
         </Column>
-        <TextLink
-          label={t('auth.welcome.readNotice')}
-          accessibilityLabel={t('auth.welcome.readNoticeLabel')}
-          onPress={openPrivacyNotice}
-        />
+        <Column justify="center" style={styles.noticeLink}>
+          <TextLink
+            label={t('auth.welcome.readNotice')}
+            accessibilityLabel={t('auth.welcome.readNoticeLabel')}
+            onPress={openPrivacyNotice}
+          />
+        </Column>
       </Row>
       <InviteCodeSheet
         isVisible={isInviteSheetVisible}
@@ -163,3 +168,7 @@ export function WelcomeScreen({ navigation }: SignInScreenProps<'Welcome'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  noticeLink: { minHeight: sizes.touchTarget },
+});

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ScreenList } from '../../components/layout';
 import {
   Banner,
   BottomSheet,
+  Button,
   ListRow,
-  RowGroupItem,
+  RowGroup,
 } from '../../components/ui';
 import type { ImportPreview } from '../../hooks/queries/imports';
 import { formatNumber } from '../../utils/numbers';
@@ -48,7 +48,13 @@ export function SkippedRowsNotice({
       <BottomSheet
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
-        isScrollable={false}
+        footer={
+          <Button
+            variant="secondary"
+            label={t('common.done')}
+            onPress={() => setIsSheetVisible(false)}
+          />
+        }
         title={t('imports.skipped.title')}
         subtitle={
           skippedRowCount > skippedRows.length
@@ -56,20 +62,15 @@ export function SkippedRowsNotice({
             : undefined
         }
       >
-        <ScreenList
-          data={skippedRows}
-          keyExtractor={({ lineNumber }) => String(lineNumber)}
-          renderItem={({ item, index }) => (
-            <RowGroupItem isInset index={index} count={skippedRows.length}>
-              <ListRow
-                title={t('imports.skipped.line', {
-                  lineNumber: item.lineNumber,
-                })}
-                subtitle={describeRow(item)}
-              />
-            </RowGroupItem>
-          )}
-        />
+        <RowGroup isInset>
+          {skippedRows.map((row) => (
+            <ListRow
+              key={row.lineNumber}
+              title={t('imports.skipped.line', { lineNumber: row.lineNumber })}
+              subtitle={describeRow(row)}
+            />
+          ))}
+        </RowGroup>
       </BottomSheet>
     </>
   );

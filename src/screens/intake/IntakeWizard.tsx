@@ -1,5 +1,6 @@
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { BackButton, Screen } from '../../components/layout';
 import {
@@ -14,6 +15,7 @@ import {
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import { INTAKE_STEPS } from '../../schemas/intakeForm';
+import { sizes } from '../../theme';
 import { IntakeStepFields } from './IntakeStepFields';
 import { useIntakeWizard } from './useIntakeWizard';
 
@@ -45,11 +47,8 @@ export function IntakeWizard({ userId, onExit }: IntakeWizardProps) {
       : t(isLastStep ? 'intake.finish' : 'common.continue');
 
   const header = (
-    <Row>
-      <BackButton
-        kind={goToPreviousStep ? 'back' : 'close'}
-        onPress={goToPreviousStep ?? onExit}
-      />
+    <Row style={styles.header}>
+      {goToPreviousStep && <BackButton onPress={goToPreviousStep} />}
       <ProgressBar
         isFlexible
         label={t('intake.progressLabel')}
@@ -89,3 +88,7 @@ export function IntakeWizard({ userId, onExit }: IntakeWizardProps) {
     </FormProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { minHeight: sizes.touchTarget },
+});

@@ -75,7 +75,11 @@ export function DeleteAccountScreen({
   );
 
   return (
-    <Screen header={<StackHeader onBack={navigation.goBack} />} footer={footer}>
+    <Screen
+      hasOfflineBanner={false}
+      header={<StackHeader onBack={navigation.goBack} />}
+      footer={footer}
+    >
       <FormIntro title={t('profile.deletion.title')}>
         {t('profile.deletion.intro')}
       </FormIntro>

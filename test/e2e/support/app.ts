@@ -73,6 +73,8 @@ export { expect };
 export async function takeScreenshot(page: Page, name: string): Promise<void> {
   const viewport = page.viewportSize();
   if (process.env.SCREENSHOTS && viewport) {
+    // A phone has no hover state.
+    await page.mouse.move(0, 0);
     await page.waitForTimeout(TRANSITION_WAIT_MS);
     await page.screenshot({
       path: `screenshots/${viewport.width}x${viewport.height}/${name}.png`,

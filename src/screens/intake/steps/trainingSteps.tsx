@@ -2,11 +2,12 @@ import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Checkbox,
   ChipGroup,
   Column,
   FieldFrame,
   FormTextField,
+  OptionCard,
+  SectionLabel,
   SegmentedControl,
   Stepper,
 } from '../../../components/ui';
@@ -61,8 +62,21 @@ export function EquipmentStep() {
     name: 'equipment',
   });
 
+  const hasFullGym = SELECTABLE_EQUIPMENT.every((equipment) =>
+    field.value.includes(equipment)
+  );
+
   return (
     <>
+      <OptionCard
+        role="checkbox"
+        icon="business"
+        title={t('intake.equipment.fullGym')}
+        description={t('intake.equipment.fullGymHint')}
+        isSelected={hasFullGym}
+        onPress={() => field.onChange(hasFullGym ? [] : SELECTABLE_EQUIPMENT)}
+      />
+      <SectionLabel title={t('intake.equipment.chooseItems')} />
       <ChipGroup
         options={SELECTABLE_EQUIPMENT.map((value) => ({
           value,
@@ -70,15 +84,6 @@ export function EquipmentStep() {
         }))}
         values={field.value}
         onChange={field.onChange}
-      />
-      <Checkbox
-        label={t('intake.equipment.selectAll')}
-        isChecked={SELECTABLE_EQUIPMENT.every((equipment) =>
-          field.value.includes(equipment)
-        )}
-        onChange={(isChecked) =>
-          field.onChange(isChecked ? SELECTABLE_EQUIPMENT : [])
-        }
       />
     </>
   );

@@ -63,7 +63,7 @@ export function CoachingSection() {
         icon="people"
         title={t('profile.becomeTrainer.confirmTitle')}
         message={t('profile.becomeTrainer.message')}
-        confirmLabel={t('profile.becomeTrainer.title')}
+        confirmLabel={t('profile.becomeTrainer.confirm')}
       />
     </>
   );

@@ -7,7 +7,7 @@ type Channel = {
   importance: Notifications.AndroidImportance;
 };
 
-/** Creates the Android channel and asks for permission, unless the user has already answered. */
+/** Creates the Android channel and asks for permission, while the system still allows asking. */
 export async function prepareNotifications({
   id,
   ...channel
