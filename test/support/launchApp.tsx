@@ -29,6 +29,11 @@ export async function terminateApp(): Promise<void> {
   await resetStores();
 }
 
+// A real server answers at any time, so its updates cannot be wrapped in act().
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
 afterEach(async () => {
   await terminateApp();
   await AsyncStorage.clear();
