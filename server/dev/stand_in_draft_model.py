@@ -125,7 +125,9 @@ def _select_week(split: Split, brief: DraftBrief) -> dict[str, list[PoolExercise
                 lift for lift in lifts if lift.primary_muscle is muscle and lift not in selection
             ]
             if candidates and len(selection) < limit:
-                selection.append(min(candidates, key=lambda lift: _rank_lift(lift, use_counts, brief)))
+                selection.append(
+                    min(candidates, key=lambda lift: _rank_lift(lift, use_counts, brief))
+                )
                 use_counts[selection[-1].id] += 1
         exercises_by_title[title] = sorted(selection, key=_is_accessory)
     return exercises_by_title

@@ -1,5 +1,5 @@
 from kasrat.config import Settings, SmtpSettings
-from kasrat.gateways.draft_model import ChatCompletionsDraftModel
+from kasrat.gateways.chat_completions import ChatCompletionsDraftModel
 from kasrat.gateways.email import SmtpEmailGateway
 from kasrat.gateways.push import DisabledPushGateway
 from kasrat.gateways.registry import Gateways

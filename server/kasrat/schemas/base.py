@@ -43,9 +43,9 @@ class RequestModel(ApiModel):
     @classmethod
     def reject_nul_characters(cls, value: object) -> object:
         """PostgreSQL cannot store U+0000 in text."""
-        items = value if isinstance(value, list) else [value]
-        if any(isinstance(item, str) and "\x00" in item for item in items):
-            raise ValueError("text must not contain U+0000")
+        for item in value if isinstance(value, list) else (value,):
+            if isinstance(item, str) and "\x00" in item:
+                raise ValueError("text must not contain U+0000")
         return value
 
 

@@ -53,7 +53,9 @@ def get_draft_rationale(coach: User, program_id: UUID) -> DraftRationaleResponse
     result = db.session.execute(
         select(Program, Program.days, DraftReport.facts)
         .join(DraftReport)
-        .where(Program.id == program_id, Program.owner_id == coach.id, Program.client_id.is_not(None))
+        .where(
+            Program.id == program_id, Program.owner_id == coach.id, Program.client_id.is_not(None)
+        )
     ).one_or_none()
     if result is None:
         raise NotFoundError("rationale")

@@ -7,7 +7,7 @@ from datetime import date, datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import delete, select, true
+from sqlalchemy import bindparam, delete, select, true
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import aliased
 
@@ -19,6 +19,7 @@ from kasrat.domain.units import KG_DECIMAL_COUNT, round_half_up
 from kasrat.models.base import db
 from kasrat.models.exercise import Exercise
 from kasrat.models.exercise_result import AthleteExerciseStats, ExerciseResult
+from kasrat.models.upsert import build_upsert
 from kasrat.models.workout_session import LoggedSet, WorkoutSession
 
 IS_COUNTED_SET = (
@@ -26,6 +27,55 @@ IS_COUNTED_SET = (
     & (LoggedSet.kind != SetKind.WARM_UP)
     & ((LoggedSet.reps > 0) | (LoggedSet.seconds > 0))
 )
+PREVIOUS_RESULT = aliased(
+    ExerciseResult,
+    select(ExerciseResult)
+    .where(
+        ExerciseResult.user_id == bindparam("user_id"),
+        ExerciseResult.exercise_id == Exercise.id,
+        ExerciseResult.started_at < bindparam("since"),
+    )
+    .order_by(ExerciseResult.started_at.desc(), ExerciseResult.session_id.desc())
+    .limit(1)
+    .lateral(),
+)
+PREVIOUS_RESULTS = (
+    select(Exercise.id, Exercise.load_type, PREVIOUS_RESULT)
+    .outerjoin(PREVIOUS_RESULT, true())
+    .where(Exercise.id.in_(bindparam("exercise_ids")))
+    .execution_options(populate_existing=True)
+)
+SETS_SINCE = (
+    select(
+        WorkoutSession.id,
+        LoggedSet.exercise_id,
+        WorkoutSession.started_at,
+        WorkoutSession.local_date,
+        LoggedSet.weight_kg,
+        LoggedSet.reps,
+        LoggedSet.seconds,
+    )
+    .join(LoggedSet, LoggedSet.session_id == WorkoutSession.id)
+    .where(
+        WorkoutSession.user_id == bindparam("user_id"),
+        WorkoutSession.status == SessionStatus.FINISHED,
+        WorkoutSession.started_at >= bindparam("since"),
+        LoggedSet.exercise_id.in_(bindparam("exercise_ids")),
+        IS_COUNTED_SET,
+    )
+    .order_by(WorkoutSession.started_at, WorkoutSession.id)
+)
+DELETE_RESULTS_SINCE = (
+    delete(ExerciseResult)
+    .where(
+        ExerciseResult.user_id == bindparam("user_id"),
+        ExerciseResult.exercise_id.in_(bindparam("exercise_ids")),
+        ExerciseResult.started_at >= bindparam("since"),
+    )
+    .execution_options(synchronize_session=False)
+)
+INSERT_RESULT = insert(ExerciseResult).execution_options(render_nulls=True)
+UPSERT_STATS = build_upsert(AthleteExerciseStats)
 
 
 @dataclass(frozen=True)
@@ -57,16 +107,10 @@ def rebuild_results(user_id: UUID, exercise_ids: Collection[str], since: datetim
         rows.append(row | {"user_id": user_id})
         last_session_ids[key.exercise_id] = key.session_id
 
-    db.session.execute(
-        delete(ExerciseResult).where(
-            ExerciseResult.user_id == user_id,
-            ExerciseResult.exercise_id.in_(exercise_ids),
-            ExerciseResult.started_at >= since,
-        ),
-        execution_options={"synchronize_session": False},
-    )
+    parameters = {"user_id": user_id, "exercise_ids": list(exercise_ids), "since": since}
+    db.session.execute(DELETE_RESULTS_SINCE, parameters)
     if rows:
-        db.session.execute(insert(ExerciseResult).execution_options(render_nulls=True), rows)
+        db.session.execute(INSERT_RESULT, rows)
     store_last_sessions(user_id, last_session_ids)
 
 
@@ -74,24 +118,8 @@ def load_previous_results(
     user_id: UUID, exercise_ids: Collection[str], before: datetime
 ) -> tuple[dict[str, LoadType], list[ExerciseResult]]:
     """Return each exercise's load type, and its latest result from before the given time."""
-    latest_result = aliased(
-        ExerciseResult,
-        select(ExerciseResult)
-        .where(
-            ExerciseResult.user_id == user_id,
-            ExerciseResult.exercise_id == Exercise.id,
-            ExerciseResult.started_at < before,
-        )
-        .order_by(ExerciseResult.started_at.desc(), ExerciseResult.session_id.desc())
-        .limit(1)
-        .lateral(),
-    )
-    rows = db.session.execute(
-        select(Exercise.id, Exercise.load_type, latest_result)
-        .outerjoin(latest_result, true())
-        .where(Exercise.id.in_(exercise_ids))
-        .execution_options(populate_existing=True)
-    ).all()
+    parameters = {"user_id": user_id, "exercise_ids": list(exercise_ids), "since": before}
+    rows = db.session.execute(PREVIOUS_RESULTS, parameters).all()
     load_types = {exercise_id: load_type for exercise_id, load_type, _ in rows}
     return load_types, [result for _, _, result in rows if result]
 
@@ -100,26 +128,8 @@ def load_sets_since(
     user_id: UUID, exercise_ids: Collection[str], since: datetime
 ) -> dict[ResultKey, list[SetValues]]:
     """Group the counted sets of finished sessions by session and exercise, oldest first."""
-    rows = db.session.execute(
-        select(
-            WorkoutSession.id,
-            LoggedSet.exercise_id,
-            WorkoutSession.started_at,
-            WorkoutSession.local_date,
-            LoggedSet.weight_kg,
-            LoggedSet.reps,
-            LoggedSet.seconds,
-        )
-        .join(LoggedSet, LoggedSet.session_id == WorkoutSession.id)
-        .where(
-            WorkoutSession.user_id == user_id,
-            WorkoutSession.status == SessionStatus.FINISHED,
-            WorkoutSession.started_at >= since,
-            LoggedSet.exercise_id.in_(exercise_ids),
-            IS_COUNTED_SET,
-        )
-        .order_by(WorkoutSession.started_at, WorkoutSession.id)
-    )
+    parameters = {"user_id": user_id, "exercise_ids": list(exercise_ids), "since": since}
+    rows = db.session.execute(SETS_SINCE, parameters)
     sets_by_key = defaultdict(list)
     for session_id, exercise_id, started_at, local_date, weight_kg, reps, seconds in rows:
         key = ResultKey(session_id, exercise_id, started_at, local_date)
@@ -166,13 +176,5 @@ def store_last_sessions(user_id: UUID, session_id_by_exercise_id: dict[str, UUID
         {"user_id": user_id, "exercise_id": exercise_id, "last_session_id": session_id}
         for exercise_id, session_id in session_id_by_exercise_id.items()
     ]
-    if not rows:
-        return
-    statement = insert(AthleteExerciseStats)
-    db.session.execute(
-        statement.on_conflict_do_update(
-            index_elements=["user_id", "exercise_id"],
-            set_={"last_session_id": statement.excluded.last_session_id},
-        ),
-        rows,
-    )
+    if rows:
+        db.session.execute(UPSERT_STATS, rows)

@@ -6,7 +6,7 @@ from dataclasses import dataclass, field
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from kasrat.access.athletes import get_athlete_access
 from kasrat.domain import progression
@@ -23,6 +23,31 @@ from kasrat.schemas.sessions import (
     PreviousSetResponse,
     SuggestionResponse,
 )
+
+ALL_LAST_SETS = (
+    select(
+        AthleteExerciseStats.exercise_id,
+        Exercise.load_type,
+        Exercise.is_isolation,
+        WorkoutSession.local_date,
+        LoggedSet.entry_id,
+        LoggedSet.kind,
+        LoggedSet.weight_kg,
+        LoggedSet.reps,
+        LoggedSet.seconds,
+        LoggedSet.rpe,
+    )
+    .join(Exercise, Exercise.id == AthleteExerciseStats.exercise_id)
+    .join(WorkoutSession, WorkoutSession.id == AthleteExerciseStats.last_session_id)
+    .join(LoggedSet, LoggedSet.session_id == AthleteExerciseStats.last_session_id)
+    .where(
+        AthleteExerciseStats.user_id == bindparam("user_id"),
+        LoggedSet.exercise_id == AthleteExerciseStats.exercise_id,
+    )
+    .where(~LoggedSet.is_deleted)
+    .order_by(LoggedSet.exercise_position, LoggedSet.set_position, LoggedSet.logged_at)
+)
+LAST_SETS = ALL_LAST_SETS.where(AthleteExerciseStats.exercise_id.in_(bindparam("exercise_ids")))
 
 
 @dataclass(frozen=True)
@@ -49,32 +74,15 @@ def load_last_performances(
     user_id: UUID, exercise_ids: Collection[str] | None
 ) -> dict[str, LastPerformance]:
     """Load the performances of exercise_ids, or of every exercise when it is None."""
-    stats = AthleteExerciseStats
-    statement = (
-        select(
-            stats.exercise_id,
-            Exercise.load_type,
-            Exercise.is_isolation,
-            WorkoutSession.local_date,
-            LoggedSet.entry_id,
-            LoggedSet.kind,
-            LoggedSet.weight_kg,
-            LoggedSet.reps,
-            LoggedSet.seconds,
-            LoggedSet.rpe,
+    if exercise_ids is None:
+        rows = db.session.execute(ALL_LAST_SETS, {"user_id": user_id})
+    else:
+        rows = db.session.execute(
+            LAST_SETS, {"user_id": user_id, "exercise_ids": list(exercise_ids)}
         )
-        .join(Exercise, Exercise.id == stats.exercise_id)
-        .join(WorkoutSession, WorkoutSession.id == stats.last_session_id)
-        .join(LoggedSet, LoggedSet.session_id == stats.last_session_id)
-        .where(stats.user_id == user_id, LoggedSet.exercise_id == stats.exercise_id)
-        .where(~LoggedSet.is_deleted)
-        .order_by(LoggedSet.exercise_position, LoggedSet.set_position, LoggedSet.logged_at)
-    )
-    if exercise_ids is not None:
-        statement = statement.where(stats.exercise_id.in_(exercise_ids))
 
     performances: dict[str, LastPerformance] = {}
-    for row in db.session.execute(statement):
+    for row in rows:
         performance = performances.setdefault(
             row.exercise_id,
             LastPerformance(row.exercise_id, row.load_type, row.is_isolation, row.local_date),

@@ -3,11 +3,9 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from http import HTTPStatus
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import bindparam, select
 
 from kasrat.access.athletes import get_writable_athlete_access
 from kasrat.access.clients import find_active_client
@@ -15,6 +13,7 @@ from kasrat.access.exercises import find_visible_exercises, grant_exercises
 from kasrat.domain.enums import SessionStatus
 from kasrat.errors import ApiError
 from kasrat.models.base import db
+from kasrat.models.upsert import build_upsert
 from kasrat.models.user import User
 from kasrat.models.workout_session import LoggedSet, WorkoutSession
 from kasrat.schemas.logged_sets import (
@@ -32,6 +31,14 @@ from kasrat.services.session_totals import lock_athletes, update_session_totals
 
 Outcome = SetUploadStatus | SetRejectionCode
 
+SESSION_OWNERS = select(WorkoutSession.id, WorkoutSession.user_id).where(
+    WorkoutSession.id.in_(bindparam("session_ids"))
+)
+STORED_REVISIONS = select(
+    LoggedSet.id, LoggedSet.session_id, LoggedSet.exercise_id, LoggedSet.revision
+).where(LoggedSet.id.in_(bindparam("set_ids")))
+UPSERT_SET = build_upsert(LoggedSet)
+
 
 @dataclass(frozen=True)
 class StoredRevision:
@@ -44,12 +51,8 @@ def store_set_batch(viewer: User, request: SetBatchRequest) -> SetBatchResponse:
     items = {
         index: item for index, item in enumerate(request.sets) if isinstance(item, LoggedSetRequest)
     }
-    owner_rows = db.session.execute(
-        select(WorkoutSession.id, WorkoutSession.user_id).where(
-            WorkoutSession.id.in_({item.session_id for item in items.values()})
-        )
-    )
-    owner_ids = dict(owner_rows.all())
+    session_ids = list({item.session_id for item in items.values()})
+    owner_ids = dict(db.session.execute(SESSION_OWNERS, {"session_ids": session_ids}).all())
 
     outcomes: dict[int, Outcome] = dict.fromkeys(items, SetRejectionCode.SESSION_NOT_FOUND)
     for user_id in sorted(set(owner_ids.values())):
@@ -101,7 +104,7 @@ def store_athlete_sets(
     grant_exercises(user_id, exercises.values())
     upsert_sets(list(accepted_items.values()))
     session_ids = {item.session_id for item in accepted_items.values()}
-    sessions = update_session_totals(WorkoutSession.id.in_(session_ids))
+    sessions = update_session_totals(session_ids)
     finished_start_times = [s.started_at for s in sessions if s.status is SessionStatus.FINISHED]
     client = access.client or find_active_client(user_id)
     if finished_start_times:
@@ -117,11 +120,7 @@ def store_athlete_sets(
 
 
 def load_stored_revisions(set_ids: Sequence[UUID]) -> dict[UUID, StoredRevision]:
-    rows = db.session.execute(
-        select(LoggedSet.id, LoggedSet.session_id, LoggedSet.exercise_id, LoggedSet.revision).where(
-            LoggedSet.id.in_(set_ids)
-        )
-    )
+    rows = db.session.execute(STORED_REVISIONS, {"set_ids": set_ids})
     return {row.id: StoredRevision(row.session_id, row.exercise_id, row.revision) for row in rows}
 
 
@@ -136,20 +135,34 @@ def classify_item(
 
 
 def upsert_sets(items: list[LoggedSetRequest]) -> None:
-    rows: list[dict[str, Any]] = [
+    default_entry_ids = load_default_entry_ids(
+        {item.session_id for item in items if not item.entry_id}
+    )
+    rows = [
         item.model_dump(by_alias=False, exclude={"synced"})
-        | {"entry_id": item.entry_id or find_default_entry_id(item)}
+        | {
+            "entry_id": item.entry_id
+            or default_entry_ids.get((item.session_id, item.exercise_id), item.exercise_id)
+        }
         for item in items
     ]
-    statement = insert(LoggedSet).execution_options(render_nulls=True)
-    updates = {name: statement.excluded[name] for name in rows[0] if name != "id"}
-    db.session.execute(statement.on_conflict_do_update(index_elements=["id"], set_=updates), rows)
+    db.session.execute(UPSERT_SET, rows)
 
 
-def find_default_entry_id(item: LoggedSetRequest) -> str:
-    prescription = db.session.get_one(WorkoutSession, item.session_id).prescription
-    entry_ids = (entry["id"] for entry in prescription if entry["exerciseId"] == item.exercise_id)
-    return next(entry_ids, item.exercise_id)
+def load_default_entry_ids(session_ids: set[UUID]) -> dict[tuple[UUID, str], str]:
+    """Map each session and exercise to the first entry that prescribes it."""
+    if not session_ids:
+        return {}
+    rows = db.session.execute(
+        select(WorkoutSession.id, WorkoutSession.prescription).where(
+            WorkoutSession.id.in_(session_ids)
+        )
+    )
+    return {
+        (session_id, entry["exerciseId"]): entry["id"]
+        for session_id, prescription in rows
+        for entry in reversed(prescription)
+    }
 
 
 def build_result(

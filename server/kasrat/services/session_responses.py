@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from kasrat.access.athletes import AthleteAccess
 from kasrat.access.clients import get_read_only_client_ids
@@ -24,16 +24,47 @@ from kasrat.schemas.sessions import (
 )
 from kasrat.services.last_values import build_last_values, load_last_performances
 
+STORED_SETS = (
+    select(LoggedSet.__table__)
+    .where(LoggedSet.session_id == bindparam("session_id"))
+    .order_by(LoggedSet.exercise_position, LoggedSet.set_position, LoggedSet.logged_at)
+)
+COACH_NAME = (
+    select(User.display_name)
+    .join(Client, Client.coach_id == User.id)
+    .where(Client.user_id == bindparam("user_id"), Client.status == ClientStatus.ACTIVE)
+)
+SESSION_EXERCISES = select(
+    Exercise.id,
+    Exercise.name,
+    Exercise.primary_muscle,
+    Exercise.secondary_muscles,
+    Exercise.equipment,
+    Exercise.load_type,
+).where(Exercise.id.in_(bindparam("exercise_ids")))
+SESSION_RECORDS = (
+    select(
+        ExerciseResult.exercise_id,
+        ExerciseResult.new_record_type.label("type"),
+        ExerciseResult.new_record_gain.label("gain"),
+        ExerciseResult.best_weight_kg.label("weight_kg"),
+        ExerciseResult.best_reps.label("reps"),
+        ExerciseResult.best_seconds.label("seconds"),
+        ExerciseResult.e1rm_kg,
+    )
+    .where(
+        ExerciseResult.session_id == bindparam("session_id"),
+        ExerciseResult.new_record_type.is_not(None),
+    )
+    .order_by(ExerciseResult.best_weight_kg.desc())
+)
+
 
 def build_session_response(
     session: WorkoutSession, access: AthleteAccess
 ) -> WorkoutSessionResponse:
     prescription = [PrescribedExercise.model_validate(entry) for entry in session.prescription]
-    stored_sets = db.session.execute(
-        select(LoggedSet.__table__)
-        .where(LoggedSet.session_id == session.id)
-        .order_by(LoggedSet.exercise_position, LoggedSet.set_position, LoggedSet.logged_at)
-    ).all()
+    stored_sets = db.session.execute(STORED_SETS, {"session_id": session.id}).all()
     sets = [LoggedSetResponse.model_validate(row) for row in stored_sets if not row.is_deleted]
     exercise_ids = {entry.exercise_id for entry in prescription} | {s.exercise_id for s in sets}
     is_open = session.status is SessionStatus.IN_PROGRESS
@@ -76,24 +107,11 @@ def can_edit_sessions(access: AthleteAccess) -> bool:
 
 
 def find_coach_name(user_id: UUID) -> str | None:
-    return db.session.scalar(
-        select(User.display_name)
-        .join(Client, Client.coach_id == User.id)
-        .where(Client.user_id == user_id, Client.status == ClientStatus.ACTIVE)
-    )
+    return db.session.scalar(COACH_NAME, {"user_id": user_id})
 
 
 def list_session_exercises(exercise_ids: Collection[str]) -> list[SessionExerciseResponse]:
-    rows = db.session.execute(
-        select(
-            Exercise.id,
-            Exercise.name,
-            Exercise.primary_muscle,
-            Exercise.secondary_muscles,
-            Exercise.equipment,
-            Exercise.load_type,
-        ).where(Exercise.id.in_(exercise_ids))
-    )
+    rows = db.session.execute(SESSION_EXERCISES, {"exercise_ids": list(exercise_ids)})
     return [SessionExerciseResponse.model_validate(row) for row in rows]
 
 
@@ -116,17 +134,5 @@ def build_entry_last_values(
 
 
 def list_session_records(session_id: UUID) -> list[SessionRecordResponse]:
-    rows = db.session.execute(
-        select(
-            ExerciseResult.exercise_id,
-            ExerciseResult.new_record_type.label("type"),
-            ExerciseResult.new_record_gain.label("gain"),
-            ExerciseResult.best_weight_kg.label("weight_kg"),
-            ExerciseResult.best_reps.label("reps"),
-            ExerciseResult.best_seconds.label("seconds"),
-            ExerciseResult.e1rm_kg,
-        )
-        .where(ExerciseResult.session_id == session_id, ExerciseResult.new_record_type.is_not(None))
-        .order_by(ExerciseResult.best_weight_kg.desc())
-    )
+    rows = db.session.execute(SESSION_RECORDS, {"session_id": session_id})
     return [SessionRecordResponse.model_validate(row) for row in rows]

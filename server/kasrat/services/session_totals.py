@@ -4,7 +4,7 @@ from collections.abc import Collection, Sequence
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select, update
+from sqlalchemy import ColumnElement, bindparam, func, select, update
 
 from kasrat.domain.enums import LoadType
 from kasrat.models.base import db
@@ -13,36 +13,38 @@ from kasrat.models.user import User
 from kasrat.models.workout_session import LoggedSet, WorkoutSession
 from kasrat.services.exercise_results import IS_COUNTED_SET, rebuild_results
 
+LOCKED_ATHLETES = (
+    select(User.id)
+    .where(User.id.in_(bindparam("user_ids")))
+    .order_by(User.id)
+    .with_for_update(key_share=True)
+)
+IS_COUNTED_IN_SESSION = (LoggedSet.session_id == WorkoutSession.id) & IS_COUNTED_SET
+SET_COUNT = select(func.count()).where(IS_COUNTED_IN_SESSION).scalar_subquery()
+# Assistance is weight taken away, so it adds no volume.
+VOLUME_KG = (
+    select(func.coalesce(func.sum(LoggedSet.weight_kg * LoggedSet.reps), 0))
+    .join(Exercise, Exercise.id == LoggedSet.exercise_id)
+    .where(IS_COUNTED_IN_SESSION, Exercise.load_type != LoadType.ASSISTED)
+    .scalar_subquery()
+)
+UPDATE_TOTALS = (
+    update(WorkoutSession)
+    .where(WorkoutSession.id.in_(bindparam("session_ids")))
+    .values(working_set_count=SET_COUNT, volume_kg=VOLUME_KG)
+    .returning(WorkoutSession)
+    .execution_options(synchronize_session=False, populate_existing=True)
+)
+
 
 def lock_athletes(user_ids: Collection[UUID]) -> None:
     """Serialize writes to these athletes' logs until the transaction ends."""
-    db.session.execute(
-        select(User.id)
-        .where(User.id.in_(user_ids))
-        .order_by(User.id)
-        .with_for_update(key_share=True)
-    )
+    db.session.execute(LOCKED_ATHLETES, {"user_ids": list(user_ids)})
 
 
-def update_session_totals(session_filter: ColumnElement[bool]) -> Sequence[WorkoutSession]:
-    """Recount the sets and volume of the matching sessions, and return them."""
-    is_counted_in_session = (LoggedSet.session_id == WorkoutSession.id) & IS_COUNTED_SET
-    set_count = select(func.count()).where(is_counted_in_session)
-    # Assistance is weight taken away, so it adds no volume.
-    volume_kg = (
-        select(func.coalesce(func.sum(LoggedSet.weight_kg * LoggedSet.reps), 0))
-        .join(Exercise, Exercise.id == LoggedSet.exercise_id)
-        .where(is_counted_in_session, Exercise.load_type != LoadType.ASSISTED)
-    )
-    return db.session.scalars(
-        update(WorkoutSession)
-        .where(session_filter)
-        .values(
-            working_set_count=set_count.scalar_subquery(), volume_kg=volume_kg.scalar_subquery()
-        )
-        .returning(WorkoutSession),
-        execution_options={"synchronize_session": False, "populate_existing": True},
-    ).all()
+def update_session_totals(session_ids: Collection[UUID]) -> Sequence[WorkoutSession]:
+    """Recount the sets and volume of the sessions, and return them."""
+    return db.session.scalars(UPDATE_TOTALS, {"session_ids": list(session_ids)}).all()
 
 
 def find_logged_exercises(session_filter: ColumnElement[bool]) -> dict[str, datetime]:
@@ -63,5 +65,5 @@ def rebuild_logged_exercises(user_id: UUID, start_by_exercise_id: dict[str, date
 
 def refresh_bulk_sessions(user_id: UUID, session_filter: ColumnElement[bool]) -> None:
     """Derive totals and results for sessions that were inserted or moved in bulk."""
-    update_session_totals(session_filter)
+    update_session_totals(db.session.scalars(select(WorkoutSession.id).where(session_filter)).all())
     rebuild_logged_exercises(user_id, find_logged_exercises(session_filter))

@@ -1,7 +1,7 @@
 from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy import Date, Integer, cast, func, select
+from sqlalchemy import Date, DateTime, Integer, bindparam, cast, func, select
 from sqlalchemy.dialects.postgresql import ARRAY, aggregate_order_by
 
 from kasrat.domain.dates import get_week_start
@@ -15,39 +15,38 @@ from kasrat.schemas.sessions import StreakResponse
 DEFAULT_PLANNED_DAY_COUNT = 3
 
 
+PLANNED_DAY_COUNTS = select(
+    select(func.count(PlannedWorkout.due_date.distinct()))
+    .where(
+        PlannedWorkout.athlete_id == bindparam("user_id"),
+        PlannedWorkout.due_date.between(bindparam("start"), bindparam("end")),
+    )
+    .scalar_subquery(),
+    select(Intake.days_per_week).where(Intake.user_id == bindparam("user_id")).scalar_subquery(),
+)
+WEEK_START = cast(func.date_trunc("week", cast(WorkoutSession.local_date, DateTime)), Date)
+LATEST_PLANNED_DAY_COUNT = func.array_agg(
+    aggregate_order_by(WorkoutSession.planned_day_count, WorkoutSession.started_at.desc()),
+    type_=ARRAY(Integer),
+)[1]
+TRAINING_WEEKS = (
+    select(WEEK_START, func.count(WorkoutSession.local_date.distinct()), LATEST_PLANNED_DAY_COUNT)
+    .where(WorkoutSession.user_id == bindparam("user_id"), WorkoutSession.working_set_count > 0)
+    .group_by(WEEK_START)
+)
+
+
 def get_planned_day_count(user_id: UUID, day: date) -> int:
     """Return the streak target of the week of day: its planned dates, else the intake's days."""
     week_start = get_week_start(day)
-    planned_date_count = select(func.count(PlannedWorkout.due_date.distinct())).where(
-        PlannedWorkout.athlete_id == user_id,
-        PlannedWorkout.due_date.between(week_start, week_start + timedelta(days=6)),
-    )
-    intake_day_count = select(Intake.days_per_week).where(Intake.user_id == user_id)
-    planned_count, intake_count = db.session.execute(
-        select(planned_date_count.scalar_subquery(), intake_day_count.scalar_subquery())
-    ).one()
+    parameters = {"user_id": user_id, "start": week_start, "end": week_start + timedelta(days=6)}
+    planned_count, intake_count = db.session.execute(PLANNED_DAY_COUNTS, parameters).one()
     return planned_count or intake_count or DEFAULT_PLANNED_DAY_COUNT
 
 
-def list_training_weeks(
-    user_id: UUID, start_date: date = date.min, end_date: date = date.max
-) -> list[TrainingWeek]:
+def list_training_weeks(user_id: UUID) -> list[TrainingWeek]:
     """Return each week with a counted set. Its target is that of its latest session."""
-    week_start = cast(func.date_trunc("week", WorkoutSession.local_date), Date)
-    planned_day_counts = func.array_agg(
-        aggregate_order_by(WorkoutSession.planned_day_count, WorkoutSession.started_at.desc()),
-        type_=ARRAY(Integer),
-    )
-    rows = db.session.execute(
-        select(week_start, func.count(WorkoutSession.local_date.distinct()), planned_day_counts[1])
-        .where(
-            WorkoutSession.user_id == user_id,
-            WorkoutSession.working_set_count > 0,
-            WorkoutSession.local_date.between(start_date, end_date),
-        )
-        .group_by(week_start)
-    )
-    return [TrainingWeek(*row) for row in rows]
+    return [TrainingWeek(*row) for row in db.session.execute(TRAINING_WEEKS, {"user_id": user_id})]
 
 
 def get_streak(user_id: UUID, today: date) -> StreakResponse:

@@ -1,7 +1,7 @@
 from datetime import date, timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, func, select
 
 from kasrat.access.athletes import AthleteAccess, get_athlete_access
 from kasrat.clock import get_now, get_today
@@ -13,7 +13,7 @@ from kasrat.models.program import PlannedWorkout, Program
 from kasrat.models.user import User
 from kasrat.models.workout_session import WorkoutSession
 from kasrat.schemas.prescription import PrescribedExercise
-from kasrat.schemas.session_history import SessionHistoryQuery
+from kasrat.schemas.session_history import SessionHistoryItem, SessionHistoryQuery
 from kasrat.schemas.today import (
     CoachReplyResponse,
     PlannedWorkoutItem,
@@ -47,6 +47,43 @@ PLANNED_WORKOUT_QUERY = select(
     PlannedWorkout.working_set_count,
     IS_WORKOUT_FINISHED.label("is_finished"),
 ).order_by(PlannedWorkout.due_date)
+UPCOMING_WORKOUTS = (
+    PLANNED_WORKOUT_QUERY.add_columns(PlannedWorkout.exercises)
+    .where(
+        PlannedWorkout.program_id == bindparam("program_id"),
+        PlannedWorkout.due_date >= bindparam("today"),
+        ~IS_WORKOUT_FINISHED,
+    )
+    .limit(UPCOMING_WORKOUT_COUNT)
+)
+ACTIVE_PROGRAM = select(Program.id, Program.title, Program.weeks).where(
+    Program.athlete_id == bindparam("user_id"), Program.status == ProgramStatus.PUBLISHED
+)
+PLANNED_DATES = select(PlannedWorkout.due_date).where(
+    PlannedWorkout.athlete_id == bindparam("user_id"),
+    PlannedWorkout.due_date.between(bindparam("start"), bindparam("end")),
+)
+TRAINED_DATES = select(WorkoutSession.local_date).where(
+    WorkoutSession.user_id == bindparam("user_id"),
+    WorkoutSession.local_date.between(bindparam("start"), bindparam("end")),
+    WorkoutSession.working_set_count > 0,
+)
+WEEK_DATES = select(
+    func.array(PLANNED_DATES.scalar_subquery()), func.array(TRAINED_DATES.scalar_subquery())
+)
+RECENT_COACH_REPLY = (
+    select(
+        WorkoutSession.id.label("session_id"),
+        WorkoutSession.title.label("session_title"),
+        WorkoutSession.coach_reply.label("text"),
+    )
+    .where(
+        WorkoutSession.user_id == bindparam("user_id"),
+        WorkoutSession.coach_replied_at > bindparam("since"),
+    )
+    .order_by(WorkoutSession.coach_replied_at.desc())
+    .limit(1)
+)
 
 
 def get_today_overview(viewer: User, user_id: UUID) -> TodayResponse:
@@ -54,9 +91,7 @@ def get_today_overview(viewer: User, user_id: UUID) -> TodayResponse:
     today = get_today(access.athlete.time_zone)
     program = find_active_program(user_id)
     workouts = list_upcoming_workouts(program.id, today) if program else []
-    finished_sessions = load_history_page(
-        access, SessionHistoryQuery(limit=1), WorkoutSession.local_date == today
-    ).items
+    week_days = list_week_days(user_id, today)
     return TodayResponse(
         local_date=today,
         coach_name=find_coach_name(user_id),
@@ -65,9 +100,11 @@ def get_today_overview(viewer: User, user_id: UUID) -> TodayResponse:
         exercises=list_session_exercises(
             {entry.exercise_id for workout in workouts for entry in workout.prescription}
         ),
-        finished_session=finished_sessions[0] if finished_sessions else None,
+        finished_session=find_latest_session(access, today)
+        if week_days[today.weekday()].is_trained
+        else None,
         streak=get_streak(user_id, today),
-        week_days=list_week_days(user_id, today),
+        week_days=week_days,
         coach_reply=find_recent_coach_reply(access),
     )
 
@@ -83,24 +120,12 @@ def list_planned_workouts(viewer: User, user_id: UUID) -> PlannedWorkoutListResp
 
 
 def find_active_program(user_id: UUID) -> TodayProgramResponse | None:
-    row = db.session.execute(
-        select(Program.id, Program.title, Program.weeks).filter_by(
-            athlete_id=user_id, status=ProgramStatus.PUBLISHED
-        )
-    ).first()
+    row = db.session.execute(ACTIVE_PROGRAM, {"user_id": user_id}).first()
     return TodayProgramResponse.model_validate(row) if row else None
 
 
 def list_upcoming_workouts(program_id: UUID, today: date) -> list[UpcomingWorkoutResponse]:
-    rows = db.session.execute(
-        PLANNED_WORKOUT_QUERY.add_columns(PlannedWorkout.exercises)
-        .where(
-            PlannedWorkout.program_id == program_id,
-            PlannedWorkout.due_date >= today,
-            ~IS_WORKOUT_FINISHED,
-        )
-        .limit(UPCOMING_WORKOUT_COUNT)
-    )
+    rows = db.session.execute(UPCOMING_WORKOUTS, {"program_id": program_id, "today": today})
     workouts = []
     for row in rows:
         prescription = [PrescribedExercise.model_validate(entry) for entry in row.exercises]
@@ -114,25 +139,15 @@ def list_upcoming_workouts(program_id: UUID, today: date) -> list[UpcomingWorkou
     return workouts
 
 
+def find_latest_session(access: AthleteAccess, day: date) -> SessionHistoryItem | None:
+    page = load_history_page(access, SessionHistoryQuery(limit=1), WorkoutSession.local_date == day)
+    return next(iter(page.items), None)
+
+
 def list_week_days(user_id: UUID, today: date) -> list[WeekDayResponse]:
     dates = [get_week_start(today) + timedelta(days=offset) for offset in range(7)]
-    planned_dates = set(
-        db.session.scalars(
-            select(PlannedWorkout.due_date).where(
-                PlannedWorkout.athlete_id == user_id,
-                PlannedWorkout.due_date.between(dates[0], dates[-1]),
-            )
-        )
-    )
-    trained_dates = set(
-        db.session.scalars(
-            select(WorkoutSession.local_date).where(
-                WorkoutSession.user_id == user_id,
-                WorkoutSession.local_date.between(dates[0], dates[-1]),
-                WorkoutSession.working_set_count > 0,
-            )
-        )
-    )
+    parameters = {"user_id": user_id, "start": dates[0], "end": dates[-1]}
+    planned_dates, trained_dates = db.session.execute(WEEK_DATES, parameters).one()
     return [
         WeekDayResponse(
             local_date=day, is_planned=day in planned_dates, is_trained=day in trained_dates
@@ -144,17 +159,6 @@ def list_week_days(user_id: UUID, today: date) -> list[WeekDayResponse]:
 def find_recent_coach_reply(access: AthleteAccess) -> CoachReplyResponse | None:
     if access.client:
         return None
-    row = db.session.execute(
-        select(
-            WorkoutSession.id.label("session_id"),
-            WorkoutSession.title.label("session_title"),
-            WorkoutSession.coach_reply.label("text"),
-        )
-        .where(
-            WorkoutSession.user_id == access.athlete.id,
-            WorkoutSession.coach_replied_at > get_now() - COACH_REPLY_WINDOW,
-        )
-        .order_by(WorkoutSession.coach_replied_at.desc())
-        .limit(1)
-    ).first()
+    parameters = {"user_id": access.athlete.id, "since": get_now() - COACH_REPLY_WINDOW}
+    row = db.session.execute(RECENT_COACH_REPLY, parameters).first()
     return CoachReplyResponse.model_validate(row) if row else None

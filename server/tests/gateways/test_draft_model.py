@@ -6,7 +6,7 @@ from dataclasses import replace
 import pytest
 from sqlalchemy import select
 
-from kasrat.gateways.draft_model import ChatCompletionsDraftModel
+from kasrat.gateways.chat_completions import ChatCompletionsDraftModel
 from kasrat.models.base import db
 from kasrat.models.program import Program
 from tests.support.draft_factories import (
