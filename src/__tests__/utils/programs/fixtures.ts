@@ -2,6 +2,7 @@ import type { PrescribedSet } from '../../../types/programs';
 import type { BuilderWeek } from '../../../utils/programs/builderDocument';
 import type { ExerciseTraits } from '../../../utils/programs/defaultSets';
 import { addExercises } from '../../../utils/programs/exerciseEdits';
+import { applySetEdit, type SetEdit } from '../../../utils/programs/setEdits';
 import { setWeekCount } from '../../../utils/programs/weekEdits';
 
 export const SQUAT: ExerciseTraits = {
@@ -63,4 +64,25 @@ export function listSetValues(
 
 export function listExerciseIds(weeks: BuilderWeek[]) {
   return weeks.map((days) => days[0]?.exercises.map((row) => row.exerciseId));
+}
+
+export const SECOND_WEEK = { ...FIRST_SET, weekIndex: 1, isRepeated: false };
+
+export function editSets(
+  weeks: BuilderWeek[],
+  changes: Partial<PrescribedSet>,
+  {
+    address = FIRST_SET,
+    ...options
+  }: Partial<SetEdit> & { address?: typeof FIRST_SET } = {}
+) {
+  const set =
+    weeks[address.weekIndex]?.[0]?.exercises[0]?.sets[address.setIndex];
+  if (!set) throw new Error(`no set at ${JSON.stringify(address)}`);
+  return applySetEdit(weeks, address, {
+    set: { ...set, ...changes },
+    scope: 'exercise',
+    weeklyIncrement: 0,
+    ...options,
+  });
 }
