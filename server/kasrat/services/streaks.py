@@ -32,6 +32,7 @@ LATEST_PLANNED_DAY_COUNT = func.array_agg(
 TRAINING_WEEKS = (
     select(WEEK_START, func.count(WorkoutSession.local_date.distinct()), LATEST_PLANNED_DAY_COUNT)
     .where(WorkoutSession.user_id == bindparam("user_id"), WorkoutSession.working_set_count > 0)
+    .where(WorkoutSession.local_date.between(bindparam("start"), bindparam("end")))
     .group_by(WEEK_START)
 )
 
@@ -44,9 +45,12 @@ def get_planned_day_count(user_id: UUID, day: date) -> int:
     return planned_count or intake_count or DEFAULT_PLANNED_DAY_COUNT
 
 
-def list_training_weeks(user_id: UUID) -> list[TrainingWeek]:
+def list_training_weeks(
+    user_id: UUID, start_date: date = date.min, end_date: date = date.max
+) -> list[TrainingWeek]:
     """Return each week with a counted set. Its target is that of its latest session."""
-    return [TrainingWeek(*row) for row in db.session.execute(TRAINING_WEEKS, {"user_id": user_id})]
+    parameters = {"user_id": user_id, "start": start_date, "end": end_date}
+    return [TrainingWeek(*row) for row in db.session.execute(TRAINING_WEEKS, parameters)]
 
 
 def get_streak(user_id: UUID, today: date) -> StreakResponse:
