@@ -30,7 +30,7 @@ export function CurrentCoachCard({
       <Row>
         <Avatar name={name} size={56} />
         <Column isFlexible gap="none">
-          <AppText variant="headline" numberOfLines={2}>
+          <AppText variant="heading" numberOfLines={3}>
             {name}
           </AppText>
           {linkedAt && (

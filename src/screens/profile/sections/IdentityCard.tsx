@@ -26,7 +26,7 @@ export function IdentityCard() {
           <AppText variant="label" tone="secondary">
             {t(`enums.role.${role}`)}
           </AppText>
-          <AppText variant="headline" numberOfLines={2}>
+          <AppText variant="heading" numberOfLines={3}>
             {displayName}
           </AppText>
           <AppText variant="small" tone="secondary" numberOfLines={1}>
