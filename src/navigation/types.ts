@@ -4,16 +4,15 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 
-import type { AccountRoutes } from './routes/accountRoutes';
-import type { ClientsRoutes } from './routes/clientsRoutes';
-import type { DietRoutes } from './routes/dietRoutes';
-import type { DraftsRoutes } from './routes/draftsRoutes';
-import type { LibraryRoutes } from './routes/libraryRoutes';
-import type { ProgramsRoutes } from './routes/programsRoutes';
-import type { ProgressRoutes } from './routes/progressRoutes';
-import type { ScheduleRoutes } from './routes/scheduleRoutes';
-import type { SessionRoutes } from './routes/sessionRoutes';
-import type { TiersRoutes } from './routes/tiersRoutes';
+import type { ImportOptions, ImportPreview } from '../hooks/queries/imports';
+import type { IntakeStep } from '../schemas/intakeForm';
+import type { Schemas } from '../services/api/types';
+import type { ProgramSize } from '../utils/programs/blankProgram';
+
+export type ClientTab =
+  'programs' | 'schedule' | 'intake' | 'notes' | 'renewal' | 'reports';
+
+export type SessionStartOptions = Omit<Schemas['StartSessionRequest'], 'id'>;
 
 export type TrainerTabRoutes = {
   Home: undefined;
@@ -34,16 +33,70 @@ export type TabRoutes = TrainerTabRoutes & AthleteTabRoutes;
 
 export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-} & AccountRoutes &
-  ClientsRoutes &
-  ScheduleRoutes &
-  TiersRoutes &
-  LibraryRoutes &
-  DraftsRoutes &
-  ProgramsRoutes &
-  SessionRoutes &
-  DietRoutes &
-  ProgressRoutes;
+
+  Onboarding: undefined;
+  IntakeStep: { userId: string; step: IntakeStep };
+  Intake: { userId?: string } | undefined;
+  Profile: undefined;
+  ConnectCoach: { code?: string } | undefined;
+  ImportHistory: undefined;
+  ImportPreview: { options: ImportOptions; preview: ImportPreview };
+  OneRepMaxes: undefined;
+  DeleteAccount: undefined;
+
+  AddClient: { name: string; goal: string } | undefined;
+  ClientInvite: { clientId: string };
+  ClientDetail: { clientId: string; tab?: ClientTab };
+
+  AppointmentForm:
+    | {
+        clientId?: string;
+        /** The initial date of a new session: "2027-01-11". */
+        date?: string;
+        appointmentId?: string;
+        /** Opens a recurring appointment on "All future". */
+        includesFuture?: boolean;
+      }
+    | undefined;
+
+  TierPlan: undefined;
+
+  ExerciseOverview: { exerciseId: string; userId?: string };
+
+  ProgramDraft: { clientId: string };
+
+  /** With neither parameter, the screen first asks which client the program is for. */
+  NewProgram: { clientId?: string; audience?: 'self' | 'template' } | undefined;
+  /** Without `programId`, the screen creates a blank draft from the other parameters. */
+  ProgramBuilder:
+    | {
+        programId?: string;
+        clientId?: string;
+        isTemplate?: boolean;
+        size?: ProgramSize;
+      }
+    | undefined;
+  ProgramViewer: { programId: string; dayId?: string };
+  Plans: undefined;
+
+  /** `blockedStart` is the workout that was requested while this session was still open. */
+  LiveSession: { sessionId: string; blockedStart?: SessionStartOptions };
+  SessionSummary: { sessionId: string; streak: Schemas['StreakResponse'] };
+  SessionDetail: { sessionId: string };
+  SessionHistory: { userId: string };
+
+  DietBuilder: { clientId: string };
+  DietViewer: { dietPlanId: string };
+
+  CheckInForm: { checkInId?: string; userId?: string } | undefined;
+  CheckInDetail: { checkInId: string };
+  CheckInHistory: { userId: string };
+  PhotoComparison: { userId: string };
+  WeeklySummaries: { userId: string };
+  ProgressReport: { clientId: string };
+  ReportBranding: undefined;
+  Progress: undefined;
+};
 
 export type SignInRoutes = {
   Welcome: undefined;

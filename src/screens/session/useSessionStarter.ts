@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useSnackbar } from '../../components/ui';
 import { useStartSession } from '../../hooks/queries/sessionLifecycle';
 import { getErrorMessage } from '../../i18n/errorMessages';
-import type { SessionStartOptions } from '../../navigation/routes/sessionRoutes';
+import type { SessionStartOptions } from '../../navigation/types';
 import { createId } from '../../services/ids';
 import { hasErrorCode, isTransientError } from '../../utils/apiError';
 

@@ -1,5 +1,5 @@
 import type { ClientDetail } from '../../../hooks/queries/clients';
-import type { ClientTab } from '../../../navigation/routes/clientsRoutes';
+import type { ClientTab } from '../../../navigation/types';
 import { ClientDietRow } from '../../diet/ClientDietRow';
 import { PendingDraftCard } from '../../drafts/PendingDraftCard';
 import { ClientIntakeTab } from '../../intake/ClientIntakeTab';

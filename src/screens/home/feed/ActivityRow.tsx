@@ -4,7 +4,7 @@ import { memo } from 'react';
 import { IconBadge, type IconName, ListRow } from '../../../components/ui';
 import type { ActivityEvent } from '../../../hooks/queries/activity';
 import { useUnits } from '../../../hooks/useCurrentUser';
-import type { ClientTab } from '../../../navigation/routes/clientsRoutes';
+import type { ClientTab } from '../../../navigation/types';
 import type { Tone } from '../../../theme';
 import { formatEventAge, getEventDetail, getEventTitle } from './activityText';
 

@@ -1,4 +1,0 @@
-export type DietRoutes = {
-  DietBuilder: { clientId: string };
-  DietViewer: { dietPlanId: string };
-};

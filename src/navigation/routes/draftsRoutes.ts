@@ -1,3 +1,0 @@
-export type DraftsRoutes = {
-  ProgramDraft: { clientId: string };
-};

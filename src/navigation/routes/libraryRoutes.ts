@@ -1,3 +1,0 @@
-export type LibraryRoutes = {
-  ExerciseOverview: { exerciseId: string; userId?: string };
-};

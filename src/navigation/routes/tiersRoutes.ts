@@ -1,3 +1,0 @@
-export type TiersRoutes = {
-  TierPlan: undefined;
-};
