@@ -61,7 +61,7 @@ test('acceptance check 4: AI draft stays private', async () => {
 
   await launchApp({ account: client });
   await pressControl('Plans', 'tab');
-  expect(await screen.findByText('No plan yet')).toBeOnTheScreen();
+  expect(await screen.findByText('No workout plan yet')).toBeOnTheScreen();
   await expect(
     client.api.get('/programs/{programId}', { path })
   ).rejects.toThrow(/404/);

@@ -3,6 +3,7 @@
 import time
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass, field
+from functools import cached_property
 from typing import Annotated
 
 import httpx2
@@ -58,29 +59,31 @@ class ChatCompletionsDraftModel:
             executor.shutdown(wait=False)
         return _extract_content(body)
 
+    @cached_property
+    def _client(self) -> openai.OpenAI:
+        """Shared between requests, because loading its TLS certificates blocks the worker."""
+        return openai.OpenAI(
+            base_url=self.base_url,
+            api_key=self.api_key,
+            timeout=self.timeout_seconds,
+            max_retries=0,
+        )
+
     def _fetch_body(self, brief: DraftBrief) -> bytes:
         deadline = time.monotonic() + self.timeout_seconds
         body = bytearray()
-        with (
-            openai.OpenAI(
-                base_url=self.base_url,
-                api_key=self.api_key,
-                timeout=self.timeout_seconds,
-                max_retries=0,
-            ) as client,
-            client.chat.completions.with_streaming_response.create(
-                model=self.model_name,
-                messages=[
-                    {"role": "system", "content": build_system_message(brief)},
-                    {"role": "user", "content": build_user_message(brief)},
-                ],
-                response_format={
-                    "type": "json_schema",
-                    "json_schema": {"name": "program", "strict": True, "schema": REPLY_SCHEMA},
-                },
-                max_completion_tokens=MAX_COMPLETION_TOKEN_COUNT,
-            ) as response,
-        ):
+        with self._client.chat.completions.with_streaming_response.create(
+            model=self.model_name,
+            messages=[
+                {"role": "system", "content": build_system_message(brief)},
+                {"role": "user", "content": build_user_message(brief)},
+            ],
+            response_format={
+                "type": "json_schema",
+                "json_schema": {"name": "program", "strict": True, "schema": REPLY_SCHEMA},
+            },
+            max_completion_tokens=MAX_COMPLETION_TOKEN_COUNT,
+        ) as response:
             for chunk in response.iter_bytes():
                 body += chunk
                 if time.monotonic() > deadline:

@@ -53,7 +53,7 @@ export const library = {
     missingTitle: 'This exercise isn’t available',
     missingMessage: 'It may belong to someone else.',
     deleteTitle: 'Delete {{name}}?',
-    deleteMessage:
+    deleteExplanation:
       'It leaves your library. Plans and logged workouts that use it stay as they are.',
   },
   form: {

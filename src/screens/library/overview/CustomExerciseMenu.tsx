@@ -62,7 +62,7 @@ export function CustomExerciseMenu({
         isVisible={overlay === 'deletion'}
         isDestructive
         title={t('library.overview.deleteTitle', { name: exercise.name })}
-        message={t('library.overview.deleteMessage')}
+        message={t('library.overview.deleteExplanation')}
         confirmLabel={t('common.delete')}
         isLoading={deleteMutation.isPending}
         error={deleteMutation.error && getErrorMessage(deleteMutation.error)}
