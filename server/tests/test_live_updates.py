@@ -11,7 +11,7 @@ from dev.jobs import run_worker
 from kasrat.clock import get_now
 from kasrat.services.jobs import enqueue_job
 from kasrat.services.live_updates import emit_change
-from tests.support.factories import create_client, create_coach
+from tests.support.factories import create_client, create_client_with_intake, create_coach
 from tests.support.program_factories import create_draft, get_client_target
 from tests.support.session_factories import build_set, start_session, upload_sets
 
@@ -92,3 +92,21 @@ def test_socket_with_a_revoked_token_is_refused(api, connect_socket):
 
     with pytest.raises(socketio.exceptions.ConnectionError):
         connect_socket(coach_api.token)
+
+
+def test_withdrawn_ai_consent_reaches_the_coach(api, connect_socket):
+    client = create_client_with_intake()
+    socket = connect_socket(api.as_user(client.coach).token)
+
+    api.as_user(client.user).put(f"/users/{client.user_id}/intake/ai-consent", {"aiConsent": False})
+
+    assert "drafts" in receive_topics(socket)
+
+
+def test_disconnection_makes_the_coach_refetch_private_content(api, connect_socket):
+    client = create_client()
+    socket = connect_socket(api.as_user(client.coach).token)
+
+    api.as_user(client.user).delete("/me/coach")
+
+    assert {"checkIns", "sessions", "intake"} <= set(receive_topics(socket))

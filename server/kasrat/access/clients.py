@@ -3,7 +3,7 @@
 from http import HTTPStatus
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 
 from kasrat.domain.enums import ClientStatus, Role
 from kasrat.errors import ApiError, NotFoundError
@@ -12,6 +12,7 @@ from kasrat.models.client import Client
 from kasrat.models.user import User
 
 FREE_CLIENT_LIMIT = 3
+IS_SLOT_USED = (Client.status != ClientStatus.ARCHIVED) & ~Client.is_demo
 
 
 def require_trainer(user: User) -> None:
@@ -55,13 +56,22 @@ def require_writable_client(coach: User, client: Client) -> None:
         )
 
 
+def is_client_read_only(coach: User, client: Client) -> bool:
+    return client.status is ClientStatus.ARCHIVED or client.id in get_read_only_client_ids(coach)
+
+
+def count_used_slots(coach: User) -> int:
+    statement = select(func.count()).where(Client.coach_id == coach.id, IS_SLOT_USED)
+    return db.session.execute(statement).scalar_one()
+
+
 def get_read_only_client_ids(coach: User) -> set[UUID]:
     """Return the invited and active clients beyond the limit, which a lapsed tier leaves."""
     if not coach.has_client_limit:
         return set()
     statement = (
         select(Client.id)
-        .where(Client.coach_id == coach.id, Client.status != ClientStatus.ARCHIVED, ~Client.is_demo)
+        .where(Client.coach_id == coach.id, IS_SLOT_USED)
         .order_by(Client.created_at, Client.id)
         .offset(FREE_CLIENT_LIMIT)
     )

@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func
+from sqlalchemy import ColumnElement, func, select
 
 from kasrat.access.athletes import (
     AthleteAccess,
@@ -12,8 +12,12 @@ from kasrat.access.athletes import (
 )
 from kasrat.errors import NotFoundError
 from kasrat.models.base import db
+from kasrat.models.exercise_result import ExerciseResult
 from kasrat.models.user import User
 from kasrat.models.workout_session import WorkoutSession
+
+# created_at hides from a former coach a session that was backdated or imported after the link.
+SESSION_RECORDED_AT = func.greatest(WorkoutSession.finished_at, WorkoutSession.created_at)
 
 
 def get_session_for_viewer(viewer: User, session_id: UUID) -> tuple[WorkoutSession, AthleteAccess]:
@@ -36,10 +40,16 @@ def build_history_filter(access: AthleteAccess) -> ColumnElement[bool]:
     )
     if access.visible_until is None:
         return is_visible
-    # created_at excludes a backdated or imported session that was entered after the link ended.
-    return is_visible & (
-        func.greatest(WorkoutSession.finished_at, WorkoutSession.created_at) <= access.visible_until
-    )
+    return is_visible & (access.visible_until >= SESSION_RECORDED_AT)
+
+
+def build_result_filter(access: AthleteAccess) -> ColumnElement[bool]:
+    """Match the exercise results of the sessions that the viewer may see."""
+    is_own_result = ExerciseResult.user_id == access.athlete.id
+    if access.visible_until is None:
+        return is_own_result
+    session_ids = select(WorkoutSession.id).where(build_history_filter(access)).correlate(None)
+    return is_own_result & ExerciseResult.session_id.in_(session_ids)
 
 
 def is_finished_before(session: WorkoutSession, instant: datetime) -> bool:

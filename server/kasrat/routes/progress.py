@@ -16,7 +16,13 @@ from kasrat.schemas.progress import (
     WeeklySummaryListResponse,
     WeeklySummaryQuery,
 )
-from kasrat.services import body_progress, strength_progress, training_calendar, weekly_summaries
+from kasrat.services import (
+    body_progress,
+    personal_records,
+    strength_progress,
+    training_calendar,
+    weekly_summaries,
+)
 
 blueprint = Blueprint("progress", __name__, url_prefix="/users/<uuid:user_id>")
 
@@ -38,7 +44,7 @@ def get_strength_series(user_id: UUID, query: StrengthSeriesQuery) -> SeriesResp
 @blueprint.get("/progress/records")
 @declare_endpoint()
 def list_exercise_records(user_id: UUID) -> PersonalRecordListResponse:
-    return strength_progress.list_exercise_records(get_current_user(), user_id)
+    return personal_records.list_exercise_records(get_current_user(), user_id)
 
 
 @blueprint.get("/progress/body")

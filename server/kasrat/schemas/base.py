@@ -12,6 +12,7 @@ from pydantic import (
     AfterValidator,
     AwareDatetime,
     BaseModel,
+    BeforeValidator,
     ConfigDict,
     Field,
     PlainSerializer,
@@ -78,14 +79,23 @@ class PageQuery(RequestModel):
     cursor: Annotated[str, Field(max_length=200)] | None = None
 
 
+def limit_precision(value: object) -> object:
+    """Read text as a float. Exact arithmetic on "1e-999999999" would block the worker."""
+    try:
+        return float(value) if isinstance(value, str) else value
+    except ValueError:
+        raise ValueError("text must be a number") from None
+
+
 # An exact Decimal in Python and a plain number in JSON.
 Number = Annotated[
     Decimal,
     PlainSerializer(float, return_type=float, when_used="json"),
     WithJsonSchema({"type": "number"}),
 ]
+RequestNumber = Annotated[Number, BeforeValidator(limit_precision)]
 WeightKg = Annotated[
-    Number,
+    RequestNumber,
     Field(ge=0, le=limits.MAX_WEIGHT_KG),
     AfterValidator(partial(round_half_up, decimal_count=KG_DECIMAL_COUNT)),
 ]

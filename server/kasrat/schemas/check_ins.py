@@ -9,13 +9,14 @@ from kasrat.schemas.base import (
     Note,
     Number,
     RequestModel,
+    RequestNumber,
     ResponseModel,
     UploadedFile,
     WeightKg,
 )
 
 BodyWeightKg = Annotated[WeightKg, Field(ge=20, le=400)]
-GirthCm = Annotated[Number, Field(ge=15, le=300)]
+GirthCm = Annotated[RequestNumber, Field(ge=15, le=300)]
 
 
 class CheckInUpdateRequest(RequestModel):

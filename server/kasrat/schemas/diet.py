@@ -17,6 +17,7 @@ from kasrat.schemas.base import (
     Note,
     Number,
     RequestModel,
+    RequestNumber,
     ResponseModel,
     TextId,
 )
@@ -27,7 +28,7 @@ MAX_MEAL_ITEM_COUNT = 20
 MAX_ITEM_SWAP_COUNT = 4
 
 Quantity = Annotated[
-    Number,
+    RequestNumber,
     Field(ge=Decimal("0.25"), le=2000),
     AfterValidator(partial(round_half_up, decimal_count=2)),
 ]

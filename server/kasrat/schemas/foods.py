@@ -9,10 +9,17 @@ from pydantic import AfterValidator, Field, field_validator
 from kasrat.domain.diet.foods import Cuisine, Food, FoodRole, PortionUnit
 from kasrat.domain.enums import Allergen, DietType
 from kasrat.domain.units import round_half_up
-from kasrat.schemas.base import DocumentModel, Name, Number, RequestModel, ResponseModel
+from kasrat.schemas.base import (
+    DocumentModel,
+    Name,
+    Number,
+    RequestModel,
+    RequestNumber,
+    ResponseModel,
+)
 
 ROUND_TO_TENTHS = AfterValidator(partial(round_half_up, decimal_count=1))
-GramsPer100 = Annotated[Number, Field(ge=0, le=100), ROUND_TO_TENTHS]
+GramsPer100 = Annotated[RequestNumber, Field(ge=0, le=100), ROUND_TO_TENTHS]
 CommaSeparatedIds = Annotated[str, Field(max_length=3000, description="Comma-separated ids")]
 MIN_PORTION_GRAMS = Decimal("0.1")
 ALLERGEN_PATTERN = "|".join(Allergen)
@@ -25,7 +32,7 @@ class FoodOrigin(StrEnum):
 
 class FoodPortion(DocumentModel):
     unit: PortionUnit
-    grams: Annotated[Number, Field(ge=MIN_PORTION_GRAMS, le=2000), ROUND_TO_TENTHS]
+    grams: Annotated[RequestNumber, Field(ge=MIN_PORTION_GRAMS, le=2000), ROUND_TO_TENTHS]
 
 
 class FoodSnapshot(ResponseModel):
@@ -102,7 +109,7 @@ class FoodListQuery(RequestModel):
 class FoodUpdateRequest(RequestModel):
     name: Name
     role: FoodRole = FoodRole.SNACK
-    kcal100: Annotated[Number, Field(ge=0, le=900), ROUND_TO_TENTHS]
+    kcal100: Annotated[RequestNumber, Field(ge=0, le=900), ROUND_TO_TENTHS]
     protein100: GramsPer100
     carb100: GramsPer100
     fat100: GramsPer100

@@ -6,7 +6,15 @@ from pydantic import Field, field_validator
 
 from kasrat.domain.enums import Allergen, DietType, Equipment, Experience, Goal, InjuryArea, Sex
 from kasrat.domain.health_screen import HealthQuestion
-from kasrat.schemas.base import CalendarDate, Note, Number, RequestModel, ResponseModel, TextId
+from kasrat.schemas.base import (
+    CalendarDate,
+    Note,
+    Number,
+    RequestModel,
+    RequestNumber,
+    ResponseModel,
+    TextId,
+)
 
 FoodIds = Annotated[list[TextId], Field(max_length=1000)]
 
@@ -20,8 +28,8 @@ class IntakeRequest(RequestModel):
     equipment: list[Equipment]
     injuries: Note = ""
     injury_areas: list[InjuryArea] = Field(default_factory=list)
-    height_cm: Annotated[Number, Field(ge=100, le=250)]
-    weight_kg: Annotated[Number, Field(ge=25, le=350)]
+    height_cm: Annotated[RequestNumber, Field(ge=100, le=250)]
+    weight_kg: Annotated[RequestNumber, Field(ge=25, le=350)]
     sex: Sex
     diet_type: DietType
     allergens: list[Allergen] = Field(default_factory=list)

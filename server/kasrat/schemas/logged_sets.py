@@ -13,6 +13,7 @@ from kasrat.schemas.base import (
     Number,
     Reps,
     RequestModel,
+    RequestNumber,
     ResponseModel,
     SetSeconds,
     TextId,
@@ -33,7 +34,7 @@ class LoggedSetRequest(RequestModel):
     exercise_id: TextId
     weight_kg: WeightKg
     reps: Reps
-    rpe: Annotated[Number, Field(ge=limits.MIN_RPE, le=limits.MAX_RPE)] | None = None
+    rpe: Annotated[RequestNumber, Field(ge=limits.MIN_RPE, le=limits.MAX_RPE)] | None = None
     logged_at: Instant
     synced: bool = Field(default=False, description="The device's own state; ignored")
     seconds: SetSeconds | None = None
@@ -63,7 +64,7 @@ def parse_batch_item(value: object) -> LoggedSetRequest | InvalidLoggedSet:
         set_id = value.get("id") if isinstance(value, dict) else None
         location = error.errors()[0]["loc"]
         return InvalidLoggedSet(
-            id=set_id if isinstance(set_id, str) else "",
+            id=set_id if isinstance(set_id, str) and set_id.isascii() else "",
             field=str(location[0]) if location else None,
         )
 

@@ -10,8 +10,8 @@ from kasrat.schemas.base import (
     DocumentModel,
     Name,
     Note,
-    Number,
     Reps,
+    RequestNumber,
     RestSeconds,
     SetSeconds,
     TextId,
@@ -28,7 +28,9 @@ class PrescribedSet(DocumentModel):
     reps: Reps | None = None
     rep_range: tuple[Reps, Reps] | None = None
     seconds: SetSeconds | None = None
-    pct_1rm: Annotated[Number, Field(gt=0, le=1)] | None = Field(default=None, alias="pct1RM")
+    pct_1rm: Annotated[RequestNumber, Field(gt=0, le=1)] | None = Field(
+        default=None, alias="pct1RM"
+    )
     load_kg: WeightKg | None = None
     tempo: Annotated[str, Field(max_length=20)] = ""
     rest_sec: RestSeconds = 90

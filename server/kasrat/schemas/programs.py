@@ -19,10 +19,18 @@ from kasrat.domain.limits import MAX_PROGRAM_WEEKS
 from kasrat.domain.loads import DEFAULT_INTENSITY_CAP
 from kasrat.domain.program_calendar import DAYS_PER_WEEK
 from kasrat.domain.units import round_half_up
-from kasrat.schemas.base import CalendarDate, Name, Number, RequestModel, ResponseModel, Weekday
+from kasrat.schemas.base import (
+    CalendarDate,
+    Name,
+    Number,
+    RequestModel,
+    RequestNumber,
+    ResponseModel,
+    Weekday,
+)
 from kasrat.schemas.prescription import ProgramDay
 
-IntensityCap = Annotated[Number, Field(ge=Decimal("0.5"), le=1, decimal_places=2)]
+IntensityCap = Annotated[RequestNumber, Field(ge=Decimal("0.5"), le=1, decimal_places=2)]
 
 
 class ProgramContent(RequestModel):

@@ -78,13 +78,17 @@ def redact_templates(coach_id: UUID, names: list[str]) -> None:
         select(Program).filter_by(owner_id=coach_id, is_template=True)
     ):
         content = read_program_content(template)
+        original_content = content.model_copy(deep=True)
         content.title = redact(content.title)[:MAX_NAME_LENGTH]
         for day in content.days:
             day.title = redact(day.title)[:MAX_NAME_LENGTH]
             for exercise in day.exercises:
                 for prescribed_set in exercise.sets:
                     prescribed_set.note = redact(prescribed_set.note)[:MAX_NOTE_LENGTH]
-        write_program_content(template, content)
+        if content != original_content:
+            write_program_content(template, content)
+            # A builder that is open with the old text then cannot save it unnoticed.
+            template.version += 1
 
 
 def release_clients(coach: User) -> list[Client]:

@@ -19,7 +19,7 @@ from kasrat.access.check_ins import (
     get_readable_check_in,
     get_writable_check_in,
 )
-from kasrat.access.clients import find_active_client, get_read_only_client_ids
+from kasrat.access.clients import find_active_client, is_client_read_only
 from kasrat.clock import get_now, get_today
 from kasrat.domain.activity import ActivityType
 from kasrat.domain.body_fat import calculate_body_fat_pct
@@ -36,7 +36,7 @@ from kasrat.schemas.check_ins import (
     CheckInUpdateRequest,
 )
 from kasrat.services.activity import delete_subject_activity, record_activity
-from kasrat.services.live_updates import emit_change
+from kasrat.services.live_updates import emit_athlete_change
 
 PAGE_SIZE = 10
 # A phone that has crossed time zones can be one date ahead of the profile's time zone.
@@ -65,11 +65,7 @@ def get_check_in(viewer: User, check_in_id: UUID) -> CheckInDetailResponse:
         **dict(build_response(check_in, access)),
         weight_change_kg=find_weight_change(check_in, access),
         can_edit=access.client is None
-        or (
-            access.athlete.is_managed
-            and access.visible_until is None
-            and access.client.id not in get_read_only_client_ids(viewer)
-        ),
+        or (access.athlete.is_managed and not is_client_read_only(viewer, access.client)),
     )
 
 
@@ -157,9 +153,7 @@ def record_check_in_activity(check_in: CheckIn, access: AthleteAccess) -> None:
 
 
 def emit_check_in_change(user_id: UUID) -> None:
-    emit_change(user_id, ["checkIns", "progress"])
-    if client := find_active_client(user_id):
-        emit_change(client.coach_id, ["checkIns", "progress", "clients", "activity"])
+    emit_athlete_change(user_id, ["checkIns", "progress"], coach_topics=["clients", "activity"])
 
 
 def find_weight_change(check_in: CheckIn, access: AthleteAccess) -> Decimal | None:

@@ -11,10 +11,7 @@ from kasrat.models.client import Client
 from kasrat.models.user import User
 from kasrat.services.activity import record_activity
 from kasrat.services.invite_codes import revoke_pending_invite
-from kasrat.services.live_updates import emit_change
-
-COACH_TOPICS = ["clients", "activity", "programs", "schedule"]
-ATHLETE_TOPICS = ["me", "coach", "today", "programs", "diet", "schedule"]
+from kasrat.services.live_updates import ALL_TOPICS, emit_change
 
 
 def start_link(client: Client, athlete: User, linked_at: datetime) -> None:
@@ -54,6 +51,6 @@ def withdraw_consent(athlete: User, now: datetime) -> list[Client]:
 
 
 def emit_link_change(client: Client) -> None:
-    emit_change(client.coach_id, COACH_TOPICS)
+    emit_change(client.coach_id, ALL_TOPICS)
     if client.user_id:
-        emit_change(client.user_id, ATHLETE_TOPICS)
+        emit_change(client.user_id, ALL_TOPICS)

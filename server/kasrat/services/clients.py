@@ -4,15 +4,17 @@ from datetime import date
 from http import HTTPStatus
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete
 
 from kasrat.access.clients import (
     FREE_CLIENT_LIMIT,
+    count_used_slots,
     get_client_for_coach,
     get_writable_client_for_coach,
     lock_client_for_coach,
     require_trainer,
 )
+from kasrat.access.users import lock_user
 from kasrat.clock import get_now
 from kasrat.domain.enums import ClientStatus
 from kasrat.errors import ApiError
@@ -28,7 +30,7 @@ from kasrat.services.roster import get_client
 
 def add_client(coach: User, request: ClientCreateRequest) -> ClientDetailResponse:
     require_trainer(coach)
-    lock_roster(coach)
+    lock_user(coach)
     client_id = request.id or uuid4()
     if db.session.get(Client, client_id) is None:
         require_free_slot(coach)
@@ -77,7 +79,7 @@ def archive_client(coach: User, client_id: UUID) -> ClientDetailResponse:
 
 def unarchive_client(coach: User, client_id: UUID) -> ClientDetailResponse:
     """Restore the link, or the invite. A client who left must consent again, by a new invite."""
-    lock_roster(coach)
+    lock_user(coach)
     client = lock_client_for_coach(coach, client_id)
     if client.status is ClientStatus.ARCHIVED:
         if client.disconnected_at or client.anonymized_at:
@@ -112,20 +114,9 @@ def restore_client(client: Client) -> None:
         issue_invite(client)
 
 
-def lock_roster(coach: User) -> None:
-    """Serialize the requests that take one of the coach's client slots."""
-    db.session.refresh(coach, with_for_update={"key_share": True})
-
-
 def require_free_slot(coach: User) -> None:
-    if not coach.has_client_limit:
-        return
-    used_slot_count = db.session.execute(
-        select(func.count()).where(
-            Client.coach_id == coach.id, Client.status != ClientStatus.ARCHIVED, ~Client.is_demo
-        )
-    ).scalar_one()
-    if used_slot_count >= FREE_CLIENT_LIMIT:
+    """The caller holds the lock on coach's row, so that concurrent requests count in turn."""
+    if coach.has_client_limit and count_used_slots(coach) >= FREE_CLIENT_LIMIT:
         raise ApiError(
             HTTPStatus.FORBIDDEN,
             "client_limit_reached",

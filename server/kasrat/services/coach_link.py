@@ -1,6 +1,7 @@
 """The athlete's view of their coach."""
 
 from kasrat.access.clients import find_active_client
+from kasrat.access.users import lock_user
 from kasrat.clock import get_now
 from kasrat.models.base import db
 from kasrat.models.client import Client
@@ -16,7 +17,7 @@ def get_coach(athlete: User) -> CoachLinkResponse:
 
 
 def disconnect_coach(athlete: User) -> CoachLinkChangeResponse:
-    db.session.refresh(athlete, with_for_update={"key_share": True})
+    lock_user(athlete)
     former_clients = withdraw_consent(athlete, get_now())
     db.session.commit()
     for client in former_clients:

@@ -5,6 +5,7 @@ from uuid import uuid4
 
 from sqlalchemy import exists, func, select
 
+from kasrat.access.users import lock_user
 from kasrat.clock import get_now
 from kasrat.errors import ApiError, NotFoundError
 from kasrat.models.base import db
@@ -19,7 +20,8 @@ MAX_CUSTOM_EXERCISE_COUNT = 500
 
 
 def create_exercise(owner: User, request: CreateExerciseRequest) -> ExerciseResponse:
-    _lock_owner(owner)
+    # The lock keeps the id, name and count checks true until the commit.
+    lock_user(owner)
     exercise_id = str(request.id or uuid4())
     if db.session.get(Exercise, exercise_id):
         return build_exercise_response(_get_owned_exercise(owner, exercise_id))
@@ -39,7 +41,7 @@ def create_exercise(owner: User, request: CreateExerciseRequest) -> ExerciseResp
 def update_exercise(
     owner: User, exercise_id: str, request: CustomExerciseRequest
 ) -> ExerciseResponse:
-    _lock_owner(owner)
+    lock_user(owner)
     exercise = _get_owned_exercise(owner, exercise_id)
     # Records and suggestions read logged weights according to the load type.
     if request.load_type is not exercise.load_type and db.session.scalar(
@@ -56,11 +58,6 @@ def delete_exercise(owner: User, exercise_id: str) -> None:
     exercise = _get_owned_exercise(owner, exercise_id)
     exercise.deleted_at = exercise.deleted_at or get_now()
     _commit_change(exercise)
-
-
-def _lock_owner(owner: User) -> None:
-    """Serialize the owner's writes, so that the id, name and count checks hold."""
-    db.session.refresh(owner, with_for_update={"key_share": True})
 
 
 def _get_owned_exercise(owner: User, exercise_id: str) -> Exercise:

@@ -7,6 +7,7 @@ from uuid import UUID, uuid4
 
 from kasrat.access.clients import get_writable_client_for_coach, require_trainer
 from kasrat.access.programs import ProgramTarget
+from kasrat.access.users import lock_user
 from kasrat.catalog.exercise_catalog import load_exercise_catalog
 from kasrat.clock import get_today
 from kasrat.domain.dates import calculate_age
@@ -28,7 +29,12 @@ from kasrat.schemas.drafts import ProgramDraftRequest
 from kasrat.schemas.prescription import PrescribedExercise, PrescribedSet, ProgramDay
 from kasrat.schemas.programs import ProgramContent
 from kasrat.services.draft_rationale import add_draft_report
-from kasrat.services.draft_requests import add_draft_request, get_draft_model, get_draftable_intake
+from kasrat.services.draft_requests import (
+    add_draft_request,
+    get_draft_model,
+    get_draftable_intake,
+    set_request_status,
+)
 from kasrat.services.live_updates import emit_change
 from kasrat.services.one_rep_maxes import resolve_one_rep_maxes
 from kasrat.services.program_drafts import add_draft
@@ -39,7 +45,8 @@ logger = logging.getLogger(__name__)
 def draft_program(coach: User, request: ProgramDraftRequest) -> UUID:
     """Return the id of the saved draft. A repeated request.id returns the earlier one."""
     require_trainer(coach)
-    _lock_coach(coach)
+    # The lock makes the id, pending-request and quota checks atomic.
+    lock_user(coach)
     client = get_writable_client_for_coach(coach, request.client_id)
     program_id = request.id or uuid4()
     if program := db.session.get(Program, program_id):
@@ -49,35 +56,31 @@ def draft_program(coach: User, request: ProgramDraftRequest) -> UUID:
 
     brief = _build_brief(client, request)
     model = get_draft_model()
-    draft_request = add_draft_request(coach, client, program_id)
+    request_id = add_draft_request(coach, client, program_id)
     # The commit returns the connection to the pool for the duration of the model call.
     db.session.commit()
 
+    coach_id = coach.id
     status = DraftRequestStatus.FAILED
     try:
         _add_program(coach, request, program_id, reply=model.request_draft(brief))
         status = DraftRequestStatus.COMPLETED
     except (DraftModelError, InvalidReplyError) as error:
-        logger.warning("draft request %s failed: %s", draft_request.id, error)
+        logger.warning("draft request %s failed: %s", request_id, error)
         raise ApiError(HTTPStatus.BAD_GATEWAY, "draft_failed", str(error)) from error
     finally:
         if status is DraftRequestStatus.FAILED:
             db.session.rollback()
-        draft_request.stored_status = status
+        set_request_status(request_id, status)
         db.session.commit()
-        emit_change(coach.id, ["drafts", "programs"])
+        emit_change(coach_id, ["drafts", "programs"])
     return program_id
-
-
-def _lock_coach(coach: User) -> None:
-    """Make the id, pending-request and quota checks atomic with the saving of a draft."""
-    db.session.refresh(coach, with_for_update={"key_share": True})
 
 
 def _add_program(coach: User, request: ProgramDraftRequest, program_id: UUID, reply: str) -> None:
     # The intake, the link and the tier may all have changed during the model call.
     db.session.expire_all()
-    _lock_coach(coach)
+    lock_user(coach)
     client = get_writable_client_for_coach(coach, request.client_id)
     brief = _build_brief(client, request)
     template = fit_template(parse_reply(reply, brief), brief)

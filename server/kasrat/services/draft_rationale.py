@@ -11,10 +11,11 @@ from kasrat.domain.drafting.expansion import find_lighter_weeks
 from kasrat.domain.drafting.pool import find_injury_exclusions
 from kasrat.domain.drafting.template import DraftTemplate
 from kasrat.domain.drafting.volume import MAJOR_MUSCLES
-from kasrat.domain.enums import Equipment, ProgramStatus
+from kasrat.domain.enums import ClientStatus, Equipment, ProgramStatus
 from kasrat.domain.program_stats import count_sets_by_muscle
 from kasrat.errors import NotFoundError
 from kasrat.models.base import db
+from kasrat.models.client import Client
 from kasrat.models.draft import DraftReport
 from kasrat.models.program import Program
 from kasrat.models.user import User
@@ -88,6 +89,8 @@ def _list_ids_without_one_rep_max(program: Program, rows: list[PrescribedExercis
         for row in rows
         if any(item.pct_1rm and item.load_kg is None for item in row.sets)
     )
-    athlete = db.session.get(User, program.athlete_id) if program.athlete_id else None
+    client = db.session.get_one(Client, program.client_id)
+    # A former coach learns nothing about later 1RMs.
+    athlete = client.user if client.status is ClientStatus.ACTIVE else None
     one_rep_maxes = resolve_one_rep_maxes(athlete, blank_ids) if athlete else {}
     return [exercise_id for exercise_id in blank_ids if exercise_id not in one_rep_maxes]

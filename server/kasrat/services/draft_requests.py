@@ -3,7 +3,7 @@
 from http import HTTPStatus
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import func, select, update
 
 from kasrat.access.clients import get_client_for_coach
 from kasrat.clock import get_now
@@ -67,15 +67,21 @@ def get_draft_model() -> DraftModelGateway:
     return model
 
 
-def add_draft_request(coach: User, client: Client, program_id: UUID) -> DraftRequest:
-    """Add a pending request. The caller holds the lock on coach's row, and commits."""
+def add_draft_request(coach: User, client: Client, program_id: UUID) -> UUID:
+    """Return the id of a new pending request. The caller locks coach's row, and commits."""
     latest_request = _find_latest_request(client)
     if latest_request and latest_request.status is DraftRequestStatus.PENDING:
         raise ApiError(HTTPStatus.CONFLICT, "draft_in_progress", "the client has a pending draft")
     _require_quota(_count_remaining_requests(coach))
     request = DraftRequest(coach_id=coach.id, client_id=client.id, program_id=program_id)
     db.session.add(request)
-    return request
+    db.session.flush()
+    return request.id
+
+
+def set_request_status(request_id: UUID, status: DraftRequestStatus) -> None:
+    """The row is gone if the client deleted their account meanwhile. The caller commits."""
+    db.session.execute(update(DraftRequest).filter_by(id=request_id).values(stored_status=status))
 
 
 def _require_quota(remaining_count: int) -> None:

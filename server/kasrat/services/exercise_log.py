@@ -6,6 +6,7 @@ from uuid import UUID
 from sqlalchemy import select
 
 from kasrat.access.athletes import get_athlete_history_access
+from kasrat.access.sessions import build_result_filter
 from kasrat.models.base import db
 from kasrat.models.exercise_result import ExerciseResult
 from kasrat.models.user import User
@@ -29,9 +30,7 @@ def list_exercise_log(
         ExerciseResult.started_at,
         ExerciseResult.local_date,
         ExerciseResult.new_record_type,
-    ).filter_by(user_id=user_id, exercise_id=exercise_id)
-    if access.visible_until:
-        statement = statement.where(ExerciseResult.started_at < access.visible_until)
+    ).where(build_result_filter(access), ExerciseResult.exercise_id == exercise_id)
     results, next_cursor = load_page(
         statement, ExerciseResult.started_at, ExerciseResult.session_id, cursor, PAGE_SIZE
     )

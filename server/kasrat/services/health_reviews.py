@@ -13,6 +13,7 @@ from kasrat.access.clients import (
     get_client_for_coach,
     get_writable_client_for_coach,
 )
+from kasrat.access.users import lock_user
 from kasrat.clock import get_now, get_today
 from kasrat.domain.activity import ActivityType
 from kasrat.domain.diet.plans import DietPlanStatus
@@ -36,10 +37,8 @@ from kasrat.schemas.intake import HealthRiskResponse
 from kasrat.services.activity import record_activity
 from kasrat.services.diet.plan_reads import list_signed_plan_conflicts
 from kasrat.services.health_screen import clear_withdrawn_risks, get_required_intake
-from kasrat.services.live_updates import emit_change
+from kasrat.services.live_updates import emit_athlete_change, emit_change
 from kasrat.services.push import send_push
-
-CHANGE_TOPICS = ("clients", "activity", "intake", "drafts", "diet")
 
 
 def get_health_review(coach: User, client_id: UUID) -> HealthReviewResponse:
@@ -52,15 +51,14 @@ def acknowledge_health_changes(
     client = get_writable_client_for_coach(coach, client_id)
     if client.user:
         # Saving an intake takes the same lock, so no answer can change unseen.
-        db.session.refresh(client.user, with_for_update={"key_share": True})
+        lock_user(client.user)
     intake = get_required_intake(client.user_id)
     if intake.updated_at != intake_updated_at:
         raise ApiError(HTTPStatus.CONFLICT, "intake_changed", "intakeUpdatedAt is not the latest")
     clear_withdrawn_risks(intake)
     db.session.merge(HealthReview(client_id=client.id, acknowledged_at=get_now()))
     db.session.commit()
-    emit_change(intake.user_id, ["intake"])
-    emit_change(coach.id, CHANGE_TOPICS)
+    emit_athlete_change(intake.user_id, ["intake"], coach_topics=["clients", "drafts", "diet"])
     return _build_review(client)
 
 
@@ -78,7 +76,7 @@ def recheck_health(user_id: UUID) -> None:
     is_new = record_activity(client, ActivityType.HEALTH_CHANGE, {}, deduplication_key=key)
     db.session.commit()
     if is_new:
-        emit_change(client.coach_id, CHANGE_TOPICS)
+        emit_change(client.coach_id, ["activity"])
         send_push(client.coach_id, "Intake changed", f"Review the changes for {client.name}")
 
 

@@ -3,6 +3,7 @@ from uuid import UUID
 
 from kasrat.access.athletes import get_athlete_access, get_personal_data_write_access
 from kasrat.access.clients import find_active_client
+from kasrat.access.users import lock_user
 from kasrat.clock import get_now, get_today
 from kasrat.domain.activity import ActivityType
 from kasrat.domain.dates import ADULT_AGE_YEARS, calculate_age
@@ -15,7 +16,7 @@ from kasrat.services.activity import record_activity
 from kasrat.services.check_ins import recalculate_body_fat
 from kasrat.services.health_screen import update_health_risks
 from kasrat.services.jobs import enqueue_job
-from kasrat.services.live_updates import emit_change
+from kasrat.services.live_updates import emit_athlete_change
 
 
 def get_intake(viewer: User, user_id: UUID) -> IntakeResponse:
@@ -34,8 +35,8 @@ def save_intake(viewer: User, user_id: UUID, request: IntakeRequest) -> IntakeRe
         record_activity(client, ActivityType.INTAKE, {"isFlagged": intake.health_flagged})
     db.session.commit()
 
+    emit_intake_change(athlete.id)
     if client:
-        emit_change(client.coach_id, ["clients", "activity", "intake"])
         enqueue_job("recheck_health", str(athlete.id))
     return IntakeResponse.model_validate(intake)
 
@@ -51,7 +52,7 @@ def store_intake(
             f"birthDate must be at least {ADULT_AGE_YEARS} years ago",
         )
     # The lock keeps two concurrent saves from recording one risk twice.
-    db.session.refresh(athlete, with_for_update={"key_share": True})
+    lock_user(athlete)
     athlete.birth_date = request.birth_date
     athlete.intake_completed_at = athlete.intake_completed_at or get_now()
     is_flagged = update_health_risks(athlete.id, request.health_answers, is_coach_review_required)
@@ -65,6 +66,7 @@ def set_ai_consent(viewer: User, user_id: UUID, ai_consent: bool) -> IntakeRespo
     intake = load_intake(get_personal_data_write_access(viewer, user_id).athlete)
     intake.ai_consent = ai_consent
     db.session.commit()
+    emit_intake_change(intake.user_id)
     return IntakeResponse.model_validate(intake)
 
 
@@ -73,3 +75,12 @@ def load_intake(athlete: User) -> Intake:
     if intake is None:
         raise NotFoundError("intake")
     return intake
+
+
+def emit_intake_change(athlete_id: UUID) -> None:
+    """An intake also decides body fat, food conflicts and whether a draft is allowed."""
+    emit_athlete_change(
+        athlete_id,
+        ["diet", "checkIns", "progress"],
+        coach_topics=["intake", "clients", "activity", "drafts"],
+    )

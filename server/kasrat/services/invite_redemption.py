@@ -8,6 +8,7 @@ from typing import NoReturn
 from sqlalchemy import delete, func, select
 
 from kasrat.access.clients import find_active_client
+from kasrat.access.users import lock_user
 from kasrat.clock import get_now
 from kasrat.domain.activity import ActivityType
 from kasrat.domain.codes import normalize_code
@@ -89,7 +90,7 @@ def link_account(client: Client, athlete: User) -> None:
 def lock_redeemable_invite(athlete: User, code_text: str) -> tuple[Invite, Client]:
     """Return a pending invite, or the one by which athlete is linked now, so a retry succeeds."""
     # The lock makes concurrent guesses of one user count one after another.
-    db.session.refresh(athlete, with_for_update={"key_share": True})
+    lock_user(athlete)
     require_remaining_attempts(athlete)
     code = normalize_code(code_text)
     client = db.session.scalar(

@@ -4,6 +4,29 @@ from uuid import UUID
 from flask import current_app
 from flask_socketio import SocketIO
 
+from kasrat.access.clients import find_active_client
+
+# A link or a tier decides what every screen may show or change.
+ALL_TOPICS = (
+    "activity",
+    "checkIns",
+    "clients",
+    "coach",
+    "diet",
+    "drafts",
+    "exercises",
+    "intake",
+    "lastValues",
+    "me",
+    "oneRepMaxes",
+    "programs",
+    "progress",
+    "schedule",
+    "sessions",
+    "tier",
+    "today",
+)
+
 
 def get_user_room(user_id: UUID) -> str:
     return f"user:{user_id}"
@@ -16,3 +39,12 @@ def emit_change(user_id: UUID, topics: Sequence[str]) -> None:
     """
     socket_server: SocketIO = current_app.extensions["socketio"]
     socket_server.emit("change", {"topics": list(topics)}, to=get_user_room(user_id))
+
+
+def emit_athlete_change(
+    athlete_id: UUID, topics: Sequence[str], coach_topics: Sequence[str] = ()
+) -> None:
+    """Emit topics to the athlete, and topics with coach_topics to their current coach."""
+    emit_change(athlete_id, topics)
+    if client := find_active_client(athlete_id):
+        emit_change(client.coach_id, [*topics, *coach_topics])

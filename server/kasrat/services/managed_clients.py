@@ -18,13 +18,7 @@ def manage_client(coach: User, client_id: UUID) -> ClientDetailResponse:
     client = lock_client_for_coach(coach, client_id)
     require_writable_client(coach, client)
     if client.user is None:
-        athlete = User(
-            role=Role.CLIENT,
-            display_name=client.name,
-            adult_confirmed=True,
-            units=coach.units,
-            time_zone=coach.time_zone,
-        )
+        athlete = build_managed_user(coach, client.name)
         db.session.add(athlete)
         client.consent_attested_at = get_now()
         start_link(client, athlete, client.consent_attested_at)
@@ -33,3 +27,14 @@ def manage_client(coach: User, client_id: UUID) -> ClientDetailResponse:
         raise ApiError(HTTPStatus.CONFLICT, "client_already_linked", "the client has an account")
     db.session.commit()
     return get_client(coach, client_id)
+
+
+def build_managed_user(coach: User, name: str) -> User:
+    """Return an unsaved user with no phone or e-mail, and with the coach's unit and time zone."""
+    return User(
+        role=Role.CLIENT,
+        display_name=name,
+        adult_confirmed=True,
+        units=coach.units,
+        time_zone=coach.time_zone,
+    )

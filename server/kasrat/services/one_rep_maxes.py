@@ -11,7 +11,6 @@ from sqlalchemy import delete, select, true, union_all
 from sqlalchemy.dialects.postgresql import insert
 
 from kasrat.access.athletes import get_athlete_access, get_writable_athlete_access
-from kasrat.access.clients import find_active_client
 from kasrat.access.exercises import get_visible_exercises, grant_exercises
 from kasrat.clock import get_today
 from kasrat.domain.enums import LoadType
@@ -35,7 +34,7 @@ from kasrat.schemas.one_rep_maxes import (
     OneRepMaxRequest,
     OneRepMaxResponse,
 )
-from kasrat.services.live_updates import emit_change
+from kasrat.services.live_updates import emit_athlete_change
 
 CHANGE_TOPICS = ("oneRepMaxes", "programs")
 
@@ -85,9 +84,7 @@ def delete_one_rep_max(viewer: User, user_id: UUID, exercise_id: str) -> OneRepM
 
 def _commit_change(athlete: User, topics: Sequence[str]) -> OneRepMaxListResponse:
     db.session.commit()
-    emit_change(athlete.id, topics)
-    if client := find_active_client(athlete.id):
-        emit_change(client.coach_id, topics)
+    emit_athlete_change(athlete.id, topics)
     return _build_list(athlete)
 
 

@@ -8,6 +8,7 @@ from sqlalchemy.orm import aliased
 
 from kasrat.access.clients import get_client_for_coach, get_read_only_client_ids
 from kasrat.access.programs import build_program_visibility_filter, get_visible_program
+from kasrat.access.sessions import SESSION_RECORDED_AT
 from kasrat.clock import get_today
 from kasrat.domain.enums import ClientStatus, ProgramStatus, SessionStatus
 from kasrat.domain.program_calendar import calculate_current_week
@@ -102,8 +103,8 @@ def list_program_workouts(viewer: User, program_id: UUID) -> ProgramWorkoutListR
     )
     if program.client_id and program.athlete_id != viewer.id:
         archived_at = select(Client.archived_at).where(Client.id == program.client_id)
-        visible_until = func.coalesce(archived_at.scalar_subquery(), WorkoutSession.finished_at)
-        is_finished = and_(is_finished, WorkoutSession.finished_at <= visible_until)
+        visible_until = func.coalesce(archived_at.scalar_subquery(), SESSION_RECORDED_AT)
+        is_finished = and_(is_finished, visible_until >= SESSION_RECORDED_AT)
     rows = db.session.execute(
         select(
             PlannedWorkout.id,

@@ -35,10 +35,11 @@ from kasrat.schemas.progress import SeriesPointResponse
 from kasrat.schemas.reports import ReportPeriodQuery
 from kasrat.services.body_progress import select_body_series
 from kasrat.services.compliance import load_due_workouts
+from kasrat.services.personal_records import select_personal_records
 from kasrat.services.report_rendering import render_report_pdf
 from kasrat.services.report_settings import get_comment, get_report_athlete, load_branding
 from kasrat.services.session_counts import select_session_counts
-from kasrat.services.strength_progress import select_personal_records, select_strength_series
+from kasrat.services.strength_progress import select_strength_series
 
 DEFAULT_PERIOD = timedelta(weeks=12)
 MAX_LIFT_COUNT = 8

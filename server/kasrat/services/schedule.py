@@ -6,7 +6,11 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, func, select
 from sqlalchemy.dialects.postgresql import distinct_on
 
-from kasrat.access.clients import get_client_for_coach, get_read_only_client_ids, require_trainer
+from kasrat.access.clients import (
+    get_client_for_coach,
+    is_client_read_only,
+    require_trainer,
+)
 from kasrat.clock import get_now
 from kasrat.domain.enums import AppointmentOutcome, ClientStatus
 from kasrat.domain.recurrence import MAX_DURATION_MINUTES
@@ -95,8 +99,7 @@ def get_client_schedule(coach: User, client_id: UUID) -> ClientScheduleResponse:
     )
     items = load_appointments(coach, Appointment.id.in_(series_ids | upcoming_ids | recent_ids))
     return ClientScheduleResponse(
-        is_read_only=client.status is ClientStatus.ARCHIVED
-        or client.id in get_read_only_client_ids(coach),
+        is_read_only=is_client_read_only(coach, client),
         series=[item for item in items if item.id in series_ids],
         upcoming=[item for item in items if item.id in upcoming_ids],
         recent=[item for item in reversed(items) if item.id in recent_ids],

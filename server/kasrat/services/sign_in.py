@@ -1,7 +1,6 @@
 from http import HTTPStatus
 
-from sqlalchemy import select
-
+from kasrat.access.users import find_user
 from kasrat.domain.enums import Role
 from kasrat.domain.identifiers import Identifier, parse_identifier
 from kasrat.errors import ApiError
@@ -22,9 +21,7 @@ def verify_code(request: VerifyCodeRequest) -> SignInResponse:
     """Sign in, creating the account when the identifier is new."""
     identifier = validate_identifier(request.identifier)
     sign_in_codes.consume_code(identifier, request.code)
-    identifier_column = User.phone if identifier.is_phone else User.email
-    user = db.session.scalar(select(User).where(identifier_column == identifier.value))
-    return sign_in_user(user or create_user(identifier, request))
+    return sign_in_user(find_user(identifier) or create_user(identifier, request))
 
 
 def sign_in_user(user: User) -> SignInResponse:

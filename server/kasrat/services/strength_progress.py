@@ -1,4 +1,4 @@
-"""Strength trends and personal records, read from the per-session roll-ups."""
+"""Strength trends, read from the per-session roll-ups."""
 
 from collections.abc import Sequence
 from datetime import date
@@ -10,6 +10,7 @@ from sqlalchemy import ColumnElement, Float, SQLColumnExpression, case, cast, fu
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from kasrat.access.athletes import AthleteAccess, get_athlete_history_access
+from kasrat.access.sessions import build_result_filter
 from kasrat.clock import get_today
 from kasrat.domain.enums import LoadType
 from kasrat.domain.trends import (
@@ -18,15 +19,12 @@ from kasrat.domain.trends import (
     ChartRange,
     StrengthMetric,
     get_range_start,
-    get_record_recency,
 )
 from kasrat.models.base import db
 from kasrat.models.exercise import Exercise
 from kasrat.models.exercise_result import AthleteExerciseStats, ExerciseResult
 from kasrat.models.user import User
 from kasrat.schemas.progress import (
-    PersonalRecordListResponse,
-    PersonalRecordResponse,
     SeriesPointResponse,
     SeriesResponse,
     StrengthTrendListResponse,
@@ -43,22 +41,15 @@ METRIC_COLUMNS: dict[LoadType, SQLColumnExpression[Decimal | int | None]] = {
 }
 
 
-def build_result_filter(
-    access: AthleteAccess, exercise_id: str | SQLColumnExpression[str]
-) -> ColumnElement[bool]:
-    condition = (ExerciseResult.user_id == access.athlete.id) & (
-        ExerciseResult.exercise_id == exercise_id
-    )
-    if access.visible_until is None:
-        return condition
-    return condition & (ExerciseResult.started_at <= access.visible_until)
-
-
 def list_strength_trends(viewer: User, user_id: UUID) -> StrengthTrendListResponse:
     """Return a trend for each exercise: current lifts first, then by metric and by value."""
     access = get_athlete_history_access(viewer, user_id)
     value = case(METRIC_COLUMNS, value=Exercise.load_type)
-    is_charted = build_result_filter(access, Exercise.id) & value.is_not(None)
+    is_charted = (
+        build_result_filter(access)
+        & (ExerciseResult.exercise_id == Exercise.id)
+        & value.is_not(None)
+    )
     latest = (
         select(ExerciseResult.started_at)
         .where(is_charted)
@@ -122,7 +113,8 @@ def select_strength_series(
     return select_series(
         ExerciseResult.local_date,
         value,
-        build_result_filter(access, exercise_id)
+        build_result_filter(access)
+        & (ExerciseResult.exercise_id == exercise_id)
         & ExerciseResult.local_date.between(start_date, end_date),
         preference=value.asc() if load_type is LoadType.ASSISTED else value.desc(),
     )
@@ -139,44 +131,3 @@ def get_strength_series(
     return SeriesResponse(
         points=select_strength_series(access, exercise_id, load_type, start_date, date.max)
     )
-
-
-def select_personal_records(access: AthleteAccess, end_date: date) -> list[PersonalRecordResponse]:
-    """Return each exercise's best set as of end_date, newest first."""
-    latest = (
-        select(
-            ExerciseResult.record_weight_kg.label("weight_kg"),
-            ExerciseResult.record_reps.label("reps"),
-            ExerciseResult.record_seconds.label("seconds"),
-            ExerciseResult.record_e1rm_kg.label("one_rep_max_kg"),
-            ExerciseResult.record_date.label("date"),
-        )
-        .where(build_result_filter(access, Exercise.id), ExerciseResult.local_date <= end_date)
-        .order_by(ExerciseResult.started_at.desc())
-        .limit(1)
-        .lateral()
-    )
-    statement = (
-        select(
-            Exercise.id.label("exercise_id"),
-            Exercise.name.label("exercise_name"),
-            Exercise.primary_muscle,
-            Exercise.load_type,
-            latest,
-        )
-        .select_from(Exercise)
-        .join(AthleteExerciseStats, AthleteExerciseStats.exercise_id == Exercise.id)
-        .join(latest, true())
-        .where(AthleteExerciseStats.user_id == access.athlete.id)
-        .order_by(latest.c.date.desc(), latest.c.weight_kg.desc(), Exercise.name)
-    )
-    today = get_today(access.athlete.time_zone)
-    return [
-        PersonalRecordResponse(**row, recency=get_record_recency(row["date"], today))
-        for row in db.session.execute(statement).mappings()
-    ]
-
-
-def list_exercise_records(viewer: User, user_id: UUID) -> PersonalRecordListResponse:
-    access = get_athlete_history_access(viewer, user_id)
-    return PersonalRecordListResponse(items=select_personal_records(access, date.max))

@@ -4,39 +4,41 @@ import logging
 from datetime import datetime
 from http import HTTPStatus
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import IntegrityError
 
-from kasrat.access.clients import FREE_CLIENT_LIMIT, get_read_only_client_ids, require_trainer
+from kasrat.access.clients import (
+    FREE_CLIENT_LIMIT,
+    count_used_slots,
+    get_read_only_client_ids,
+    require_trainer,
+)
+from kasrat.access.users import find_user
 from kasrat.clock import get_now
-from kasrat.domain.enums import ClientStatus, Role, Tier, TierStatus
+from kasrat.domain.enums import Role, Tier, TierStatus
 from kasrat.domain.identifiers import parse_identifier
 from kasrat.errors import ApiError
 from kasrat.gateways.receipts import StoreUnreachableError, VerifiedPurchase
 from kasrat.gateways.registry import get_gateways
 from kasrat.models.base import db
-from kasrat.models.client import Client
 from kasrat.models.subscription import Subscription
 from kasrat.models.user import User
 from kasrat.schemas.tiers import TierResponse
-from kasrat.services.live_updates import emit_change
+from kasrat.services.live_updates import ALL_TOPICS, emit_change
 
 logger = logging.getLogger(__name__)
 
 
 def get_tier(coach: User) -> TierResponse:
     require_trainer(coach)
-    client_count = select(func.count()).where(
-        Client.coach_id == coach.id, Client.status != ClientStatus.ARCHIVED, ~Client.is_demo
-    )
     expires_at = select(Subscription.expires_at).where(Subscription.user_id == coach.id)
     return TierResponse(
         tier=coach.tier,
         tier_status=coach.tier_status,
         expires_at=db.session.scalar(expires_at),
         free_client_limit=FREE_CLIENT_LIMIT,
-        client_count=db.session.execute(client_count).scalar_one(),
+        client_count=count_used_slots(coach),
         read_only_client_count=len(get_read_only_client_ids(coach)),
     )
 
@@ -66,11 +68,8 @@ def redeem_receipt(coach: User, receipt: str) -> TierResponse:
 
 def find_trainer(identifier_text: str) -> User | None:
     """Raise ValueError unless identifier_text is a mobile number or an e-mail address."""
-    identifier = parse_identifier(identifier_text)
-    column = User.phone if identifier.is_phone else User.email
-    return db.session.scalar(
-        select(User).where(column == identifier.value, User.role == Role.TRAINER)
-    )
+    user = find_user(parse_identifier(identifier_text))
+    return user if user and user.role is Role.TRAINER else None
 
 
 def grant_paid_tier(coach: User, expires_at: datetime | None) -> None:
@@ -137,4 +136,4 @@ def commit_tier(coach: User, tier: Tier, tier_status: TierStatus) -> None:
     coach.tier = tier
     coach.tier_status = tier_status
     db.session.commit()
-    emit_change(coach.id, ["me", "tier", "clients", "schedule"])
+    emit_change(coach.id, ALL_TOPICS)

@@ -7,6 +7,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 
 from kasrat.access.athletes import get_athlete_history_access
+from kasrat.access.sessions import build_history_filter
 from kasrat.clock import get_now
 from kasrat.domain.dates import get_local_date, get_week_start
 from kasrat.domain.weekly_summary import WEEK
@@ -59,9 +60,7 @@ def get_training_calendar(
         month=first_day,
         today=today,
         first_session_date=db.session.scalar(
-            select(func.min(WorkoutSession.local_date)).where(
-                WorkoutSession.user_id == user_id, WorkoutSession.local_date <= today
-            )
+            select(func.min(WorkoutSession.local_date)).where(build_history_filter(access))
         ),
         streak_weeks=streak.week_count - int(is_current_week_hidden),
         days=[

@@ -1,3 +1,4 @@
+from kasrat.access.users import lock_user
 from kasrat.clock import get_now
 from kasrat.domain.enums import Role
 from kasrat.models.base import db
@@ -8,7 +9,7 @@ from kasrat.services.demo_client import create_demo_client
 
 def update_user(user: User, request: UserUpdateRequest) -> UserResponse:
     # The lock keeps a repeated request from creating two demo clients.
-    db.session.refresh(user, with_for_update={"key_share": True})
+    lock_user(user)
     user.display_name = request.display_name or user.display_name
     user.units = request.units or user.units
     user.time_zone = request.time_zone or user.time_zone

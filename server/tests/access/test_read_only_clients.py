@@ -8,10 +8,10 @@ import pytest
 from kasrat.domain.enums import Tier, TierStatus
 from tests.access.test_route_access import ROWS
 from tests.support.factories import create_client, create_managed_client
+from tests.support.planned_workout_factories import create_planned_workout
 from tests.support.program_factories import create_draft, get_personal_target
 from tests.support.session_factories import (
     build_set,
-    create_planned_workout,
     log_session,
     start_session,
     upload_sets,

@@ -130,3 +130,14 @@ def test_managed_users_are_deleted_with_their_coach(api):
     api.as_user(create_managed_client().coach).delete("/me")
 
     assert db.session.scalars(select(User.id)).all() == []
+
+
+@pytest.mark.parametrize(("title", "expected_version"), [("Priya's block", 2), ("Base block", 1)])
+def test_only_a_template_that_names_the_client_gets_a_new_version(api, title, expected_version):
+    client = create_client()
+    body = build_program_body() | {"title": title}
+    template = create_draft(ProgramTarget(client.coach, None, None), body)
+
+    api.as_user(client.user).delete("/me")
+
+    assert template.version == expected_version

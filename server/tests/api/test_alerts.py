@@ -12,7 +12,8 @@ from kasrat.models.base import db
 from kasrat.services import alerts
 from kasrat.services.alerts import raise_alerts
 from tests.support.factories import create_client, create_coach
-from tests.support.schedule_factories import create_appointment, create_planned_workout
+from tests.support.planned_workout_factories import create_planned_workout
+from tests.support.schedule_factories import create_appointment
 
 NOON_IN_INDIA = datetime(2027, 1, 11, 6, 30, tzinfo=UTC)
 
@@ -93,7 +94,8 @@ def test_new_renewal_date_gets_its_own_alert():
 
 @pytest.mark.parametrize(("day", "expected_count"), [(10, 0), (11, 1), (18, 1), (19, 0)])
 def test_program_ending_alert_covers_the_last_week(day, expected_count):
-    create_planned_workout(create_client(), date(2027, 1, day))
+    client = create_client()
+    create_planned_workout(client.user, client, due_date=date(2027, 1, day))
 
     raise_alerts()
     raise_alerts()

@@ -4,11 +4,16 @@ from kasrat.domain.enums import ClientStatus
 from tests.support.api_client import run_concurrently
 from tests.support.diet_factories import (
     build_draft_body,
-    create_client_with_intake,
     create_diet_draft,
     create_food,
 )
-from tests.support.factories import build_health_answers, create_client, create_coach, create_intake
+from tests.support.factories import (
+    build_health_answers,
+    create_client,
+    create_client_with_intake,
+    create_coach,
+    create_intake,
+)
 
 
 def generate(api, client, **fields):

@@ -7,12 +7,16 @@ from kasrat.services.diet.plan_reads import list_signed_plan_conflicts
 from tests.support.diet_factories import (
     build_draft_body,
     build_food_body,
-    create_client_with_intake,
     create_diet_draft,
     create_food,
     create_signed_diet_plan,
 )
-from tests.support.factories import build_health_answers, create_client, create_intake
+from tests.support.factories import (
+    build_health_answers,
+    create_client,
+    create_client_with_intake,
+    create_intake,
+)
 
 FULL_DAY_ITEMS = [("roti", "roti", 10), ("poha", "katori", 5)]
 FLAGGED_ANSWERS = build_health_answers(heart=True)

@@ -21,11 +21,10 @@ from kasrat.schemas.prescription import ProgramDay
 from tests.support.draft_factories import (
     ScriptedDraftModel,
     build_reply,
-    create_draftable_client,
     post_draft,
 )
 from tests.support.exercises import create_custom_exercise
-from tests.support.factories import create_intake
+from tests.support.factories import create_client_with_intake, create_intake
 
 CATALOG = {exercise.id: exercise for exercise in load_exercise_catalog()}
 ONE_REP_MAX_KG = 103
@@ -94,7 +93,7 @@ def assert_safe_day(day, intake):
 
 
 def test_no_saved_draft_breaks_the_pool_or_the_load_cap(api, gateways):
-    client = create_draftable_client()
+    client = create_client_with_intake()
     create_custom_exercise(client.coach, id=CUSTOM_EXERCISE_ID)
     coach_api = api.as_user(client.coach)
     status_counts = Counter()

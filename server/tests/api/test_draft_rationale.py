@@ -4,9 +4,9 @@ from tests.support.draft_factories import (
     ScriptedDraftModel,
     build_reply,
     build_row,
-    create_draftable_client,
     post_draft,
 )
+from tests.support.factories import create_client_with_intake
 from tests.support.program_factories import create_tested_max
 
 ROWS = [
@@ -20,7 +20,7 @@ ROWS = [
 @pytest.fixture
 def client(gateways):
     gateways.draft_model = ScriptedDraftModel(build_reply(ROWS, ROWS))
-    client = create_draftable_client(daysPerWeek=2, injuryAreas=["knee"])
+    client = create_client_with_intake(daysPerWeek=2, injuryAreas=["knee"])
     create_tested_max(client.user, 60, "bench-press")
     return client
 
@@ -62,3 +62,11 @@ def test_lift_is_listed_until_it_has_a_1rm(get_rationale, client):
     create_tested_max(client.user, 50, "barbell-row")
 
     assert (ids_before, get_rationale()["exerciseIdsWithoutOneRepMax"]) == (["barbell-row"], [])
+
+
+def test_former_coach_does_not_learn_of_a_later_1rm(api, get_rationale, client):
+    api.as_user(client.coach).post(f"/clients/{client.id}/archive")
+
+    create_tested_max(client.user, 50, "barbell-row")
+
+    assert get_rationale()["exerciseIdsWithoutOneRepMax"] == ["barbell-row"]

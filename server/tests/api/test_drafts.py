@@ -19,13 +19,13 @@ from tests.support.draft_factories import (
     ScriptedDraftModel,
     build_reply,
     build_row,
-    create_draftable_client,
     post_draft,
 )
 from tests.support.factories import (
     build_health_answers,
     build_intake_body,
     create_client,
+    create_client_with_intake,
     create_coach,
     create_intake,
     save_row,
@@ -42,7 +42,7 @@ def model(gateways):
 
 @pytest.fixture
 def client(model):
-    return create_draftable_client()
+    return create_client_with_intake()
 
 
 @pytest.fixture
@@ -115,7 +115,7 @@ def test_unconfigured_model_has_its_own_code(coach_api, client, gateways):
 
 
 def test_read_only_client_is_refused(coach_api, client):
-    *_, fourth_client = (create_draftable_client(client.coach) for _ in range(3))
+    *_, fourth_client = (create_client_with_intake(client.coach) for _ in range(3))
 
     assert get_refusal(post_draft(coach_api, fourth_client)) == (403, "client_read_only")
 
@@ -163,7 +163,7 @@ def test_retry_after_a_failure_succeeds(coach_api, client, model):
 
 
 def test_id_of_another_clients_draft_is_not_found(api, coach_api, client):
-    other_client = create_draftable_client()
+    other_client = create_client_with_intake()
     program_id = post_draft(api.as_user(other_client.coach), other_client).json["id"]
 
     assert post_draft(coach_api, client, id=program_id).status_code == 404
@@ -211,7 +211,7 @@ def test_notice_ends_when_the_draft_is_published(coach_api, client):
 def test_twenty_waiting_drafts_hold_no_database_connection(api, model):
     coach = create_coach(tier=Tier.PAID)
     coach_api = api.as_user(coach)
-    bodies = [{"clientId": str(create_draftable_client(coach).id)} for _ in range(20)]
+    bodies = [{"clientId": str(create_client_with_intake(coach).id)} for _ in range(20)]
     all_waiting, released = Barrier(21, timeout=60), Barrier(21, timeout=60)
     model.on_request = lambda: (all_waiting.wait(), released.wait())
 
@@ -224,3 +224,12 @@ def test_twenty_waiting_drafts_hold_no_database_connection(api, model):
 
     assert (connection_count, len(roster.json["items"])) == (0, 20)
     assert {draft.result().status_code for draft in drafts} == {201}
+
+
+def test_account_deletion_during_the_model_call_is_a_refusal(api, coach_api, client, model):
+    client_api = api.as_user(client.user)
+    model.on_request = lambda: Context().run(client_api.delete, "/me")
+
+    response = post_draft(coach_api, client)
+
+    assert (response.status_code, response.json["code"]) == (409, "client_archived")

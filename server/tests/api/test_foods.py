@@ -2,8 +2,8 @@ from uuid import uuid4
 
 import pytest
 
-from tests.support.diet_factories import build_food_body, create_client_with_intake, create_food
-from tests.support.factories import create_coach
+from tests.support.diet_factories import build_food_body, create_food
+from tests.support.factories import create_client_with_intake, create_coach
 
 
 def search_names(api, user=None, **query):

@@ -6,8 +6,12 @@ import time_machine
 from kasrat.clock import get_now
 from kasrat.tasks.health_reviews import recheck_health
 from tests.support.diet_factories import create_signed_diet_plan
-from tests.support.draft_factories import create_draftable_client, post_draft
-from tests.support.factories import build_health_answers, build_intake_body
+from tests.support.draft_factories import post_draft
+from tests.support.factories import (
+    build_health_answers,
+    build_intake_body,
+    create_client_with_intake,
+)
 from tests.support.program_factories import create_published_program, get_client_target
 
 FLAGGED_ANSWERS = build_health_answers(chest_pain=True)
@@ -15,7 +19,7 @@ FLAGGED_ANSWERS = build_health_answers(chest_pain=True)
 
 @pytest.fixture
 def client(app):
-    return create_draftable_client()
+    return create_client_with_intake()
 
 
 @pytest.fixture

@@ -3,8 +3,9 @@ import pytest
 from kasrat.clock import get_now
 from kasrat.domain.activity import ActivityType
 from kasrat.services.activity import record_activity
-from tests.support.coaching_factories import create_due_workouts, create_invited_client
+from tests.support.coaching_factories import create_invited_client
 from tests.support.factories import create_client, create_coach, create_managed_client
+from tests.support.planned_workout_factories import create_due_workouts
 
 
 def test_feed_event_has_the_client_and_its_values(api):

@@ -12,7 +12,8 @@ from kasrat.services.weekly_summary_job import write_all_summaries
 from tests.support.check_in_factories import create_check_in, create_photo
 from tests.support.factories import create_client, create_coach, create_intake
 from tests.support.images import build_image, build_upload
-from tests.support.session_factories import create_planned_workout, log_past_session
+from tests.support.planned_workout_factories import create_planned_workout
+from tests.support.session_factories import log_past_session
 
 JANUARY = {"from": "2026-01-01", "to": "2026-01-31"}
 GEVENT_REQUEST_SCRIPT = """
@@ -41,7 +42,7 @@ def read_text(api, client):
 
 
 def test_report_shows_the_periods_progress(api, client, lifter, lifter_api):
-    create_planned_workout(lifter, due_date=date(2026, 1, 6)).program.client_id = client.id
+    create_planned_workout(lifter, client, due_date=date(2026, 1, 6))
     for day, weight_kg in [("2026-01-06", 60), ("2026-01-13", 66), ("2026-02-03", 99)]:
         log_past_session(lifter_api, lifter, {"weightKg": weight_kg}, started_at=f"{day}T01:00:00Z")
     create_check_in(lifter, waist_cm=76)

@@ -10,7 +10,6 @@ from kasrat.models.client import Client
 from kasrat.models.user import User
 from kasrat.services.activity import record_activity
 from tests.support.coaching_factories import (
-    create_due_workouts,
     create_established_client,
     create_marked_appointment,
     create_session_row,
@@ -23,6 +22,7 @@ from tests.support.factories import (
     create_intake,
     create_managed_client,
 )
+from tests.support.planned_workout_factories import create_due_workouts
 from tests.support.sql import count_sql_statements
 
 

@@ -11,10 +11,10 @@ from kasrat.models.appointment import Appointment
 from kasrat.models.base import db
 from tests.support.api_client import run_concurrently
 from tests.support.factories import create_client, create_lifter
+from tests.support.planned_workout_factories import create_planned_workout
 from tests.support.schedule_factories import create_appointment
 from tests.support.session_factories import (
     build_set,
-    create_planned_workout,
     log_past_session,
     log_session,
     start_session,

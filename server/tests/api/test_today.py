@@ -1,7 +1,8 @@
 import pytest
 import time_machine
 
-from tests.support.session_factories import create_planned_workout, log_past_session, log_session
+from tests.support.planned_workout_factories import create_planned_workout
+from tests.support.session_factories import log_past_session, log_session
 
 
 @pytest.fixture(autouse=True)

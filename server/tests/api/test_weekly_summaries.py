@@ -16,9 +16,9 @@ from kasrat.services.weekly_summary_job import write_all_summaries
 from kasrat.tasks.beat_schedule import BEAT_SCHEDULE
 from tests.support.check_in_factories import create_check_in
 from tests.support.factories import create_client, create_lifter
+from tests.support.planned_workout_factories import create_planned_workout
 from tests.support.session_factories import (
     build_set,
-    create_planned_workout,
     log_past_session,
     upload_sets,
 )
@@ -53,7 +53,7 @@ def wait_until(is_satisfied):
 
 
 def test_summary_totals_the_week(client, lifter, lifter_api, list_summaries):
-    create_planned_workout(lifter, due_date=date(2026, 1, 6)).program.client_id = client.id
+    create_planned_workout(lifter, client, due_date=date(2026, 1, 6))
     log_past_session(lifter_api, lifter, {}, started_at="2026-01-06T01:00:00Z")
     log_past_session(lifter_api, lifter, {"weightKg": 65}, started_at="2026-01-08T01:00:00Z")
     create_check_in(lifter, date=date(2026, 1, 4), weight_kg=64)

@@ -12,10 +12,9 @@ from kasrat.models.program import Program
 from tests.support.draft_factories import (
     build_reply,
     build_row,
-    create_draftable_client,
     post_draft,
 )
-from tests.support.factories import create_intake
+from tests.support.factories import create_client_with_intake, create_intake
 from tests.support.model_server import run_model_server
 from tests.support.program_factories import create_tested_max, get_first_set
 
@@ -32,7 +31,7 @@ def server(gateways):
 
 @pytest.fixture
 def client(app):
-    client = create_draftable_client()
+    client = create_client_with_intake()
     create_tested_max(client.user, 100)
     return client
 

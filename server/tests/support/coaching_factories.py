@@ -1,4 +1,4 @@
-"""Invites, planned workouts and appointments for the coaching tests."""
+"""Invites, and dated rows for the coaching tests."""
 
 from datetime import datetime, time, timedelta
 from decimal import Decimal
@@ -6,14 +6,13 @@ from zoneinfo import ZoneInfo
 
 from kasrat.clock import get_now, get_today
 from kasrat.domain.dates import DEFAULT_TIME_ZONE
-from kasrat.domain.enums import ClientStatus, ProgramSource, ProgramStatus, SessionStatus
-from kasrat.models.appointment import Appointment
-from kasrat.models.check_in import CheckIn
+from kasrat.domain.enums import ClientStatus, SessionStatus
 from kasrat.models.invite import Invite
-from kasrat.models.program import PlannedWorkout, Program
 from kasrat.models.workout_session import WorkoutSession
 from kasrat.services.codes import generate_code
+from tests.support.check_in_factories import create_check_in
 from tests.support.factories import create_client, save_row
+from tests.support.schedule_factories import create_appointment
 
 NEW_CLIENT_BODY = {"name": "Neha Kulkarni", "goal": "Fat loss"}
 ATTESTATION_BODY = {"adultConfirmed": True, "consentConfirmed": True}
@@ -50,40 +49,7 @@ def create_established_client(coach=None, **columns):
 
 
 def create_dated_check_in(user, days_ago):
-    return save_row(CheckIn(user_id=user.id, date=get_past_date(days_ago), weight_kg=Decimal(70)))
-
-
-def create_due_workouts(client, days_ago_values, **program_columns):
-    """Publish a program with one 10-set workout on each of the given past dates."""
-    defaults = {
-        "owner_id": client.coach_id,
-        "client_id": client.id,
-        "athlete_id": client.user_id,
-        "title": "Strength base",
-        "weeks": 8,
-        "days": [],
-        "status": ProgramStatus.PUBLISHED,
-        "source": ProgramSource.MANUAL,
-        "start_date": get_past_date(max(days_ago_values)),
-        "weekdays": [1, 3, 5],
-        "published_at": get_now(),
-    }
-    program = save_row(Program(**defaults | program_columns))
-    return [
-        save_row(
-            PlannedWorkout(
-                program_id=program.id,
-                athlete_id=client.user_id,
-                day_id=f"day-{days_ago}",
-                week=1,
-                due_date=get_past_date(days_ago),
-                title="Lower A",
-                working_set_count=10,
-                exercises=[],
-            )
-        )
-        for days_ago in days_ago_values
-    ]
+    return create_check_in(user, date=get_past_date(days_ago), weight_kg=Decimal(70))
 
 
 def create_session_row(user, days_ago=0, **columns):
@@ -99,5 +65,4 @@ def create_session_row(user, days_ago=0, **columns):
 
 
 def create_marked_appointment(client, days_ago, outcome, hour=7):
-    at = get_past_instant(days_ago, hour)
-    return save_row(Appointment(client_id=client.id, at=at, outcome=outcome))
+    return create_appointment(client, at=get_past_instant(days_ago, hour), outcome=outcome)

@@ -3,7 +3,6 @@ from kasrat.schemas.foods import FoodCreateRequest
 from kasrat.services.diet.drafts import sign_plan
 from kasrat.services.diet.food_storage import create_custom_food
 from kasrat.services.diet.suggestions import generate_draft
-from tests.support.factories import create_client, create_intake
 
 
 def build_food_body(**fields):
@@ -31,12 +30,6 @@ def build_draft_body(*items, **fields):
         "targets": {"kcal": 2200, "proteinG": 110},
         "meals": [{"name": "Lunch", "items": rows}],
     } | fields
-
-
-def create_client_with_intake(**intake_fields):
-    client = create_client()
-    create_intake(client.user, **intake_fields)
-    return client
 
 
 def create_diet_draft(client):

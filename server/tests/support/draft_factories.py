@@ -9,7 +9,6 @@ from kasrat.catalog.exercise_catalog import load_exercise_catalog
 from kasrat.domain.drafting.brief import DraftBrief
 from kasrat.domain.drafting.pool import filter_pool
 from kasrat.domain.enums import Equipment, Experience, Goal, Sex
-from tests.support.factories import create_client, create_intake
 
 
 def build_brief(equipment=tuple(Equipment), injury_areas=(), **overrides):
@@ -76,12 +75,6 @@ class ScriptedDraftModel:
         self.briefs.append(brief)
         self.on_request()
         return self.reply
-
-
-def create_draftable_client(coach=None, **intake_fields):
-    client = create_client(coach)
-    create_intake(client.user, **intake_fields)
-    return client
 
 
 def post_draft(coach_api, client, **fields):

@@ -75,3 +75,9 @@ def create_intake(user, **fields):
     """fields are camelCase, as in the request body."""
     request = IntakeRequest.model_validate(build_intake_body(**fields))
     return save_row(store_intake(user, request, is_coach_review_required=False))
+
+
+def create_client_with_intake(coach=None, **intake_fields):
+    client = create_client(coach)
+    create_intake(client.user, **intake_fields)
+    return client

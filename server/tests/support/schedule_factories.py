@@ -3,10 +3,8 @@ from datetime import timedelta
 from sqlalchemy import select
 
 from kasrat.clock import get_now, get_today
-from kasrat.domain.enums import ProgramSource, ProgramStatus
 from kasrat.models.appointment import Appointment
 from kasrat.models.base import db
-from kasrat.models.program import PlannedWorkout, Program
 from kasrat.schemas.schedule import ScheduleRuleCreateRequest
 from kasrat.services.schedule_rules import create_rule
 from tests.support.factories import save_row
@@ -33,28 +31,3 @@ def create_occurrences(client, **fields):
     rule = create_rule(client.coach, request)
     statement = select(Appointment).where(Appointment.rule_id == rule.id).order_by(Appointment.at)
     return db.session.scalars(statement).all()
-
-
-def create_planned_workout(client, due_date):
-    """Return "Lower A", in week 3 of a published 8-week program that has no other day."""
-    program = Program(
-        client_id=client.id,
-        athlete_id=client.user_id,
-        title="Strength base",
-        weeks=8,
-        days=[],
-        status=ProgramStatus.PUBLISHED,
-        source=ProgramSource.MANUAL,
-    )
-    return save_row(
-        PlannedWorkout(
-            program=program,
-            athlete_id=client.user_id,
-            day_id="day",
-            week=3,
-            due_date=due_date,
-            title="Lower A",
-            working_set_count=12,
-            exercises=[],
-        )
-    )

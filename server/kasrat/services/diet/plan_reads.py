@@ -4,10 +4,12 @@ from sqlalchemy import Select, select
 from sqlalchemy.orm import joinedload
 
 from kasrat.access.athletes import get_athlete_access
-from kasrat.access.clients import get_client_for_coach, get_read_only_client_ids
+from kasrat.access.clients import (
+    get_client_for_coach,
+    is_client_read_only,
+)
 from kasrat.domain.diet.plans import DietPlanStatus
 from kasrat.domain.diet.preferences import FoodPreferences
-from kasrat.domain.enums import ClientStatus
 from kasrat.domain.units import round_half_up
 from kasrat.models.base import db
 from kasrat.models.diet_plan import DietPlan
@@ -37,10 +39,9 @@ def get_client_diet(coach: User, client_id: UUID) -> ClientDietResponse:
         plan.status: build_plan_response(plan, PlanContents.from_plan(plan), preferences)
         for plan in db.session.scalars(select(DietPlan).filter_by(client_id=client.id))
     }
-    is_archived = client.status is ClientStatus.ARCHIVED
     return ClientDietResponse(
         client_name=client.name,
-        is_read_only=is_archived or client.id in get_read_only_client_ids(coach),
+        is_read_only=is_client_read_only(coach, client),
         profile=build_profile_response(intake) if intake else None,
         draft=plans.get(DietPlanStatus.DRAFT),
         signed=plans.get(DietPlanStatus.SIGNED),

@@ -3,10 +3,10 @@ from datetime import date, timedelta
 from kasrat.clock import get_now
 from kasrat.domain.enums import AppointmentOutcome
 from tests.support.factories import create_client
+from tests.support.planned_workout_factories import create_planned_workout
 from tests.support.schedule_factories import (
     create_appointment,
     create_occurrences,
-    create_planned_workout,
 )
 from tests.support.sql import count_sql_statements
 
@@ -22,7 +22,9 @@ def test_next_appointment_is_the_first_that_is_scheduled_and_has_not_ended(coach
 
 
 def test_appointment_names_the_workout_of_the_athletes_local_date(client, list_appointments):
-    workout = create_planned_workout(client, date(2027, 1, 12))
+    workout = create_planned_workout(
+        client.user, client, due_date=date(2027, 1, 12), title="Lower A", week=3
+    )
     # 05:00 on 12 January in India is 11 January in UTC.
     create_occurrences(client, time="05:00", startDate="2027-01-12", endDate="2027-01-13")
 
