@@ -2,7 +2,7 @@ import logging
 
 import pytest
 import redis
-from sqlalchemy import delete
+from sqlalchemy import text
 
 from dev.databases import create_temporary_database, prepare_database
 from dev.settings import create_dev_settings, get_database_url
@@ -11,6 +11,9 @@ from kasrat.app import create_app
 from kasrat.models.base import Base, db
 from tests.support.api_client import ApiClient
 from tests.support.factories import create_lifter
+
+# The catalogs are stored once for the whole run.
+TEST_ROW_CONDITIONS = {"exercises": "NOT vetted", "foods": "owner_id IS NOT NULL"}
 
 
 @pytest.fixture(scope="session")
@@ -62,11 +65,10 @@ def lifter_api(api, lifter):
 
 
 def delete_test_rows():
-    for table in reversed(Base.metadata.sorted_tables):
-        statement = delete(table)
-        if table.name == "exercises":
-            statement = statement.where(~table.c.vetted)
-        if table.name == "foods":
-            statement = statement.where(table.c.owner_id.is_not(None))
-        db.session.execute(statement)
+    """Use one round trip, because this runs after every test."""
+    statements = [
+        f"DELETE FROM {table.name} WHERE {TEST_ROW_CONDITIONS.get(table.name, 'true')}"
+        for table in reversed(Base.metadata.sorted_tables)
+    ]
+    db.session.execute(text("; ".join(statements)))
     db.session.commit()

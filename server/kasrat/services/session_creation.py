@@ -66,7 +66,9 @@ def create_past_session(
             viewer, access.athlete, request.id, request.program_day_ref, request.started_at
         )
         session.status = SessionStatus.FINISHED
-        session.finished_at = request.started_at + timedelta(minutes=request.duration_minutes)
+        session.finished_at = min(
+            request.started_at + timedelta(minutes=request.duration_minutes), get_now()
+        )
         db.session.add(session)
         db.session.commit()
     return build_session_response(session, access)
