@@ -1,26 +1,27 @@
 process.env.TZ = 'Asia/Kolkata';
 
-function createProject(displayName, platform, directory) {
+function createProject(platform, directories) {
   return {
-    displayName,
+    displayName: platform,
     preset: `jest-expo/${platform}`,
-    roots: [`<rootDir>/${directory}`],
+    roots: directories.map((directory) => `<rootDir>/${directory}`),
     testMatch: ['**/*.test.ts?(x)'],
     setupFiles: ['<rootDir>/test/support/jestSetup.ts'],
+    globalSetup: '<rootDir>/test/support/jestGlobalSetup.ts',
+    globalTeardown: '<rootDir>/test/support/jestGlobalTeardown.ts',
     // Under jest-expo only the Node build of axios can reach a server.
     moduleNameMapper: { '^axios$': require.resolve('axios') },
   };
 }
 
 module.exports = {
+  // Each project transforms React Native anew, which takes minutes, so unit tests share one.
   projects: [
-    createProject('unit', 'ios', 'src'),
-    ...['ios', 'android'].map((platform) => ({
-      ...createProject(platform, platform, 'test/acceptance'),
-      globalSetup: '<rootDir>/test/support/jestGlobalSetup.ts',
-      globalTeardown: '<rootDir>/test/support/jestGlobalTeardown.ts',
-    })),
+    createProject('ios', ['src', 'test/acceptance']),
+    createProject('android', ['test/acceptance']),
   ],
+  maxWorkers: 2,
+  workerIdleMemoryLimit: '2GB',
   // The first test of a file also waits for React Native to be transformed.
-  testTimeout: 120_000,
+  testTimeout: 300_000,
 };

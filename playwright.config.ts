@@ -11,6 +11,8 @@ const CHROMIUM_NAMES = [
   'google-chrome',
 ];
 
+const MAIN_FLOW_FILES = ['main-job.spec.ts', 'programs.spec.ts'];
+
 function findChromium(): string {
   const directories: string[] = process.env.PATH?.split(path.delimiter) ?? [];
   const executablePath =
@@ -32,17 +34,22 @@ export default defineConfig({
   globalSetup: './test/e2e/support/globalSetup.ts',
   // The flows share the sample accounts.
   workers: 1,
-  timeout: 120_000,
-  expect: { timeout: 15_000 },
+  timeout: 300_000,
+  expect: { timeout: 30_000 },
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
+  // `npm test` runs the first. Visiting every screen too would double the time of CI.
+  projects: [
+    { name: 'main-flows', testMatch: MAIN_FLOW_FILES },
+    { name: 'screens', testIgnore: MAIN_FLOW_FILES },
+  ],
   use: {
     launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
     viewport: { width, height },
     deviceScaleFactor: process.env.SCREENSHOTS ? 2 : 1,
     locale: 'en-IN',
     timezoneId: 'Asia/Kolkata',
-    actionTimeout: 15_000,
+    actionTimeout: 30_000,
     screenshot: 'only-on-failure',
   },
 });

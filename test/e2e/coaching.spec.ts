@@ -165,7 +165,7 @@ test('a coach trains a client without the app', async ({ openApp }) => {
   await takeScreenshot(page, 'client-attestation');
   await clickButtons(page, 'Continue to the intake');
   await expect(findText(page, /^1 of \d+$/)).toBeVisible();
-  await clickButtons(page, 'Close');
+  await clickButtons(page, 'Later');
 
   await expect(findText(page, 'Fill in सुनीता’s intake')).toBeVisible();
   await takeScreenshot(page, 'client-managed');

@@ -7,6 +7,14 @@ import {
   render,
   screen,
 } from '@testing-library/react-native';
+import {
+  Animated,
+  FlatList,
+  Modal,
+  ScrollView,
+  SectionList,
+  TextInput,
+} from 'react-native';
 
 import { App } from '../../App';
 import { initializeApp } from '../../src/initializeApp';
@@ -20,7 +28,10 @@ import { createFakeDevice, type FakeDevice } from '../fakes/fakeDevice';
 import { getApiUrl } from './accounts';
 import { resetStores } from './storeRegistry';
 
-configure({ asyncUtilTimeout: 15_000 });
+configure({ asyncUtilTimeout: 30_000 });
+
+// React Native loads these on first use. With a cold cache that would outlast a query's timeout.
+void [Animated.View, FlatList, Modal, ScrollView, SectionList, TextInput];
 
 /** Ends the app as the system would: memory is lost, and storage is kept. */
 export async function terminateApp(): Promise<void> {
@@ -75,14 +86,24 @@ export async function launchApp({
   };
 }
 
+type Element = typeof screen.container;
+
+function isMounted(element: Element): boolean {
+  return element.parent
+    ? isMounted(element.parent)
+    : element === screen.container;
+}
+
 /** Waits for an enabled control, then presses it. */
 export async function pressControl(
   name: string | RegExp,
   role: 'button' | 'tab' | 'radio' | 'checkbox' | 'link' = 'button'
 ): Promise<void> {
-  await fireEvent.press(
-    await screen.findByRole(role, { name, disabled: false })
-  );
+  const control = await screen.findByRole(role, { name, disabled: false });
+  // A snackbar remounts when a sheet closes, and a press on its old element is ignored.
+  await (isMounted(control)
+    ? fireEvent.press(control)
+    : pressControl(name, role));
 }
 
 export async function enterText(
