@@ -1,17 +1,16 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
-import { type ComponentRef, type ReactNode, type Ref, useContext } from 'react';
+import { type ReactNode, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, gradients, spacing } from '../../theme';
 import { Banner } from '../ui';
+import {
+  KeyboardAwareScrollView,
+  type ScrollViewRef,
+} from '../ui/KeyboardAwareScrollView';
 import { OfflineContext } from './OfflineContext';
 import { type RefreshHandler, useScrollProps } from './useScrollProps';
 
@@ -26,7 +25,7 @@ type ScreenProps = {
   onRefresh?: RefreshHandler;
   /** False for a screen that words the offline state itself. */
   hasOfflineBanner?: boolean;
-  scrollRef?: Ref<ComponentRef<typeof ScrollView>>;
+  scrollRef?: ScrollViewRef;
 };
 
 export function Screen({
@@ -56,7 +55,7 @@ export function Screen({
           )}
         </View>
         {isScrollable ? (
-          <ScrollView
+          <KeyboardAwareScrollView
             ref={scrollRef}
             {...scrollProps}
             contentContainerStyle={[
@@ -65,7 +64,7 @@ export function Screen({
             ]}
           >
             {children}
-          </ScrollView>
+          </KeyboardAwareScrollView>
         ) : (
           <View style={styles.fixedBody}>{children}</View>
         )}

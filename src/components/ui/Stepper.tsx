@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { colors, fontFamilies, radii, sizes, spacing } from '../../theme';
 import { roundHalfUp } from '../../utils/numbers';
 import { AppText } from './AppText';
+import { BaseTextInput } from './BaseTextInput';
 import { FieldFrame, type FieldFrameProps, fieldStyles } from './FieldFrame';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -94,16 +95,13 @@ export function Stepper({
             {value === null ? '–' : formatValue(value)}
           </AppText>
         ) : (
-          <TextInput
+          <BaseTextInput
             {...inputProps}
             aria-label={label}
             autoFocus={autoFocus}
             editable={!isDisabled}
-            keyboardAppearance="dark"
             maxFontSizeMultiplier={1.2}
             placeholder="–"
-            placeholderTextColor={colors.textMuted}
-            selectionColor={colors.accentText}
             style={[fieldStyles.input, styles.value]}
           />
         )}

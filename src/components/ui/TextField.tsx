@@ -1,14 +1,14 @@
-import { type ComponentRef, type ReactNode, type Ref, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { colors, MAX_FONT_SCALE } from '../../theme';
+import { MAX_FONT_SCALE } from '../../theme';
 import { AppText } from './AppText';
+import { BaseTextInput, type BaseTextInputProps } from './BaseTextInput';
 import { FieldFrame, type FieldFrameProps, fieldStyles } from './FieldFrame';
 import { Icon, type IconName } from './Icon';
 
 export type TextFieldProps = FieldFrameProps &
-  Omit<TextInputProps, 'style' | 'editable' | 'onBlur' | 'onFocus'> & {
-    ref?: Ref<ComponentRef<typeof TextInput>>;
+  Omit<BaseTextInputProps, 'style' | 'editable' | 'onBlur' | 'onFocus'> & {
     icon?: IconName;
     unit?: string;
     trailing?: ReactNode;
@@ -49,14 +49,11 @@ export function TextField({
             <Icon name={icon} tone="muted" />
           </View>
         )}
-        <TextInput
+        <BaseTextInput
           aria-label={label}
           editable={!isDisabled}
           multiline={multiline}
-          keyboardAppearance="dark"
           maxFontSizeMultiplier={MAX_FONT_SCALE}
-          placeholderTextColor={colors.textMuted}
-          selectionColor={colors.accentText}
           onFocus={() => {
             setIsFocused(true);
             onFocus?.();

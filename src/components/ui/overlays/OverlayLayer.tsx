@@ -48,6 +48,10 @@ export function OverlayLayer({
   );
 }
 
+export function useIsCoveredByModal(): boolean {
+  return useContext(PresentedModalContext) !== undefined;
+}
+
 /**
  * Queues a modal while `isRequested` is true, and returns whether it may be
  * presented. `onDismissed` runs once the native modal has been removed.

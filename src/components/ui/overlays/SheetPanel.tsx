@@ -3,7 +3,6 @@ import {
   Animated,
   KeyboardAvoidingView,
   PanResponder,
-  ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -11,6 +10,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, spacing } from '../../../theme';
+import { KeyboardAwareScrollView } from '../KeyboardAwareScrollView';
 
 const DRAG_START_DISTANCE = 6;
 const DRAG_CLOSE_DISTANCE = 80;
@@ -92,13 +92,13 @@ export function SheetPanel({
           {header}
         </View>
         {isScrollable ? (
-          <ScrollView
+          <KeyboardAwareScrollView
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
             contentContainerStyle={styles.body}
           >
             {children}
-          </ScrollView>
+          </KeyboardAwareScrollView>
         ) : (
           <View style={[styles.body, styles.fullHeight]}>{children}</View>
         )}
