@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { useAuthStore } from '../../src/store/authStore';
 import { createFakeDevice } from '../fakes/fakeDevice';
 import {
   createClient,
@@ -92,6 +93,36 @@ test('a refused upload keeps the check-in and its other photo, also after a retr
   expect(await listCheckIns(lifter)).toMatchObject([
     { photoIds: [expect.any(String)] },
   ]);
+});
+
+test('a photo is not downloaded again after a reconnection', async () => {
+  const device = createFakeDevice();
+  const files = [device.files.addFile('front.png', 'image/png', ONE_PIXEL_PNG)];
+  device.photos.pick.mockResolvedValue({ status: 'picked', files });
+  const writeToCache = jest.spyOn(device.files, 'writeToCache');
+  const lifter = await createLifter();
+  const { setOnline } = await openCheckInForm(lifter, device);
+  await enterText('Weight', '63.2');
+  await pressControl('Add photo');
+  await pressControl('Choose from gallery');
+  await screen.findByText('1 of 6');
+  await saveCheckIn();
+  await pressControl('Body', 'tab');
+  await pressControl(/1 photo/);
+  await screen.findByRole('button', { name: 'Open photo 1' });
+  await waitFor(() => expect(screen.queryByLabelText(/^Loading/)).toBeNull());
+  const downloadCount = writeToCache.mock.calls.length;
+
+  await setOnline(false);
+  await setOnline(true);
+  await waitFor(() =>
+    expect(
+      useAuthStore.getState().account?.cache.queryClient.isFetching()
+    ).toBe(0)
+  );
+
+  expect(downloadCount).toBeGreaterThan(0);
+  expect(writeToCache).toHaveBeenCalledTimes(downloadCount);
 });
 
 test.each([

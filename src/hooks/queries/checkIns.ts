@@ -11,7 +11,6 @@ import type { Schemas } from '../../services/api/types';
 import type { LocalFile } from '../../services/device';
 import { hasErrorCode } from '../../utils/apiError';
 
-
 export type PhotoSize = 'full' | 'thumbnail';
 
 /** A photo of the check-in form. It has a `file` until it is uploaded. */
@@ -70,7 +69,8 @@ export function usePhotoFile(
         saveAs: { name: `${photoId}-${size}.jpg`, mimeType: 'image/jpeg' },
         signal,
       }),
-    staleTime: Infinity,
+    // A photo never changes, and only 'static' is exempt from invalidating every query.
+    staleTime: ({ state }) => (state.data ? 'static' : 0),
   });
 }
 
