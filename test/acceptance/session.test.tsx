@@ -4,7 +4,12 @@ import {
   buildPrescribedExercise,
   buildPrescribedSet,
 } from '../../dev/stand-in-server/sampleWorkout';
-import { createLifter, type TestAccount } from '../support/accounts';
+import {
+  createClient,
+  createCoach,
+  createLifter,
+  type TestAccount,
+} from '../support/accounts';
 import { enterText, launchApp, pressControl } from '../support/launchApp';
 import {
   listOpenSessionSets,
@@ -105,6 +110,36 @@ test('a first unplanned set of a new exercise takes 4 taps and its weight', asyn
   await waitFor(async () =>
     expect(await listOpenSessionSets(account)).toMatchObject([{ weightKg: 40 }])
   );
+});
+
+test('repeating a past workout opens its exercises with their last weights', async () => {
+  const account = await createLifter();
+  await logPastSession(account, [BENCH_SET]);
+  await launchApp({ account });
+
+  for (const name of [
+    /Workout history/,
+    /1 set/,
+    'Repeat this workout',
+    'Log Bench press, Set 1',
+  ])
+    await pressControl(name);
+
+  await waitFor(async () =>
+    expect(await listOpenSessionSets(account)).toMatchObject([
+      { exerciseId: 'bench-press', weightKg: 60 },
+    ])
+  );
+});
+
+test('a client who put off the intake returns to it from Today', async () => {
+  const account = await createClient(await createCoach(), { intake: null });
+  await launchApp({ account });
+  await pressControl('Later');
+
+  await pressControl(/^Answer your coach’s questions/);
+
+  expect(await screen.findByText('What’s your main goal?')).toBeOnTheScreen();
 });
 
 test('135 lb stays 135 lb after ten unit changes, and repeating it is no record', async () => {

@@ -130,6 +130,19 @@ describe('logging', () => {
     await waitForServerSets([{ exerciseId: 'plank', seconds: 45 }]);
   });
 
+  test('stopping a timed set from its row logs the elapsed time', async () => {
+    await openLiveSession();
+    const startMs = Date.now();
+    freezeClock(startMs);
+    await pressControl('Start Plank, Set 1');
+    await findButton('Stop Plank, Set 1');
+
+    freezeClock(startMs + 20_000);
+    await pressControl('Stop Plank, Set 1');
+
+    await waitForServerSets([{ exerciseId: 'plank', seconds: 20 }]);
+  });
+
   test('an invalid set stays visible, blocks no other, and uploads once fixed', async () => {
     standIn.state.isSetRejected = ({ setPosition, weightKg }) =>
       setPosition === 0 && weightKg === 60;

@@ -97,7 +97,13 @@ export const intake = {
     weight: 'Weight',
     weightInvalid: 'Enter a weight from {{min}} to {{max}}.',
   },
-  schedule: { days: 'Days a week', minutes: 'Minutes a session' },
+  schedule: {
+    days: 'Days a week',
+    minutes: 'Minutes a session',
+    weeklyTime: 'Training each week',
+    streakHint:
+      'Until you follow a plan, {{days}} days a week keep your streak going.',
+  },
   equipment: {
     fullGym: 'A full gym',
     fullGymHint: 'Free weights, machines and cables',

@@ -33,6 +33,21 @@ export const profile = {
     subtitle: 'Let your coach draft plans from your intake',
   },
   oneRepMaxes: 'One-rep maxes',
+  oneRepMaxGuide: {
+    title: 'How they work',
+    tested: {
+      title: 'A tested max comes first',
+      text: 'It sets your loads for 90 days.',
+    },
+    estimated: {
+      title: 'No need to max out',
+      text: 'Otherwise your best recent set of up to 12 reps gives an estimate.',
+    },
+    loads: {
+      title: 'Loads round down',
+      text: 'A plan’s percentages become weights that your plates can make.',
+    },
+  },
   becomeTrainer: {
     title: 'Become a coach',
     subtitle: 'Coach up to 3 clients for free',

@@ -26,6 +26,10 @@ export const session = {
     awaitingPlan:
       'Your plan from {{coach}} will appear here. You can log a workout until then.',
     planComplete: 'No more workouts are due in {{title}}.',
+    makeUp: 'Make up {{title}}',
+    missedOn: 'It was due on {{day}}',
+    intakeTitle: 'Answer your coach’s questions',
+    intakeHint: '{{coach}} builds your plan from them',
     anotherDay: 'Another day',
     emptyWorkout: 'Empty workout',
     choosePlan: 'Choose a plan',
@@ -141,6 +145,7 @@ export const session = {
     action: {
       open: 'Log {{label}}',
       timed: 'Start {{label}}',
+      running: 'Stop {{label}}',
       logged: 'Undo {{label}}',
       queued: 'Undo {{label}}, saved on this phone',
       rejected: 'Fix {{label}}',
@@ -249,6 +254,7 @@ export const session = {
   detail: {
     options: 'Workout options',
     edit: 'Edit sets',
+    repeat: 'Repeat this workout',
     delete: 'Delete workout',
     deleteTitle: 'Delete this workout?',
     deleteWarning:

@@ -7,11 +7,8 @@ import { BodyStep } from './steps/BodyStep';
 import { ConsentStep, ExperienceStep, GoalStep } from './steps/choiceSteps';
 import { DietStep, FoodsStep } from './steps/dietSteps';
 import { HealthStep } from './steps/HealthStep';
-import {
-  EquipmentStep,
-  InjuriesStep,
-  ScheduleStep,
-} from './steps/trainingSteps';
+import { ScheduleStep } from './steps/ScheduleStep';
+import { EquipmentStep, InjuriesStep } from './steps/trainingSteps';
 
 const STEP_COMPONENTS: Record<IntakeStep, ComponentType> = {
   goal: GoalStep,

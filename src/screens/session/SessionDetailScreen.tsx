@@ -17,6 +17,7 @@ import { formatRelativeDate, formatTime } from '../../utils/dates';
 import { mergeSession } from '../../utils/session/sessionMerge';
 import { formatSessionTitle } from '../../utils/session/sessionText';
 import { EntryComparison } from './review/EntryComparison';
+import { RepeatSessionButton } from './review/RepeatSessionButton';
 import { SessionActions } from './review/SessionActions';
 import { SessionConversation } from './review/SessionConversation';
 import { SessionFigures } from './review/SessionFigures';
@@ -73,6 +74,9 @@ function SessionReview({ session, onRefresh }: SessionReviewProps) {
           <SessionFigures session={session} />
           <SessionRecords session={session} />
           <SessionConversation session={session} />
+          {session.status === 'finished' && (
+            <RepeatSessionButton session={session} />
+          )}
         </>
       }
       renderItem={({ item }) => (

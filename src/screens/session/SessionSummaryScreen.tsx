@@ -2,9 +2,8 @@ import {
   type NavigationAction,
   usePreventRemove,
 } from '@react-navigation/native';
-import { type ComponentRef, useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, type ScrollView } from 'react-native';
 
 import { QueryState, Screen } from '../../components/layout';
 import { Button, ConfirmationSheet, Row, TextField } from '../../components/ui';
@@ -24,18 +23,6 @@ import { StreakProgressRow } from './review/StreakProgressRow';
 import { SummaryHeading } from './review/SummaryHeading';
 import { useShareSession } from './review/useShareSession';
 
-/** The note is the last element, so scrolling to the end keeps it above the keyboard. */
-function useScrollToEndOnKeyboard() {
-  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () =>
-      scrollRef.current?.scrollToEnd()
-    );
-    return () => subscription.remove();
-  }, []);
-  return scrollRef;
-}
-
 export function SessionSummaryScreen({
   navigation,
   route,
@@ -49,7 +36,6 @@ export function SessionSummaryScreen({
     isOwnSession ? 'note' : 'reply'
   );
   const shareSession = useShareSession();
-  const scrollRef = useScrollToEndOnKeyboard();
   const [text, setText] = useState('');
   const [blockedExit, setBlockedExit] = useState<NavigationAction | null>(null);
 
@@ -75,7 +61,6 @@ export function SessionSummaryScreen({
 
   return (
     <Screen
-      scrollRef={scrollRef}
       footer={
         <Row>
           <Button

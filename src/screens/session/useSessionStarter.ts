@@ -7,7 +7,10 @@ import { useStartSession } from '../../hooks/queries/sessionLifecycle';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import type { SessionStartOptions } from '../../navigation/types';
 import { createId } from '../../services/ids';
+import { editLiveSession } from '../../store/liveSessionActions';
+import type { SessionEntry } from '../../types/liveSession';
 import { hasErrorCode, isTransientError } from '../../utils/apiError';
+import { addEntries } from '../../utils/session/entryEdits';
 
 /** Starts a session, or resumes the athlete's open one, and shows it. */
 export function useSessionStarter() {
@@ -17,11 +20,21 @@ export function useSessionStarter() {
   const { mutateAsync, isPending } = useStartSession();
   const isInFlight = useRef(false);
 
-  async function requestStart(options: SessionStartOptions, id: string) {
+  async function requestStart(
+    options: SessionStartOptions,
+    id: string,
+    entries: SessionEntry[]
+  ) {
     if (isInFlight.current) return;
     isInFlight.current = true;
     try {
       const session = await mutateAsync({ ...options, id });
+      // An open session that the server returned instead keeps its own exercises.
+      if (entries.length > 0) {
+        await editLiveSession(session.id, (current) =>
+          current.entries.length === 0 ? addEntries(current, entries) : current
+        );
+      }
       const isRequestedWorkout =
         session.programDayRef === (options.programDayRef ?? null);
       const blockedStart =
@@ -36,7 +49,7 @@ export function useSessionStarter() {
         : getErrorMessage(error);
       const retryAction = {
         label: t('common.retry'),
-        onPress: () => void requestStart(options, id),
+        onPress: () => void requestStart(options, id, entries),
       };
       showSnackbar(message, {
         action: isTransientError(error) ? retryAction : undefined,
@@ -47,8 +60,11 @@ export function useSessionStarter() {
   }
 
   return {
-    startSession: (options: SessionStartOptions): void =>
-      void requestStart(options, createId()),
+    /** `entries` fill a session that starts empty. */
+    startSession: (
+      options: SessionStartOptions,
+      entries: SessionEntry[] = []
+    ): void => void requestStart(options, createId(), entries),
     isStarting: isPending,
   };
 }

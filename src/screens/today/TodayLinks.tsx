@@ -16,12 +16,24 @@ export function TodayLinks({
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id: userId, role } = useCurrentUser();
+  const { id: userId, role, intakeCompletedAt } = useCurrentUser();
   const isTrainer = role === 'trainer';
   const coach = coachName ?? t('session.detail.coach');
 
   return (
     <>
+      {coachName && !intakeCompletedAt ? (
+        <RowGroup>
+          <ListRow
+            title={t('session.today.intakeTitle')}
+            subtitle={t('session.today.intakeHint', {
+              coach: getFirstName(coachName),
+            })}
+            leading={<IconBadge icon="clipboard" tone="warning" />}
+            onPress={() => navigation.navigate('Intake')}
+          />
+        </RowGroup>
+      ) : null}
       {coachReply && (
         <RowGroup>
           <ListRow

@@ -15,7 +15,9 @@ import {
 import { radii, sizes } from '../../theme';
 import { getFirstName } from '../../utils/clientNames';
 import { formatLongDate, getTodayIsoDate } from '../../utils/dates';
+import { listMissedDates } from '../../utils/session/missedDates';
 import { MedicalDisclaimerGate } from '../intake/MedicalDisclaimerGate';
+import { MissedWorkoutRow } from './MissedWorkoutRow';
 import { OpenSessionCard } from './OpenSessionCard';
 import { RejectedSetsBanner } from './RejectedSetsBanner';
 import { StartOptions } from './StartOptions';
@@ -36,9 +38,11 @@ function WorkoutSection({
   );
   if (openSession) return <OpenSessionCard session={openSession} />;
 
+  const missedDates = listMissedDates(today.weekDays, currentDate);
   const content = (
     <>
       <TodayCard today={today} currentDate={currentDate} />
+      {missedDates.length > 0 && <MissedWorkoutRow missedDates={missedDates} />}
       <StartOptions today={today} />
     </>
   );

@@ -93,11 +93,14 @@ function unlinkEntry(entries: SessionEntry[], index: number): SessionEntry[] {
   );
 }
 
+/** Keeps an entry with logged sets: one can arrive while the options sheet is open. */
 export function removeEntry(
   session: LiveSession,
   entryId: string
 ): LiveSession {
   const index = session.entries.findIndex(({ id }) => id === entryId);
+  const entry = session.entries[index];
+  if (!entry || hasLoggedSets(entry)) return session;
   const entries = unlinkEntry(session.entries, index);
   return { ...session, entries: entries.filter(({ id }) => id !== entryId) };
 }

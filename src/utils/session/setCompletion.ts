@@ -1,8 +1,13 @@
 import type { LiveSession } from '../../types/liveSession';
 import { getRowValues } from './prefill';
-import { findRow, logRow, updateRow } from './rowEdits';
+import { findRow, logRow, undoRow, updateRow } from './rowEdits';
 import { getRestAfterRow } from './setOrder';
 import { createTimer, getRemainingSec } from './timer';
+
+/** Replacing such a timer would lose the timed set that is in progress. */
+function isTimingAnotherRow({ timer }: LiveSession, rowId: string): boolean {
+  return Boolean(timer?.rowId) && timer?.rowId !== rowId;
+}
 
 /** Logs the row as `setId` and starts its rest. A finished session has no timer. */
 export function completeRow(
@@ -16,9 +21,17 @@ export function completeRow(
     ? session.startedAt
     : new Date(nowMs).toISOString();
   const logged = logRow(session, rowId, { id: setId, loggedAt });
-  if (logged === session || isFinished) return logged;
+  if (logged === session || isFinished || isTimingAnotherRow(session, rowId)) {
+    return logged;
+  }
   const restSec = getRestAfterRow(logged, rowId);
   return { ...logged, timer: restSec > 0 ? createTimer(restSec, nowMs) : null };
+}
+
+/** Undoes the logged row and ends the rest. */
+export function reopenRow(session: LiveSession, rowId: string): LiveSession {
+  const timer = isTimingAnotherRow(session, rowId) ? session.timer : null;
+  return { ...undoRow(session, rowId), timer };
 }
 
 export function startCountdown(

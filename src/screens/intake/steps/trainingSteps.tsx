@@ -4,57 +4,16 @@ import { useTranslation } from 'react-i18next';
 import {
   ChipGroup,
   Column,
-  FieldFrame,
   FormTextField,
   OptionCard,
   SectionLabel,
-  SegmentedControl,
-  Stepper,
 } from '../../../components/ui';
 import { intakeSchema, type IntakeValues } from '../../../schemas/intakeForm';
-
-const DAY_OPTIONS = [2, 3, 4, 5, 6].map((value) => ({
-  value,
-  label: String(value),
-}));
 
 const SELECTABLE_EQUIPMENT =
   intakeSchema.shape.equipment.element.options.filter(
     (equipment) => equipment !== 'bodyweight'
   );
-
-export function ScheduleStep() {
-  const { t } = useTranslation();
-  const days = useController<IntakeValues, 'daysPerWeek'>({
-    name: 'daysPerWeek',
-  }).field;
-  const minutes = useController<IntakeValues, 'sessionMinutes'>({
-    name: 'sessionMinutes',
-  }).field;
-
-  return (
-    <Column gap="xl">
-      <FieldFrame label={t('intake.schedule.days')}>
-        <SegmentedControl
-          role="radio"
-          accessibilityLabel={t('intake.schedule.days')}
-          options={DAY_OPTIONS}
-          value={days.value}
-          onChange={days.onChange}
-        />
-      </FieldFrame>
-      <Stepper
-        label={t('intake.schedule.minutes')}
-        min={15}
-        max={180}
-        step={15}
-        formatValue={String}
-        value={minutes.value}
-        onChange={minutes.onChange}
-      />
-    </Column>
-  );
-}
 
 export function EquipmentStep() {
   const { t } = useTranslation();

@@ -1,14 +1,8 @@
 import { useIntake } from '../../../hooks/queries/intake';
-import { useLastValues } from '../../../hooks/queries/lastValues';
-import { useCurrentUser } from '../../../hooks/useCurrentUser';
-import { createId } from '../../../services/ids';
 import type { SessionEntry, SessionExercise } from '../../../types/liveSession';
-import {
-  addEntries,
-  createEntry,
-  swapEntry,
-} from '../../../utils/session/entryEdits';
+import { addEntries, swapEntry } from '../../../utils/session/entryEdits';
 import { ExercisePicker } from '../../library/ExercisePicker';
+import { useEntryBuilder } from '../useEntryBuilder';
 import { useSessionControls } from './liveSessionContext';
 
 type SessionExercisePickerProps = {
@@ -24,21 +18,11 @@ export function SessionExercisePicker({
   ...pickerProps
 }: SessionExercisePickerProps) {
   const { athleteId, editSession } = useSessionControls();
-  const { defaultRestSec } = useCurrentUser();
-  const lastValues = useLastValues(athleteId).data?.items;
+  const buildEntry = useEntryBuilder(athleteId);
   const availableEquipment = useIntake(athleteId).data?.equipment;
 
   function selectExercises(exercises: SessionExercise[]) {
-    const entries = exercises.map(
-      ({ id, name, primaryMuscle, secondaryMuscles, equipment, loadType }) => ({
-        ...createEntry(
-          createId(),
-          { id, name, primaryMuscle, secondaryMuscles, equipment, loadType },
-          lastValues?.find(({ exerciseId }) => exerciseId === id) ?? null
-        ),
-        restSec: defaultRestSec,
-      })
-    );
+    const entries = exercises.map(buildEntry);
     const [substitute] = entries;
     editSession((session) =>
       replacedEntry && substitute

@@ -29,6 +29,7 @@ const MAX_FULL_SIZE_LENGTHS = { weight: 4, amount: 3, rpe: 0 };
 const STATUS_ICONS: Record<SetStatus, IconName> = {
   open: 'checkmark',
   timed: 'play',
+  running: 'stop',
   logged: 'checkmark',
   queued: 'cloud-upload-outline',
   rejected: 'alert',

@@ -4,17 +4,19 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useSetQueueStore } from '../../../store/setQueueStore';
 import type { SessionEntry, SetRow } from '../../../types/liveSession';
 import { getRowValues } from '../../../utils/session/prefill';
-import { undoRow } from '../../../utils/session/rowEdits';
 import {
+  completeCountdown,
   completeRow,
+  reopenRow,
   startCountdown,
 } from '../../../utils/session/setCompletion';
-import { useSessionControls } from './liveSessionContext';
+import { useSessionControls, useSessionValue } from './liveSessionContext';
 
 /** The button both logs and undoes, so the second tap of a double tap is ignored. */
 export const DOUBLE_TAP_INTERVAL_MS = 600;
 
-export type SetStatus = 'open' | 'timed' | 'logged' | 'queued' | 'rejected';
+export type SetStatus =
+  'open' | 'timed' | 'running' | 'logged' | 'queued' | 'rejected';
 
 /** Returns the state of a row's button, and what pressing it does. */
 export function useSetAction(entry: SessionEntry, row: SetRow) {
@@ -22,9 +24,11 @@ export function useSetAction(entry: SessionEntry, row: SetRow) {
   const isOnline = useIsOnline();
   const lastPressMs = useRef(0);
   const { weightKg, seconds } = getRowValues(entry, row);
+  const isRunning = useSessionValue(({ timer }) => timer?.rowId === row.id);
 
   // A set that uploads at once is never shown as queued, which would only flicker.
   const status = useSetQueueStore(({ queue, hasUploadFailed }): SetStatus => {
+    if (isRunning) return 'running';
     if (!row.loggedSet)
       return seconds !== null && !isFinished ? 'timed' : 'open';
     const queuedSet = queue.find(({ set }) => set.id === row.loggedSet?.id);
@@ -39,7 +43,9 @@ export function useSetAction(entry: SessionEntry, row: SetRow) {
     if (status === 'rejected' || weightKg === null) {
       openOverlay({ type: 'set', entry, row, focusedField: 'weight' });
     } else if (row.loggedSet) {
-      editSession((session) => ({ ...undoRow(session, row.id), timer: null }));
+      editSession((session) => reopenRow(session, row.id));
+    } else if (status === 'running') {
+      logSet(completeCountdown);
     } else if (status === 'timed') {
       editSession((session) => startCountdown(session, row.id, Date.now()));
     } else {
