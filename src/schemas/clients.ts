@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
-export const MAX_NAME_LENGTH = 100;
-export const MAX_NOTE_LENGTH = 5000;
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from './limits';
 
 const shortText = z.string().trim().min(1).max(MAX_NAME_LENGTH);
 

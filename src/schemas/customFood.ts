@@ -2,7 +2,7 @@ import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
 import type { Schemas } from '../services/api/types';
-import { MAX_NAME_LENGTH } from './clients';
+import { MAX_NAME_LENGTH } from './limits';
 
 /** From the narrowest diet to the widest. Jain is asked separately. */
 export const BASE_DIET_TYPES = ['vegan', 'veg', 'egg', 'nonveg'] as const;

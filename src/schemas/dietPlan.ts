@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from './clients';
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from './limits';
 
 export const MAX_MEAL_COUNT = 10;
 export const MAX_MEAL_ITEM_COUNT = 20;

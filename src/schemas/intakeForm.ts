@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { enums } from '../i18n/en/enums';
 import { parseDate } from '../utils/dates';
-import { MAX_NOTE_LENGTH } from './clients';
+import { MAX_NOTE_LENGTH } from './limits';
 
 const ADULT_AGE_YEARS = 18;
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { MAX_NAME_LENGTH } from './clients';
+import { MAX_NAME_LENGTH } from './limits';
 
 const PHONE_PATTERN = /^\+?[\d\s()-]{8,20}$/;
 

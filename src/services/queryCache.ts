@@ -73,6 +73,8 @@ export async function openQueryCache(userId: string): Promise<QueryCache> {
       error
     )
   );
+  // Live updates were missed while the app was closed, however briefly.
+  await queryClient.invalidateQueries({ refetchType: 'none' });
   const unsubscribe = persistQueryClientSubscribe({
     ...options,
     dehydrateOptions: {

@@ -91,7 +91,6 @@ test('9. Diet sign-off: the client sees the plan only after Sign', async () => {
   await pressControl('Sign and publish');
   await pressControl('Sign');
   await screen.findByText('Priya Nair · Signed');
-  await AsyncStorage.clear();
   await launchApp({ account: client });
   await pressControl('Plans', 'tab');
   await pressControl(/Signed by Arjun Rao/);

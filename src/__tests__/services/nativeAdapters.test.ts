@@ -130,7 +130,7 @@ describe('sharing', () => {
     jest.mocked(openURL).mockRejectedValue(new Error('no handler'));
     const share = jest
       .spyOn(Share, 'share')
-      .mockResolvedValue({ action: 'sharedAction' });
+      .mockResolvedValue({ action: 'sharedAction', activityType: undefined });
 
     await createDevice().sharing.shareOnWhatsApp('Join me');
 

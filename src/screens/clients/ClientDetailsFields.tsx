@@ -6,8 +6,8 @@ import { Chip, FormTextField, Row } from '../../components/ui';
 import {
   clientDetailsSchema,
   type ClientDetailsValues,
-  MAX_NAME_LENGTH,
 } from '../../schemas/clients';
+import { MAX_NAME_LENGTH } from '../../schemas/limits';
 
 const SUGGESTED_GOALS = ['fat_loss', 'gain', 'strength', 'maintain'] as const;
 

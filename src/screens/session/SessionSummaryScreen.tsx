@@ -14,7 +14,7 @@ import {
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import type { RootScreenProps } from '../../navigation/types';
-import { MAX_NOTE_LENGTH } from '../../schemas/clients';
+import { MAX_NOTE_LENGTH } from '../../schemas/limits';
 import type { WorkoutSession } from '../../types/liveSession';
 import { getFirstName } from '../../utils/clientNames';
 import { SessionFigures } from './review/SessionFigures';

@@ -16,7 +16,8 @@ import {
   useSaveClientNote,
 } from '../../../hooks/queries/clientNotes';
 import { getErrorMessage } from '../../../i18n/errorMessages';
-import { clientNoteSchema, MAX_NOTE_LENGTH } from '../../../schemas/clients';
+import { clientNoteSchema } from '../../../schemas/clients';
+import { MAX_NOTE_LENGTH } from '../../../schemas/limits';
 import { DiscardChangesSheet } from '../../fields/DiscardChangesGuard';
 import { MutationConfirmationSheet } from '../MutationConfirmationSheet';
 

@@ -7,7 +7,7 @@ import {
   ConfirmationSheet,
   TextField,
 } from '../../../components/ui';
-import { MAX_NOTE_LENGTH } from '../../../schemas/clients';
+import { MAX_NOTE_LENGTH } from '../../../schemas/limits';
 import { formatDate } from '../../../utils/dates';
 import { DietTotalsCard } from './DietTotalsCard';
 import { DietWarnings } from './DietWarnings';

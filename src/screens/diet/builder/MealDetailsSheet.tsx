@@ -9,8 +9,8 @@ import {
   IconButton,
   Row,
 } from '../../../components/ui';
-import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../../schemas/clients';
 import { mealDetailsSchema } from '../../../schemas/dietPlan';
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../../schemas/limits';
 import type { Meal } from '../../../utils/dietPlans';
 
 type MealDetailsSheetProps = {

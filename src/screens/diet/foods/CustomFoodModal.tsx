@@ -16,12 +16,12 @@ import {
   useSaveCustomFood,
 } from '../../../hooks/queries/foods';
 import { getErrorMessage } from '../../../i18n/errorMessages';
-import { MAX_NAME_LENGTH } from '../../../schemas/clients';
 import {
   createCustomFoodValues,
   customFoodSchema,
   getCustomFoodValues,
 } from '../../../schemas/customFood';
+import { MAX_NAME_LENGTH } from '../../../schemas/limits';
 import { createId } from '../../../services/ids';
 import { DiscardChangesSheet } from '../../fields/DiscardChangesGuard';
 import { FoodNutrientFields, FoodPortionFields } from './FoodMeasureFields';

@@ -13,7 +13,7 @@ import {
   Tag,
 } from '../../../components/ui';
 import { useIntake } from '../../../hooks/queries/intake';
-import { MAX_NOTE_LENGTH } from '../../../schemas/clients';
+import { MAX_NOTE_LENGTH } from '../../../schemas/limits';
 import { MAX_WEEK_COUNT } from '../../../utils/programs/builderDocument';
 import type { DraftFormValues } from './useDraftRequest';
 

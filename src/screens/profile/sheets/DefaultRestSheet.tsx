@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Stepper } from '../../../components/ui';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
+import { MAX_REST_SECONDS } from '../../../schemas/limits';
 import { formatTimer } from '../../../utils/durations';
 import { SettingSheet, type SheetVisibilityProps } from './SettingSheet';
 
 const REST_STEP_SECONDS = 15;
-const MAX_REST_SECONDS = 15 * 60;
 
 export function DefaultRestSheet(sheetProps: SheetVisibilityProps) {
   const { t } = useTranslation();

@@ -11,6 +11,7 @@ import {
   Row,
   SegmentedControl,
 } from '../../../components/ui';
+import { MAX_REST_SECONDS } from '../../../schemas/limits';
 import type {
   PrescribedExercise,
   PrescribedSet,
@@ -42,9 +43,8 @@ import { ScopeFields } from './ScopeFields';
 import { SetStepper } from './SetStepper';
 import { TargetFields } from './TargetFields';
 
-const MAX_REST_SECONDS = 15 * 60;
 const MAX_TEMPO_LENGTH = 20;
-const MAX_NOTE_LENGTH = 500;
+const MAX_SET_NOTE_LENGTH = 500;
 const SET_KINDS = ['working', 'warm_up', 'drop', 'failure'] as const;
 
 type PrescribedSetSheetProps = EditSheetProps<SetAddress> & {
@@ -173,7 +173,7 @@ function SetForm({
             ? t('programs.set.noteFor', { name: getFirstName(clientName) })
             : t('programs.set.note')
         }
-        maxLength={MAX_NOTE_LENGTH}
+        maxLength={MAX_SET_NOTE_LENGTH}
       />
       <Controller
         control={control}

@@ -2,11 +2,11 @@ import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Row, SegmentedControl, Stepper, Tag } from '../../../components/ui';
+import { MAX_REPS } from '../../../schemas/limits';
 import { formatSetSeconds } from '../../../utils/programs/prescriptionText';
 import type { SetFormValues } from '../../../utils/programs/setForm';
 import { SetStepper } from './SetStepper';
 
-const MAX_REPS = 200;
 const MAX_SET_SECONDS = 4 * 60 * 60;
 const REP_PRESETS = [
   [5, 5],

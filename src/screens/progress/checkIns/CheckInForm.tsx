@@ -14,7 +14,7 @@ import {
 import { useBodyTrends } from '../../../hooks/queries/progress';
 import { useUnits } from '../../../hooks/useCurrentUser';
 import { getErrorMessage } from '../../../i18n/errorMessages';
-import { MAX_NOTE_LENGTH } from '../../../schemas/clients';
+import { MAX_NOTE_LENGTH } from '../../../schemas/limits';
 import type { Schemas } from '../../../services/api/types';
 import { getTodayIsoDate } from '../../../utils/dates';
 import { formatMeasureValue } from '../../../utils/measures';

@@ -20,7 +20,7 @@ import {
 } from '../../../hooks/queries/reports';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import type { RootScreenProps } from '../../../navigation/types';
-import { MAX_NOTE_LENGTH } from '../../../schemas/clients';
+import { MAX_NOTE_LENGTH } from '../../../schemas/limits';
 import { formatFullDate, formatIsoDate } from '../../../utils/dates';
 import { DiscardChangesGuard } from '../../fields/DiscardChangesGuard';
 import { NoProgressState } from '../NoProgressState';

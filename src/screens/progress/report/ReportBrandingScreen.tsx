@@ -19,7 +19,7 @@ import {
 } from '../../../hooks/queries/reports';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import type { RootScreenProps } from '../../../navigation/types';
-import { MAX_NAME_LENGTH } from '../../../schemas/clients';
+import { MAX_NAME_LENGTH } from '../../../schemas/limits';
 import { DiscardChangesGuard } from '../../fields/DiscardChangesGuard';
 import { usePhotoPicker } from '../photos/usePhotoPicker';
 import { BrandColorField } from './BrandColorField';

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, BottomSheet, Button, Stepper } from '../../../components/ui';
 import { useDevice } from '../../../hooks/useDevice';
+import { MAX_REST_SECONDS } from '../../../schemas/limits';
 import type { SessionEntry } from '../../../types/liveSession';
 import { formatTimer } from '../../../utils/durations';
 import { getRestSec } from '../../../utils/session/prefill';
@@ -10,7 +11,6 @@ import { updateEntry } from '../../../utils/session/rowEdits';
 import { useSessionControls } from './liveSessionContext';
 
 const REST_STEP_SEC = 15;
-const MAX_REST_SEC = 15 * 60;
 
 function reportFailure(error: unknown) {
   console.warn('The exact-alarm permission is unavailable', error);
@@ -72,7 +72,7 @@ export function RestTimeSheet({ entry, ...sheetProps }: RestTimeSheetProps) {
         value={restSec}
         onChange={changeRest}
         step={REST_STEP_SEC}
-        max={MAX_REST_SEC}
+        max={MAX_REST_SECONDS}
         formatValue={(seconds) =>
           seconds > 0 ? formatTimer(seconds) : t('session.entry.noRest')
         }

@@ -13,11 +13,8 @@ import {
   useSnackbar,
 } from '../../../components/ui';
 import { useUnits } from '../../../hooks/useCurrentUser';
-import {
-  getMaxWeight,
-  MAX_REPS,
-  MAX_SET_SECONDS,
-} from '../../../schemas/loggedSet';
+import { MAX_REPS } from '../../../schemas/limits';
+import { getMaxWeight, MAX_SET_SECONDS } from '../../../schemas/loggedSet';
 import { createId } from '../../../services/ids';
 import type { SessionEntry, SetRow } from '../../../types/liveSession';
 import { formatNumber } from '../../../utils/numbers';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BottomSheet, Button, TextField } from '../../../components/ui';
 import { useSaveSessionText } from '../../../hooks/queries/sessions';
 import { getErrorMessage } from '../../../i18n/errorMessages';
-import { MAX_NOTE_LENGTH } from '../../../schemas/clients';
+import { MAX_NOTE_LENGTH } from '../../../schemas/limits';
 
 type SessionTextSheetProps = {
   sessionId: string;
