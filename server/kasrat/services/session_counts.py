@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import func, select
 
+from kasrat.access.sessions import SESSION_RECORDED_AT
 from kasrat.domain.enums import SessionStatus
 from kasrat.models.base import db
 from kasrat.models.exercise_result import ExerciseResult
@@ -37,5 +38,5 @@ def select_session_counts(
         WorkoutSession.working_set_count > 0,
     )
     if visible_until:
-        statement = statement.where(WorkoutSession.started_at <= visible_until)
+        statement = statement.where(visible_until >= SESSION_RECORDED_AT)
     return [SessionCounts(*row) for row in db.session.execute(statement)]
