@@ -86,3 +86,12 @@ def test_backdated_workout_does_not_finish_a_planned_one(archive, client, lifter
 
     assert lifter_api.get(path).json["items"][0]["finishedSessionId"] == session_id
     assert coach_api.get(path).json["items"][0]["finishedSessionId"] is None
+
+
+def test_backdated_workout_stays_out_of_the_calendar(archive, lifter, lifter_api):
+    coach_api = archive()
+
+    log_past_session(lifter_api, lifter, {}, started_at="2027-01-02T01:00:00Z")
+
+    days = coach_api.get(f"/users/{lifter.id}/progress/calendar").json["days"]
+    assert [day["date"] for day in days] == ["2027-01-04"]

@@ -12,6 +12,12 @@ from kasrat.models.base import db
 from tests.support.api_client import run_concurrently
 from tests.support.factories import create_client, create_lifter
 from tests.support.planned_workout_factories import create_planned_workout
+from tests.support.program_factories import (
+    create_published_program,
+    create_tested_max,
+    get_client_target,
+    get_first_set,
+)
 from tests.support.schedule_factories import create_appointment
 from tests.support.session_factories import (
     build_set,
@@ -162,3 +168,27 @@ def test_only_an_in_person_session_completes_the_appointment(
         db.session.scalar(select(Appointment.outcome).filter_by(id=appointment.id))
         is expected_outcome
     )
+
+
+def test_open_session_is_unchanged_by_a_new_1rm_and_a_republish(api, lifter, lifter_api):
+    client = create_client(user=lifter)
+    create_tested_max(lifter, 100)
+    program = create_published_program(get_client_target(client))
+    workout = lifter_api.get(f"/users/{lifter.id}/today").json["upcomingWorkouts"][0]
+    session = start_session(lifter_api, programDayRef=workout["id"])
+    coach_api = api.as_user(client.coach)
+
+    coach_api.put(f"/users/{lifter.id}/one-rep-maxes/back-squat", {"kg": 140})
+    revision_id = coach_api.post(f"/programs/{program.id}/revise").json["id"]
+    published_program = coach_api.post(f"/programs/{revision_id}/publish").json
+
+    assert get_first_set(published_program)["loadKg"] == 107.5
+    assert lifter_api.get(f"/sessions/{session['id']}").json == session
+
+
+def test_past_session_cannot_end_in_the_future(lifter, lifter_api):
+    started_at = (get_now() - timedelta(minutes=5)).isoformat()
+
+    session = log_past_session(lifter_api, lifter, {}, started_at=started_at)
+
+    assert datetime.fromisoformat(session["finishedAt"]) <= get_now()
