@@ -83,11 +83,14 @@ test('a coach creates, renames and deletes an exercise', async ({
   await takeScreenshot(page, 'exercise-form');
 
   await page.getByRole('radio', { name: 'Forearms' }).click();
+  await getButton(page, /^Equipment,/).click();
+  await page.getByRole('radio', { name: 'Kettlebell' }).click();
   await page.getByLabel('Cues (optional)').fill('Hug it high\nWalk slowly');
   await page.getByLabel('Video link (optional)').fill('https://example.com/v');
   await takeScreenshot(page, 'exercise-form-end');
   await getButton(page, 'Save exercise').click();
   await expect(getButton(page, 'Watch the video')).toBeVisible();
+  await expect(page.getByText('Kettlebell', { exact: true })).toBeVisible();
   await takeScreenshot(page, 'exercise-custom');
 
   await getButton(page, 'Exercise options').click();

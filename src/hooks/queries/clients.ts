@@ -7,7 +7,14 @@ export type Client = Schemas['ClientResponse'];
 export type ClientDetail = Schemas['ClientDetailResponse'];
 
 const ROSTER_KEY = ['clients', 'roster'];
-const CLIENT_TOPICS = ['clients', 'activity', 'programs', 'schedule', 'tier'];
+const CLIENT_TOPICS = [
+  'clients',
+  'activity',
+  'programs',
+  'diet',
+  'schedule',
+  'tier',
+];
 
 function getClientKey(clientId: string) {
   return ['clients', 'detail', clientId];

@@ -11,7 +11,14 @@ import {
 export type TierDetails = Schemas['TierResponse'];
 
 /** A tier decides the client limit and which clients are read-only. */
-const AFFECTED_TOPICS = ['me', 'tier', 'clients', 'schedule'];
+const AFFECTED_TOPICS = [
+  'me',
+  'tier',
+  'clients',
+  'schedule',
+  'programs',
+  'diet',
+];
 
 export function useTier() {
   return useQuery({

@@ -9,6 +9,22 @@ export const clients = {
     check_in_overdue: 'No check-in in {{value}} days',
   },
   day: { today: 'today', yesterday: 'yesterday', tomorrow: 'tomorrow' },
+  reminder: {
+    action: 'Remind on WhatsApp',
+    shortAction: 'Remind',
+    messages: {
+      missed_sessions:
+        'Hi {{name}}, I missed you at our last sessions. Is everything all right? Tell me which times suit you this week.',
+      low_compliance:
+        'Hi {{name}}, how is the plan going? If it’s hard to fit in, tell me and I’ll adjust it.',
+      check_in_overdue:
+        'Hi {{name}}, it’s time for a check-in. Could you share your weight and measurements this week?',
+      intake:
+        'Hi {{name}}, please finish the questions in Kasrat so that I can build your plan.',
+      renewal:
+        'Hi {{name}}, a reminder that your coaching renewal date is {{date}}. Shall we carry on?',
+    },
+  },
   discard: {
     title: 'Discard your changes?',
     message: 'What you typed hasn’t been saved.',
@@ -36,6 +52,7 @@ export const clients = {
     send: 'Send',
     sendLabel: 'Send the invite to {{name}}',
   },
+  chooser: { empty: 'Add a client first', noMatch: 'No client has that name' },
   status: {
     programWeek: 'Week {{week}} of {{weekCount}}',
     programNotStarted: 'Program starts soon',
@@ -131,6 +148,8 @@ export const clients = {
       reports: 'Reports',
     },
     setsLogged: '{{done}} of {{prescribed}} sets logged in 14 days',
+    attention: { book: 'Book session', checkIn: 'Add check-in' },
+    chooseWorkout: 'Choose another workout',
     logWorkout: 'Log a workout for {{name}}',
     logWorkoutHint: 'For a session in person',
     nextWorkout: '{{title}} · due {{day}}',

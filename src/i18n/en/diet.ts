@@ -116,6 +116,9 @@ export const diet = {
     cuisine: 'Style of cooking',
     usualCuisine: 'Auto',
     cuisineHint: 'Auto follows the foods that {{name}} usually eats.',
+    intakeTargets: 'Use the intake’s targets',
+    intakeTargetsHint:
+      '{{kcal}} kcal and {{protein}} g protein, instead of {{currentKcal}} kcal and {{currentProtein}} g.',
     otherDishes: 'Try other dishes',
     otherDishesHint: 'Otherwise the same intake gives the same day.',
     withoutAllergen: 'No {{allergen}}',

@@ -8,6 +8,35 @@ export const home = {
   newPlan: 'New plan',
   needsAttention: 'Needs attention',
   seeAllCount: 'See all {{count}}',
+  onTrack: {
+    title_one: 'Your client is on track',
+    title_other: '{{count}} clients on track',
+    message: 'No session is coming up.',
+    action: 'Add a session',
+  },
+  tasks: {
+    title: 'To do',
+    showAll: 'Show all {{count}}',
+    showFewer: 'Show fewer',
+    markOutcome: 'Mark {{name}}’s session',
+    programEnded: {
+      title: 'Plan {{name}}’s next block',
+      detail: 'The last one has finished',
+    },
+    programEnding: {
+      title: 'Plan {{name}}’s next block',
+      detail: 'This one is in its last week',
+    },
+    programMissing: {
+      title: 'Give {{name}} a program',
+      detail: 'Nothing is published yet',
+    },
+    renewal: { title: 'Follow up on {{name}}’s renewal' },
+    inviteExpired: {
+      title: 'Invite {{name}} again',
+      detail: 'The code has expired',
+    },
+  },
   gettingStarted: {
     title: 'Getting started',
     progress: '{{done}} of {{total}} done',
@@ -42,6 +71,7 @@ export const home = {
       renewal_due: '{{name}}’s renewal is due',
       weekly_summary: '{{name}}’s weekly summary',
     },
+    summaryGroup: '{{count}} weekly summaries',
     titledWorkout: '{{name}} finished {{title}}',
     healthChangeDetail: 'Review the current plans',
     setCount_one: '{{count}} set',

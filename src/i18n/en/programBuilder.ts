@@ -189,6 +189,8 @@ export const programBuilder = {
   notice: {
     heading: 'Before you go ahead',
     more: '{{names}} and {{count}} more',
+    injury_one: '{{count}} exercise loads an injury',
+    injury_other: '{{count}} exercises load an injury',
     blank_one: '{{count}} exercise has no load',
     blank_other: '{{count}} exercises have no load',
     blankMessage: '{{names}}. The weight can be chosen in the gym.',

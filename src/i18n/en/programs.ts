@@ -35,10 +35,6 @@ export const programs = {
   },
   chooser: {
     title: 'Who is it for?',
-    search: 'Search clients',
-    empty: 'Add a client to build for',
-    noMatch: 'No client has that name',
-    addClient: 'Add client',
   },
   copy: {
     saveAsTemplate: 'Save as template',
@@ -71,6 +67,8 @@ export const programs = {
     emptyTitle: 'No workout plan',
     emptyMessage: 'Start from a template, a starter plan or scratch.',
     choose: 'Create a plan',
+    repeat: 'Repeat it',
+    next: 'Next block',
     needsNext: 'Needs a new plan',
   },
   plans: {

@@ -2,13 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen, StackHeader } from '../../components/layout';
-import { AppText, Banner, Button, Column } from '../../components/ui';
+import { Banner, Button } from '../../components/ui';
 import { useAddClient } from '../../hooks/queries/clients';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import type { RootScreenProps } from '../../navigation/types';
 import { createId } from '../../services/ids';
 import { hasErrorCode } from '../../utils/apiError';
 import { DiscardChangesGuard } from '../fields/DiscardChangesGuard';
+import { FormIntro } from '../fields/FormIntro';
 import { UpgradePromptSheet } from '../tiers/UpgradePromptSheet';
 import {
   ClientDetailsFields,
@@ -53,12 +54,9 @@ export function AddClientScreen({
         </>
       }
     >
-      <Column gap="xs">
-        <AppText role="heading" variant="headline">
-          {t('clients.form.heading')}
-        </AppText>
-        <AppText tone="secondary">{t('clients.form.explanation')}</AppText>
-      </Column>
+      <FormIntro title={t('clients.form.heading')}>
+        {t('clients.form.explanation')}
+      </FormIntro>
       <ClientDetailsFields form={form} onSubmit={submit} autoFocus />
       <UpgradePromptSheet
         isVisible={isLimitReached}

@@ -16,6 +16,7 @@ import {
   useAcknowledgeHealthChanges,
 } from '../../hooks/queries/healthReviews';
 import { getErrorMessage } from '../../i18n/errorMessages';
+import { formatInjuryAreas } from '../library/injuryConflicts';
 import { HealthRiskList } from './HealthRiskList';
 import { useClientFirstName } from './useClientFirstName';
 
@@ -117,11 +118,7 @@ export function HealthChangeSheet({
                   key={exerciseId}
                   title={exerciseName}
                   subtitle={t('drafts.healthChange.exerciseReason', {
-                    areas: injuryAreas
-                      .map((area) =>
-                        t(`enums.injuryArea.${area}`).toLowerCase()
-                      )
-                      .join(', '),
+                    areas: formatInjuryAreas(injuryAreas),
                   })}
                 />
               )

@@ -13,6 +13,8 @@ import { AttentionCard } from './AttentionCard';
 import { GettingStartedCard } from './gettingStarted/GettingStartedCard';
 import { GettingStartedList } from './gettingStarted/GettingStartedList';
 import { useGettingStartedSteps } from './gettingStarted/useGettingStartedSteps';
+import { OnTrackCard } from './OnTrackCard';
+import { CoachTaskList } from './tasks/CoachTaskList';
 
 const ATTENTION_ROW_COUNT = 2;
 
@@ -30,19 +32,28 @@ export function HomeOverview({ clients }: { clients: Client[] }) {
     .slice(0, ATTENTION_ROW_COUNT);
   const steps = useGettingStartedSteps(clients, addClient);
   const nextStep = steps.find((step) => !step.isDone);
+  const activeClientCount = clients.filter(
+    ({ status, isDemo }) => status === 'active' && !isDemo
+  ).length;
+
+  function renderFallbackCard() {
+    if (mostUrgentClient) {
+      return <AttentionCard client={mostUrgentClient} />;
+    }
+    if (nextStep) {
+      return <GettingStartedCard step={nextStep} />;
+    }
+    const areStepsLoaded = steps.length > 0;
+    return (
+      areStepsLoaded &&
+      activeClientCount > 0 && <OnTrackCard clientCount={activeClientCount} />
+    );
+  }
 
   return (
     <>
       <LapsedTierBanner />
-      <NextSessionCard
-        fallback={
-          mostUrgentClient ? (
-            <AttentionCard client={mostUrgentClient} />
-          ) : (
-            nextStep && <GettingStartedCard step={nextStep} />
-          )
-        }
-      />
+      <NextSessionCard fallback={renderFallbackCard()} />
       <Row>
         <Button
           label={t('clients.addClient')}
@@ -76,6 +87,7 @@ export function HomeOverview({ clients }: { clients: Client[] }) {
           </RowGroup>
         </>
       )}
+      <CoachTaskList clients={clients} />
       <UpgradePromptSheet {...upgradePromptProps} />
     </>
   );

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -21,11 +22,14 @@ import {
 } from '../../components/ui';
 import { useActivityFeed } from '../../hooks/queries/activity';
 import { useClients } from '../../hooks/queries/clients';
+import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { radii, sizes, spacing } from '../../theme';
 import { getFirstName } from '../../utils/clientNames';
 import { formatLongDate } from '../../utils/dates';
 import { ActivityRow } from './feed/ActivityRow';
+import { buildFeedEntries } from './feed/feedEntries';
+import { SummaryGroupRow } from './feed/SummaryGroupRow';
 import { HomeOverview } from './HomeOverview';
 
 function getDayPeriod(hour: number) {
@@ -39,7 +43,7 @@ function GreetingHeader() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { displayName } = useCurrentUser();
-  const now = new Date();
+  const now = useCurrentMinute();
 
   return (
     <LargeHeader
@@ -78,7 +82,8 @@ export function TrainerHomeScreen() {
   const queryClient = useQueryClient();
   const rosterQuery = useClients();
   const feedQuery = useActivityFeed();
-  const events = feedQuery.data ?? [];
+  const [expandedIds, setExpandedIds] = useState<string[]>([]);
+  const entries = buildFeedEntries(feedQuery.data ?? [], expandedIds);
 
   function loadOlderEvents() {
     if (feedQuery.hasNextPage && !feedQuery.isFetching && !feedQuery.isError) {
@@ -115,16 +120,25 @@ export function TrainerHomeScreen() {
                 <SectionHeading title={t('home.activity.title')} />
               </>
             }
-            data={events}
-            keyExtractor={(event) => event.id}
+            data={entries}
+            keyExtractor={([event]) => event.id}
             renderItem={({ item, index }) => (
-              <RowGroupItem index={index} count={events.length}>
-                <ActivityRow event={item} />
+              <RowGroupItem index={index} count={entries.length}>
+                {item.length > 1 ? (
+                  <SummaryGroupRow
+                    events={item}
+                    onExpand={() =>
+                      setExpandedIds([...expandedIds, item[0].id])
+                    }
+                  />
+                ) : (
+                  <ActivityRow event={item[0]} />
+                )}
               </RowGroupItem>
             )}
             ListFooterComponent={feedFooter}
             ListFooterComponentStyle={
-              events.length > 0 ? styles.feedFooter : undefined
+              entries.length > 0 ? styles.feedFooter : undefined
             }
             onEndReached={loadOlderEvents}
             onRefresh={() => queryClient.refetchQueries({ type: 'active' })}

@@ -1,4 +1,4 @@
-import { type Control, Controller } from 'react-hook-form';
+import { type Control, Controller, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -17,6 +17,7 @@ import {
   MAX_CUE_LENGTH,
 } from '../../schemas/customExercise';
 import type { Schemas } from '../../services/api/types';
+import { ChipSheetField } from './ChipSheetField';
 import {
   getEquipmentOptions,
   getLoadTypeOptions,
@@ -29,42 +30,57 @@ type FormControl = Control<
   Schemas['CustomExerciseRequest']
 >;
 
-type SingleChoiceFieldProps = {
-  control: FormControl;
-  name: 'primaryMuscle' | 'equipment' | 'loadType';
+type RadioChipsProps = {
+  label: string;
   options: SelectOption<string>[];
-  invalidMessage?: string;
+  value: string | null;
+  onChange: (value: string) => void;
 };
 
-function SingleChoiceField({
-  control,
-  name,
-  options,
-  invalidMessage,
-}: SingleChoiceFieldProps) {
+function RadioChips({ label, options, value, onChange }: RadioChipsProps) {
+  return (
+    <Row gap="sm" isWrapping role="radiogroup" aria-label={label}>
+      {options.map((option) => (
+        <Chip
+          key={option.value}
+          role="radio"
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+type SingleChoiceFieldProps = {
+  control: FormControl;
+  name: 'equipment' | 'loadType';
+  options: SelectOption<string>[];
+};
+
+function SingleChoiceField({ control, name, options }: SingleChoiceFieldProps) {
   const { t } = useTranslation();
+  const { field } = useController({ control, name });
   const label = t(`library.form.${name}`);
 
   return (
-    <Controller
-      control={control}
-      name={name}
-      render={({ field, fieldState }) => (
-        <FieldFrame label={label} error={fieldState.error && invalidMessage}>
-          <Row gap="sm" isWrapping role="radiogroup" aria-label={label}>
-            {options.map((option) => (
-              <Chip
-                key={option.value}
-                role="radio"
-                label={option.label}
-                isSelected={option.value === field.value}
-                onPress={() => field.onChange(option.value)}
-              />
-            ))}
-          </Row>
-        </FieldFrame>
+    <ChipSheetField
+      label={label}
+      value={options.find(({ value }) => value === field.value)?.label}
+    >
+      {(closeSheet) => (
+        <RadioChips
+          label={label}
+          options={options}
+          value={field.value}
+          onChange={(value) => {
+            field.onChange(value);
+            closeSheet();
+          }}
+        />
       )}
-    />
+    </ChipSheetField>
   );
 }
 
@@ -81,11 +97,22 @@ export function CustomExerciseFields({ control }: { control: FormControl }) {
         invalidMessage={t('library.form.nameInvalid')}
         maxLength={100}
       />
-      <SingleChoiceField
+      <Controller
         control={control}
         name="primaryMuscle"
-        options={getMuscleOptions()}
-        invalidMessage={t('library.form.primaryMuscleInvalid')}
+        render={({ field, fieldState }) => (
+          <FieldFrame
+            label={t('library.form.primaryMuscle')}
+            error={fieldState.error && t('library.form.primaryMuscleInvalid')}
+          >
+            <RadioChips
+              label={t('library.form.primaryMuscle')}
+              options={getMuscleOptions()}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          </FieldFrame>
+        )}
       />
       <SingleChoiceField
         control={control}
@@ -115,13 +142,23 @@ export function CustomExerciseFields({ control }: { control: FormControl }) {
         control={control}
         name="secondaryMuscles"
         render={({ field }) => (
-          <FieldFrame label={t('library.form.secondaryMuscles')}>
-            <ChipGroup
-              options={getMuscleOptions()}
-              values={field.value}
-              onChange={field.onChange}
-            />
-          </FieldFrame>
+          <ChipSheetField
+            label={t('library.form.secondaryMuscles')}
+            placeholder={t('library.form.noSecondaryMuscles')}
+            value={
+              field.value
+                .map((muscle) => t(`ui.muscles.${muscle}`))
+                .join(', ') || undefined
+            }
+          >
+            {() => (
+              <ChipGroup
+                options={getMuscleOptions()}
+                values={field.value}
+                onChange={field.onChange}
+              />
+            )}
+          </ChipSheetField>
         )}
       />
       <FormTextField

@@ -11,6 +11,7 @@ import {
 import type { Exercise } from '../../hooks/queries/exercises';
 import { ExerciseBrowser } from './browser/ExerciseBrowser';
 import { CustomExerciseModal } from './CustomExerciseModal';
+import { useInjuryAreas } from './injuryConflicts';
 import { ExerciseGuide } from './overview/ExerciseGuide';
 
 type ExercisePickerProps = {
@@ -49,6 +50,7 @@ function PickerContent({
   onClose,
 }: Omit<ExercisePickerProps, 'isVisible'>) {
   const { t } = useTranslation();
+  const injuryAreas = useInjuryAreas(userId);
   const [selection, setSelection] = useState<Exercise[]>([]);
   const [details, setDetails] = useState<{
     exercise?: Exercise;
@@ -107,6 +109,7 @@ function PickerContent({
       <ExerciseBrowser
         userId={userId}
         loadType={loadType}
+        injuryAreas={injuryAreas}
         initialFilter={{
           muscle: initialMuscle ?? null,
           equipment: availableEquipment

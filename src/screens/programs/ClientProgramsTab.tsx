@@ -17,6 +17,7 @@ import { radii } from '../../theme';
 import type { ProgramSummary } from '../../types/programs';
 import { isProgramComplete } from '../../utils/programs/programText';
 import { FeaturedLiftTrend } from './lists/FeaturedLiftTrend';
+import { NextBlockButtons } from './lists/NextBlockButtons';
 import { ProgramProgress } from './lists/ProgramProgress';
 import { DraftProgramRows, PastProgramRows } from './lists/ProgramRows';
 
@@ -38,10 +39,15 @@ export function ClientProgramsTab({ clientId }: { clientId: string }) {
     >
       {(programs) => {
         const published = programs.find(({ status }) => status === 'published');
+        const isEnding =
+          published && (published.currentWeek ?? 0) >= published.weeks;
         const hasDraft = programs.some(({ status }) => status === 'draft');
         return (
           <Column>
             {published && <PublishedProgramCard program={published} />}
+            {isEnding && isWritable && !hasDraft && (
+              <NextBlockButtons clientId={clientId} programId={published.id} />
+            )}
             {!published && !hasDraft && (
               <EmptyState
                 isCompact

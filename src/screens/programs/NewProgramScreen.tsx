@@ -6,8 +6,8 @@ import { SectionLabel } from '../../components/ui';
 import { useClient } from '../../hooks/queries/clients';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import type { RootNavigation, RootScreenProps } from '../../navigation/types';
+import { ClientChooser } from '../clients/ClientChooser';
 import { BlankProgramCard } from './lists/BlankProgramCard';
-import { ClientChooser } from './lists/ClientChooser';
 import { CopySourceRows } from './lists/CopySourceRows';
 import { StarterPlanRows } from './lists/StarterPlanRows';
 

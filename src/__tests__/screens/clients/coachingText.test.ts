@@ -10,6 +10,8 @@ import {
   getEventDetail,
   getEventTitle,
 } from '../../../screens/home/feed/activityText';
+import { buildFeedEntries } from '../../../screens/home/feed/feedEntries';
+import { listClientTasks } from '../../../screens/home/tasks/clientTasks';
 import { getFirstName } from '../../../utils/clientNames';
 
 const INVITE = {
@@ -216,3 +218,44 @@ test.each([
 ])('the first name of “%s” is “%s”', (name, expected) => {
   expect(getFirstName(name)).toBe(expected);
 });
+
+test.each<[Partial<Client>, string[]]>([
+  [{}, []],
+  [{ program: { week: 8, weekCount: 8 } }, ['programEnding']],
+  [
+    { program: { week: 9, weekCount: 8 }, renewalStatus: 'due_soon' },
+    ['programEnded', 'renewalDue'],
+  ],
+  [{ program: null, createdAt: '2027-01-05T06:00:00Z' }, ['programMissing']],
+  [{ program: null, createdAt: '2026-11-01T06:00:00Z' }, []],
+  [
+    { status: 'invited', invite: { ...INVITE, isExpired: true } },
+    ['inviteExpired'],
+  ],
+  [{ renewalStatus: 'overdue' }, ['renewalOverdue']],
+  [{ renewalStatus: 'overdue', isReadOnly: true }, []],
+  [{ renewalStatus: 'overdue', isDemo: true }, []],
+])('a client with %j gives the tasks %j', (fields, expectedTypes) => {
+  const tasks = listClientTasks([buildClient(fields)], new Date());
+
+  expect(tasks.map(({ type }) => type)).toEqual(expectedTypes);
+});
+
+test.each([
+  [[], [3, 1, 1, 1]],
+  [['0'], [1, 1, 1, 1, 1, 1]],
+])(
+  'with %j expanded, the feed rows hold %j events',
+  (expandedIds, expectedSizes) => {
+    const events = [0, 1, 2, 3, 4, 5].map((index) =>
+      buildEvent({
+        id: String(index),
+        type: index === 3 ? 'workout' : 'weekly_summary',
+      })
+    );
+
+    const entries = buildFeedEntries(events, expandedIds);
+
+    expect(entries.map(({ length }) => length)).toEqual(expectedSizes);
+  }
+);

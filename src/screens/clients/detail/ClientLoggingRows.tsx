@@ -1,11 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconBadge, ListRow, RowGroup } from '../../../components/ui';
+import {
+  BottomSheet,
+  IconBadge,
+  IconButton,
+  ListRow,
+  RowGroup,
+} from '../../../components/ui';
 import type { Client } from '../../../hooks/queries/clients';
 import { useToday } from '../../../hooks/queries/today';
 import { getFirstName } from '../../../utils/clientNames';
 import { useSessionStarter } from '../../session/useSessionStarter';
+import { WorkoutChooser } from '../../session/WorkoutChooser';
 import { formatInlineDay } from '../clientStatus';
 
 type ClientLoggingRowsProps = { client: Client; userId: string };
@@ -16,34 +24,65 @@ export function ClientLoggingRows({ client, userId }: ClientLoggingRowsProps) {
   const navigation = useNavigation();
   const { startSession, isStarting } = useSessionStarter();
   const todayQuery = useToday(userId);
+  const [isChoosing, setIsChoosing] = useState(false);
   const nextWorkout = todayQuery.data?.upcomingWorkouts[0];
 
   return (
-    <RowGroup>
-      <ListRow
-        title={t('clients.detail.logWorkout', {
-          name: getFirstName(client.name),
-        })}
-        subtitle={
-          nextWorkout
-            ? t('clients.detail.nextWorkout', {
-                title: nextWorkout.title,
-                day: formatInlineDay(nextWorkout.dueDate),
-              })
-            : t('clients.detail.logWorkoutHint')
-        }
-        leading={<IconBadge icon="play" />}
-        isDisabled={isStarting || todayQuery.isLoading}
-        onPress={() => startSession({ userId, programDayRef: nextWorkout?.id })}
-      />
-      {client.isManaged && (
+    <>
+      <RowGroup>
         <ListRow
-          title={t('clients.detail.addCheckIn')}
-          subtitle={t('clients.detail.addCheckInHint')}
-          leading={<IconBadge icon="body" />}
-          onPress={() => navigation.navigate('CheckInForm', { userId })}
+          title={t('clients.detail.logWorkout', {
+            name: getFirstName(client.name),
+          })}
+          subtitle={
+            nextWorkout
+              ? t('clients.detail.nextWorkout', {
+                  title: nextWorkout.title,
+                  day: formatInlineDay(nextWorkout.dueDate),
+                })
+              : t('clients.detail.logWorkoutHint')
+          }
+          leading={<IconBadge icon="play" />}
+          action={
+            client.program && (
+              <IconButton
+                icon="swap-horizontal"
+                variant="plain"
+                tone="accent"
+                label={t('clients.detail.chooseWorkout')}
+                onPress={() => setIsChoosing(true)}
+              />
+            )
+          }
+          isDisabled={isStarting || todayQuery.isLoading}
+          onPress={() =>
+            startSession({ userId, programDayRef: nextWorkout?.id })
+          }
         />
-      )}
-    </RowGroup>
+        {client.isManaged && (
+          <ListRow
+            title={t('clients.detail.addCheckIn')}
+            subtitle={t('clients.detail.addCheckInHint')}
+            leading={<IconBadge icon="body" />}
+            onPress={() => navigation.navigate('CheckInForm', { userId })}
+          />
+        )}
+      </RowGroup>
+      <BottomSheet
+        isVisible={isChoosing}
+        isScrollable={false}
+        title={t('session.chooser.title')}
+        subtitle={client.name}
+        onClose={() => setIsChoosing(false)}
+      >
+        <WorkoutChooser
+          userId={userId}
+          onChoose={(workout) => {
+            setIsChoosing(false);
+            startSession({ userId, programDayRef: workout?.id });
+          }}
+        />
+      </BottomSheet>
+    </>
   );
 }

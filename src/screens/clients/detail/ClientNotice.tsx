@@ -5,8 +5,8 @@ import { Banner } from '../../../components/ui';
 import type { ClientDetail } from '../../../hooks/queries/clients';
 import { getFirstName } from '../../../utils/clientNames';
 import { formatDate } from '../../../utils/dates';
-import { joinDetails } from '../../../utils/text';
-import { describeReason, formatInlineDay } from '../clientStatus';
+import { formatInlineDay } from '../clientStatus';
+import { AttentionNotice } from './AttentionNotice';
 
 function ArchivalNotice({ client }: { client: ClientDetail }) {
   const { t } = useTranslation();
@@ -87,14 +87,11 @@ export function ClientNotice({ client }: { client: ClientDetail }) {
     );
   }
   if (client.attentionReason) {
-    const setsLogged = t('clients.detail.setsLogged', {
-      done: client.setsCounted,
-      prescribed: client.setsPrescribed,
-    });
     return (
-      <Banner
-        title={joinDetails(client.attentionReasons.map(describeReason))}
-        message={client.setsPrescribed > 0 ? setsLogged : undefined}
+      <AttentionNotice
+        client={client}
+        userId={userId}
+        reason={client.attentionReason}
       />
     );
   }

@@ -24,6 +24,7 @@ import {
 } from '../../../utils/dates';
 import { DateTimeField } from '../../fields/DateTimeField';
 import { describeRenewal } from '../clientStatus';
+import { useClientReminder } from '../useClientReminder';
 
 const EXTENSION_MONTH_COUNTS = [1, 3, 6];
 const STATUS_TONES: Record<Client['renewalStatus'], Tone> = {
@@ -36,6 +37,7 @@ const STATUS_TONES: Record<Client['renewalStatus'], Tone> = {
 export function ClientRenewalTab({ client }: { client: Client }) {
   const { t } = useTranslation();
   const showSnackbar = useSnackbar();
+  const sendReminder = useClientReminder(client);
   const setRenewalDate = useSetRenewalDate(client.id);
   const { renewalDate, renewalStatus, isReadOnly } = client;
   const isDisabled = isReadOnly || setRenewalDate.isPending;
@@ -85,6 +87,16 @@ export function ClientRenewalTab({ client }: { client: Client }) {
           isDisabled={isDisabled}
           onChange={saveDate}
         />
+        {!isReadOnly &&
+          (renewalStatus === 'due_soon' || renewalStatus === 'overdue') && (
+            <Button
+              label={t('clients.reminder.action')}
+              icon="logo-whatsapp"
+              variant="secondary"
+              isCompact
+              onPress={() => sendReminder('renewal')}
+            />
+          )}
       </Card>
       {!isReadOnly && (
         <>

@@ -7,6 +7,7 @@ import {
   RowGroup,
   SwitchRow,
 } from '../../../components/ui';
+import { formatNumber } from '../../../utils/numbers';
 import { CuisineField, type CuisineSelection } from './CuisineField';
 import type { DietEditor } from './useDietEditor';
 
@@ -25,11 +26,22 @@ export function RegenerationSheet({
   const { t } = useTranslation();
   const [isVaried, setIsVaried] = useState(false);
   const [lastVariation, setLastVariation] = useState(0);
+  const [usesIntakeTargets, setUsesIntakeTargets] = useState(false);
+  const intakeTargets = editor.diet.profile?.targets;
+  const haveTargetsDiverged =
+    intakeTargets &&
+    (intakeTargets.kcal !== editor.targets.kcal ||
+      intakeTargets.proteinG !== editor.targets.proteinG);
 
   function generate() {
     const variation = isVaried ? lastVariation + 1 : 0;
     setLastVariation(variation);
-    editor.generate({ cuisine: selection.cuisine, variation }, onClose);
+    const targets =
+      haveTargetsDiverged && usesIntakeTargets ? intakeTargets : editor.targets;
+    editor.generate(
+      { cuisine: selection.cuisine, variation, targets },
+      onClose
+    );
   }
 
   return (
@@ -65,6 +77,19 @@ export function RegenerationSheet({
           value={isVaried}
           onChange={setIsVaried}
         />
+        {haveTargetsDiverged && (
+          <SwitchRow
+            title={t('diet.builder.intakeTargets')}
+            subtitle={t('diet.builder.intakeTargetsHint', {
+              kcal: formatNumber(intakeTargets.kcal),
+              protein: intakeTargets.proteinG,
+              currentKcal: formatNumber(editor.targets.kcal),
+              currentProtein: editor.targets.proteinG,
+            })}
+            value={usesIntakeTargets}
+            onChange={setUsesIntakeTargets}
+          />
+        )}
       </RowGroup>
     </BottomSheet>
   );

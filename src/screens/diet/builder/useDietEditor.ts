@@ -38,7 +38,7 @@ type SaveOptions = {
 
 type GenerationOptions = Pick<
   Schemas['DietGenerateRequest'],
-  'cuisine' | 'variation'
+  'cuisine' | 'variation' | 'targets'
 >;
 export type DietEditor = ReturnType<typeof useDietEditor>;
 
@@ -131,7 +131,7 @@ export function useDietEditor(clientId: string, diet: ClientDiet) {
   function generate(options: GenerationOptions, onSettled?: () => void) {
     clearErrors();
     generation.mutate(
-      { ...options, targets: plan?.targets ?? initialTargets },
+      { targets: plan?.targets ?? initialTargets, ...options },
       { onSuccess: () => setEditedPlan(null), onSettled }
     );
   }

@@ -5,6 +5,7 @@ import { EmptyState } from '../../../components/ui';
 import type { ClientDetail } from '../../../hooks/queries/clients';
 import type { Schemas } from '../../../services/api/types';
 import { getFirstName } from '../../../utils/clientNames';
+import { useClientReminder } from '../../clients/useClientReminder';
 import { FlaggingAnswers } from '../FlaggingAnswers';
 
 const ICONS = {
@@ -25,6 +26,7 @@ export function DraftRefusalMessage({
 }: DraftRefusalMessageProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const sendReminder = useClientReminder(client);
   const name = getFirstName(client.name);
   const { userId } = client;
 
@@ -65,6 +67,15 @@ export function DraftRefusalMessage({
       icon={ICONS[refusal]}
       title={title}
       message={t(`drafts.refusal.${refusal}.message`, { name })}
+      action={
+        refusal === 'intake_missing'
+          ? {
+              label: t('clients.reminder.action'),
+              variant: 'secondary',
+              onPress: () => sendReminder('intake'),
+            }
+          : undefined
+      }
     />
   );
 }

@@ -20,6 +20,7 @@ import {
   type ExerciseFilter,
   searchExercises,
 } from '../../../utils/exerciseSearch';
+import type { InjuryAreas } from '../injuryConflicts';
 import { ExerciseFilters } from './ExerciseFilters';
 import { ExerciseRow } from './ExerciseRow';
 
@@ -42,6 +43,8 @@ type ExerciseBrowserProps = {
   userId?: string;
   initialFilter?: Partial<ExerciseFilter>;
   loadType?: Exercise['loadType'];
+  /** Exercises that load one of these areas carry a warning. */
+  injuryAreas?: InjuryAreas;
   selectedIds?: readonly string[];
   onPress: (exercise: Exercise) => void;
   onShowDetails?: (exercise: Exercise) => void;
@@ -53,6 +56,7 @@ export function ExerciseBrowser({
   userId,
   initialFilter,
   loadType,
+  injuryAreas,
   selectedIds = [],
   onPress,
   onShowDetails,
@@ -142,6 +146,7 @@ export function ExerciseBrowser({
                 <RowGroupItem index={index} count={count}>
                   <ExerciseRow
                     exercise={exercise}
+                    injuryAreas={injuryAreas}
                     selectionNumber={selectedIds.indexOf(exercise.id) + 1}
                     onPress={onPress}
                     onShowDetails={onShowDetails}

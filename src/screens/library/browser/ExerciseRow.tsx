@@ -11,11 +11,17 @@ import {
 import type { Exercise } from '../../../hooks/queries/exercises';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { colors, radii } from '../../../theme';
+import {
+  formatInjuryAreas,
+  type InjuryAreas,
+  listInjuryConflicts,
+} from '../injuryConflicts';
 
 type ExerciseRowProps = {
   exercise: Exercise;
   /** The 1-based position in a multiple selection, or 0 when not selected. */
   selectionNumber: number;
+  injuryAreas?: InjuryAreas;
   onPress: (exercise: Exercise) => void;
   onShowDetails?: (exercise: Exercise) => void;
 };
@@ -23,12 +29,14 @@ type ExerciseRowProps = {
 export const ExerciseRow = memo(function ExerciseRow({
   exercise,
   selectionNumber,
+  injuryAreas,
   onPress,
   onShowDetails,
 }: ExerciseRowProps) {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const { name, primaryMuscle, equipment, vetted, ownerId } = exercise;
+  const conflicts = listInjuryConflicts(exercise, injuryAreas);
   const isSelected = selectionNumber > 0;
   const details: string[] = [
     t(`ui.muscles.${primaryMuscle}`),
@@ -48,7 +56,14 @@ export const ExerciseRow = memo(function ExerciseRow({
     <View style={isSelected && styles.selectedRow}>
       <ListRow
         title={name}
-        subtitle={details.join(' · ')}
+        subtitle={
+          conflicts.length > 0
+            ? t('library.browser.injuryConflict', {
+                areas: formatInjuryAreas(conflicts),
+              })
+            : details.join(' · ')
+        }
+        subtitleTone={conflicts.length > 0 ? 'warning' : 'secondary'}
         accessibilityLabel={
           isSelected ? t('library.browser.selected', { name }) : name
         }

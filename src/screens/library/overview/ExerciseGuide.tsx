@@ -13,6 +13,7 @@ import {
 } from '../../../components/ui';
 import type { Exercise } from '../../../hooks/queries/exercises';
 import { useDevice } from '../../../hooks/useDevice';
+import { formatInjuryAreas } from '../injuryConflicts';
 
 const MUSCLE_MAP_HEIGHT = 160;
 const VIDEO_SEARCH_URL = 'https://www.youtube.com/results?search_query=';
@@ -96,9 +97,7 @@ export function ExerciseGuide({ exercise, isInset }: ExerciseGuideProps) {
             <Column isFlexible>
               <AppText variant="small" tone="secondary">
                 {t('library.overview.caution', {
-                  areas: injuryAreas
-                    .map((area) => t(`enums.injuryArea.${area}`).toLowerCase())
-                    .join(', '),
+                  areas: formatInjuryAreas(injuryAreas),
                 })}
               </AppText>
             </Column>

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../../../components/ui';
 import type { RootNavigation } from '../../../navigation/types';
 import type { ProgramSummary } from '../../../types/programs';
+import { ClientChooser } from '../../clients/ClientChooser';
 import { useProgramCopying } from '../useProgramCopying';
-import { ClientChooser } from './ClientChooser';
 
 type CopyToClientSheetProps = {
   isVisible: boolean;

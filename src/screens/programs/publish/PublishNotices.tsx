@@ -12,6 +12,10 @@ import type { Program } from '../../../types/programs';
 import type { BuilderWeek } from '../../../utils/programs/builderDocument';
 import { reviewProgram } from '../../../utils/programs/publishReview';
 import type { PrescriptionLookup } from '../../../utils/programs/setLoads';
+import {
+  listInjuryConflicts,
+  useInjuryAreas,
+} from '../../library/injuryConflicts';
 
 const MAX_LISTED_NAME_COUNT = 3;
 
@@ -42,6 +46,17 @@ export function PublishNotices({
     lookup
   );
 
+  const injuryAreas = useInjuryAreas(athleteId);
+  const exerciseIds = new Set(
+    weeks.flat().flatMap((day) => day.exercises.map((row) => row.exerciseId))
+  );
+  const injuryConflictNames = [...exerciseIds].flatMap((id) => {
+    const exercise = lookup.exercisesById.get(id);
+    return exercise && listInjuryConflicts(exercise, injuryAreas).length > 0
+      ? [exercise.name]
+      : [];
+  });
+
   function formatNames(names: string[]) {
     const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT).join(', ');
     const count = names.length - MAX_LISTED_NAME_COUNT;
@@ -51,6 +66,12 @@ export function PublishNotices({
   }
 
   const candidates: (Notice | false | undefined)[] = [
+    injuryConflictNames.length > 0 && {
+      icon: 'bandage',
+      tone: 'warning',
+      title: t('programs.notice.injury', { count: injuryConflictNames.length }),
+      message: formatNames(injuryConflictNames),
+    },
     blankLoadNames.length > 0 && {
       icon: 'barbell',
       tone: 'warning',

@@ -1,19 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryState, ScreenList } from '../../../components/layout';
-import {
-  Avatar,
-  BottomSheet,
-  EmptyState,
-  Icon,
-  ListRow,
-  RowGroupItem,
-  SearchField,
-  SelectField,
-} from '../../../components/ui';
+import { BottomSheet, SelectField } from '../../../components/ui';
 import { useClients } from '../../../hooks/queries/clients';
+import { ClientChooser } from '../../clients/ClientChooser';
 
 type ClientFieldProps = {
   clientId: string;
@@ -23,28 +13,16 @@ type ClientFieldProps = {
 
 export function ClientField({ clientId, error, onChange }: ClientFieldProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const query = useClients();
+  const client = useClients().data?.items.find(({ id }) => id === clientId);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const [searchText, setSearchText] = useState('');
-  const clients = (query.data?.items ?? [])
-    .filter(({ isReadOnly }) => !isReadOnly)
-    .sort((first, second) => first.name.localeCompare(second.name));
-  const matches = clients.filter(({ name }) =>
-    name.toLowerCase().includes(searchText.trim().toLowerCase())
-  );
-
-  function closeSheet() {
-    setIsSheetVisible(false);
-    setSearchText('');
-  }
+  const closeSheet = () => setIsSheetVisible(false);
 
   return (
     <>
       <SelectField
         label={t('schedule.form.client')}
         placeholder={t('schedule.form.chooseClient')}
-        value={clients.find(({ id }) => id === clientId)?.name}
+        value={client?.name}
         error={error}
         onPress={() => setIsSheetVisible(true)}
       />
@@ -54,65 +32,15 @@ export function ClientField({ clientId, error, onChange }: ClientFieldProps) {
         title={t('schedule.form.chooseClient')}
         onClose={closeSheet}
       >
-        <QueryState
-          query={query}
-          isEmpty={() => clients.length === 0}
-          empty={
-            <EmptyState
-              icon="people"
-              title={t('schedule.form.noClientsTitle')}
-              message={t('schedule.form.noClientsMessage')}
-              action={{
-                label: t('schedule.form.addClient'),
-                onPress() {
-                  closeSheet();
-                  navigation.navigate('AddClient');
-                },
-              }}
-            />
-          }
-        >
-          {() => (
-            <>
-              <SearchField
-                label={t('schedule.form.searchClients')}
-                value={searchText}
-                onChangeText={setSearchText}
-              />
-              <ScreenList
-                data={matches}
-                keyExtractor={({ id }) => id}
-                ListEmptyComponent={
-                  <EmptyState
-                    isCompact
-                    icon="search"
-                    title={t('schedule.form.noMatchingClient')}
-                  />
-                }
-                renderItem={({ item, index }) => (
-                  <RowGroupItem isInset index={index} count={matches.length}>
-                    <ListRow
-                      title={item.name}
-                      subtitle={item.goal}
-                      accessibilityLabel={item.name}
-                      leading={<Avatar name={item.name} size={40} />}
-                      trailing={
-                        item.id === clientId && (
-                          <Icon name="checkmark" tone="accent" />
-                        )
-                      }
-                      hasChevron={false}
-                      onPress={() => {
-                        onChange(item.id);
-                        closeSheet();
-                      }}
-                    />
-                  </RowGroupItem>
-                )}
-              />
-            </>
-          )}
-        </QueryState>
+        <ClientChooser
+          isInset
+          selectedClientId={clientId}
+          onChoose={(id) => {
+            onChange(id);
+            closeSheet();
+          }}
+          onLeave={closeSheet}
+        />
       </BottomSheet>
     </>
   );

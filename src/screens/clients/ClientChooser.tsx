@@ -3,15 +3,19 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native-paper';
 
-import { QueryState, ScreenList } from '../../../components/layout';
+import { QueryState, ScreenList } from '../../components/layout';
 import {
   Avatar,
   EmptyState,
+  Icon,
   ListRow,
   RowGroupItem,
   SearchField,
-} from '../../../components/ui';
-import { useClients } from '../../../hooks/queries/clients';
+  Tag,
+} from '../../components/ui';
+import { type Client, useClients } from '../../hooks/queries/clients';
+import { describeClientStatus } from './clientStatus';
+import { filterClients } from './roster/rosterEntries';
 
 const MIN_SEARCHABLE_COUNT = 8;
 
@@ -19,14 +23,16 @@ type ClientChooserProps = {
   onChoose: (clientId: string) => void;
   /** Called before the screen that adds a client opens. */
   onLeave?: () => void;
+  selectedClientId?: string;
   pendingClientId?: string | null;
   isInset?: boolean;
 };
 
-/** A virtualized list of the clients that the coach can build for. */
+/** A virtualized list of the clients that the coach can build or book for. */
 export function ClientChooser({
   onChoose,
   onLeave,
+  selectedClientId,
   pendingClientId,
   isInset,
 }: ClientChooserProps) {
@@ -39,20 +45,28 @@ export function ClientChooser({
     navigation.navigate('AddClient');
   }
 
+  function renderMarker({ id, isDemo }: Client) {
+    if (id === pendingClientId) {
+      return <ActivityIndicator size={20} />;
+    }
+    if (id === selectedClientId) {
+      return <Icon name="checkmark" tone="accent" />;
+    }
+    return isDemo && <Tag label={t('clients.demoTag')} tone="accent" />;
+  }
+
   return (
     <QueryState query={useClients()}>
       {({ items }) => {
         const writableClients = items
           .filter((client) => !client.isReadOnly)
           .sort((left, right) => left.name.localeCompare(right.name));
-        const clients = writableClients.filter(({ name }) =>
-          name.toLowerCase().includes(searchText.trim().toLowerCase())
-        );
+        const clients = filterClients(writableClients, searchText);
         return (
           <>
             {writableClients.length >= MIN_SEARCHABLE_COUNT && (
               <SearchField
-                label={t('programs.chooser.search')}
+                label={t('clients.roster.search')}
                 value={searchText}
                 onChangeText={setSearchText}
               />
@@ -64,10 +78,10 @@ export function ClientChooser({
                 <EmptyState
                   icon="people"
                   title={t(
-                    `programs.chooser.${searchText ? 'noMatch' : 'empty'}`
+                    `clients.chooser.${searchText ? 'noMatch' : 'empty'}`
                   )}
                   action={{
-                    label: t('programs.chooser.addClient'),
+                    label: t('clients.addClient'),
                     onPress: addClient,
                   }}
                 />
@@ -81,13 +95,9 @@ export function ClientChooser({
                   <ListRow
                     leading={<Avatar name={client.name} />}
                     title={client.name}
-                    subtitle={client.goal}
+                    subtitle={describeClientStatus(client).text}
                     accessibilityLabel={client.name}
-                    trailing={
-                      client.id === pendingClientId ? (
-                        <ActivityIndicator size={20} />
-                      ) : undefined
-                    }
+                    trailing={renderMarker(client)}
                     onPress={() => onChoose(client.id)}
                   />
                 </RowGroupItem>
