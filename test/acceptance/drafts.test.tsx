@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
 import {
@@ -8,7 +7,7 @@ import {
   type LifterOptions,
   type TestAccount,
 } from '../support/accounts';
-import { launchApp, pressControl, terminateApp } from '../support/launchApp';
+import { launchApp, pressControl } from '../support/launchApp';
 
 async function openClientPage(options?: LifterOptions) {
   const coach = await createCoach();
@@ -68,8 +67,6 @@ test('acceptance check 4: AI draft stays private', async () => {
   ).rejects.toThrow(/404/);
 
   await coach.api.post('/programs/{programId}/publish', { path, body: {} });
-  await terminateApp();
-  await AsyncStorage.clear();
   await launchApp({ account: client });
   await pressControl('Plans', 'tab');
   expect(await screen.findByText(program.title)).toBeOnTheScreen();
