@@ -107,7 +107,7 @@ class StandInDraftModel:
 
 
 def _select_week(split: Split, brief: DraftBrief) -> dict[str, list[PoolExercise]]:
-    """Fill each muscle slot with the exercise used least so far, preferring a 1RM, then equipment."""
+    """Fill each muscle slot with the least used exercise, preferring a 1RM, then equipment."""
     max_exercise_count = max(MIN_EXERCISE_COUNT, brief.session_minutes // MINUTES_PER_EXERCISE)
     lifts = [
         exercise
