@@ -27,7 +27,7 @@ def calculate_e1rm(weight: Fraction | Decimal, reps: int) -> Fraction | None:
     """Return the Epley estimate, or None when weight or reps is 0."""
     if weight == 0 or reps == 0:
         return None
-    return Fraction(weight) * (1 + Fraction(reps, 30))
+    return Fraction(weight * (30 + reps)) / 30
 
 
 def calculate_load_basis(weight: Fraction | Decimal, reps: int) -> Fraction | None:

@@ -1,6 +1,5 @@
 """Exact rounding, and conversion between stored kilograms and a user's unit."""
 
-import math
 from decimal import Decimal
 from fractions import Fraction
 
@@ -12,8 +11,9 @@ LB_DECIMAL_COUNT = 2
 
 
 def round_half_up(value: Fraction | Decimal, decimal_count: int = 0) -> Decimal:
-    scaled_value = Fraction(value) * 10**decimal_count
-    return Decimal(math.floor(scaled_value + Fraction(1, 2))).scaleb(-decimal_count)
+    numerator, denominator = value.as_integer_ratio()
+    rounded_value = (2 * numerator * 10**decimal_count + denominator) // (2 * denominator)
+    return Decimal(rounded_value).scaleb(-decimal_count)
 
 
 def convert_to_kg(weight: Fraction | Decimal, unit: WeightUnit) -> Decimal:

@@ -1,24 +1,19 @@
 """Inserts many finished sessions at once, for an import or a generated history."""
 
-from collections.abc import Iterable, Iterator, Sequence
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, field
 from datetime import datetime
-from itertools import islice
 from typing import Any
 from uuid import UUID, uuid4
-
-from sqlalchemy import insert
 
 from kasrat.domain.dates import get_local_date
 from kasrat.domain.enums import SessionStatus
 from kasrat.domain.log_files.parsed_log import ParsedSet
-from kasrat.models.base import Base, db
+from kasrat.models.bulk_insert import insert_rows
 from kasrat.models.user import User
 from kasrat.models.workout_session import LoggedSet, WorkoutSession
 from kasrat.services.session_totals import refresh_bulk_sessions
 from kasrat.services.streaks import get_planned_day_count
-
-INSERT_CHUNK_ROW_COUNT = 2000
 
 
 @dataclass(frozen=True)
@@ -53,12 +48,6 @@ def insert_sessions(athlete: User, sessions: Sequence[BulkSession]) -> None:
     )
     insert_rows(LoggedSet, (row for session in sessions for row in build_set_rows(session)))
     refresh_bulk_sessions(athlete.id, WorkoutSession.id.in_([session.id for session in sessions]))
-
-
-def insert_rows(model: type[Base], rows: Iterable[dict[str, Any]]) -> None:
-    row_iterator = iter(rows)
-    while chunk := list(islice(row_iterator, INSERT_CHUNK_ROW_COUNT)):
-        db.session.execute(insert(model).execution_options(render_nulls=True), chunk)
 
 
 def build_session_row(

@@ -8,7 +8,6 @@ from typing import Any
 from uuid import UUID
 
 from sqlalchemy import bindparam, delete, select, true
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import aliased
 
 from kasrat.domain import records
@@ -17,6 +16,7 @@ from kasrat.domain.one_rep_max import calculate_load_basis
 from kasrat.domain.records import Bests, SetValues
 from kasrat.domain.units import KG_DECIMAL_COUNT, round_half_up
 from kasrat.models.base import db
+from kasrat.models.bulk_insert import insert_rows
 from kasrat.models.exercise import Exercise
 from kasrat.models.exercise_result import AthleteExerciseStats, ExerciseResult
 from kasrat.models.upsert import build_upsert
@@ -74,7 +74,6 @@ DELETE_RESULTS_SINCE = (
     )
     .execution_options(synchronize_session=False)
 )
-INSERT_RESULT = insert(ExerciseResult).execution_options(render_nulls=True)
 UPSERT_STATS = build_upsert(AthleteExerciseStats)
 
 
@@ -109,8 +108,7 @@ def rebuild_results(user_id: UUID, exercise_ids: Collection[str], since: datetim
 
     parameters = {"user_id": user_id, "exercise_ids": list(exercise_ids), "since": since}
     db.session.execute(DELETE_RESULTS_SINCE, parameters)
-    if rows:
-        db.session.execute(INSERT_RESULT, rows)
+    insert_rows(ExerciseResult, rows)
     store_last_sessions(user_id, last_session_ids)
 
 

@@ -37,6 +37,9 @@ def parse_content(content, **options):
         CLEAN_FILE.replace("2026-03-14 18:30:00", "3/14/26 6:30 PM"),
         CLEAN_FILE.replace("2026-03-14 18:30:00", "14 März 2026, 18:30"),
         CLEAN_FILE.replace("2026-03-14 18:30:00", "14 मार्च 2026, 18:30"),
+        CLEAN_FILE.replace("2026-03-14 18:30:00", "14 de mar. de 2026, 18:30"),
+        CLEAN_FILE.replace("2026-03-14 18:30:00", "2026年3月14日 18:30"),
+        CLEAN_FILE.replace("2026-03-14 18:30:00", "2026-03-14T13:00:00Z"),
     ],
     ids=ascii,
 )
@@ -86,6 +89,8 @@ def test_chosen_date_order_settles_ambiguous_dates(order, month):
     [
         ("yesterday;Legs;Squat;60;5", "invalid_date", "Date"),
         ("46095.77;Legs;Squat;60;5", "invalid_date", "Date"),
+        ("14 Mar, 18:30;Legs;Squat;60;5", "invalid_date", "Date"),
+        ("2026-02-30;Legs;Squat;60;5", "invalid_date", "Date"),
         ("2030-01-01;Legs;Squat;60;5", "future_date", "Date"),
         ("2026-03-14;Legs;;60;5", "missing_value", "Exercise Name"),
         ("2026-03-14;Legs;Squat;heavy;5", "invalid_value", "Weight (kg)"),

@@ -4,6 +4,7 @@ import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 from enum import StrEnum, auto
+from functools import cached_property
 
 from kasrat.domain.enums import WeightUnit
 
@@ -79,18 +80,22 @@ class Layout:
     headings: Sequence[str]
     index_by_column: dict[Column, int]
 
+    @cached_property
+    def last_required_index(self) -> int:
+        return max(self.index_by_column[column] for column in REQUIRED_COLUMNS)
+
     @property
     def missing_columns(self) -> list[Column]:
         return [column for column in REQUIRED_COLUMNS if column not in self.index_by_column]
 
-    @property
+    @cached_property
     def heading_unit(self) -> WeightUnit | None:
         heading = normalize_heading(self.get_heading(Column.WEIGHT))
         if heading in KG_HEADINGS:
             return WeightUnit.KG
         return WeightUnit.LB if heading in LB_HEADINGS else None
 
-    @property
+    @cached_property
     def is_kasrat_export(self) -> bool:
         return Column.LOAD_TYPE in self.index_by_column
 

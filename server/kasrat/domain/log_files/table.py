@@ -23,8 +23,7 @@ class Row:
     @property
     def has_matching_column_count(self) -> bool:
         """A cell beyond the header means that an unquoted delimiter has shifted the columns."""
-        last_required_index = max(self.layout.index_by_column[key] for key in REQUIRED_COLUMNS)
-        return last_required_index < len(self.cells) <= len(self.layout.headings)
+        return self.layout.last_required_index < len(self.cells) <= len(self.layout.headings)
 
     def get_text(self, column: Column) -> str:
         index = self.layout.index_by_column.get(column, len(self.cells))

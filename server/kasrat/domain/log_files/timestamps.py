@@ -4,17 +4,22 @@ import re
 from collections.abc import Iterable
 from datetime import UTC, datetime
 from enum import StrEnum, auto
+from functools import cache
 from zoneinfo import ZoneInfo
 
+import dateutil.parser
 from dateparser.date import DateDataParser
 
 from kasrat.domain.log_files.errors import LogFileError
 
 NUMERIC_DATE_PATTERN = re.compile(r"(\d{1,2})[./-](\d{1,2})[./-]\d{2,4}\b")
+WORD_PATTERN = re.compile(r"[^\s\d,.:/+-]+")
 # A date has a day and a year. Checking that first spares the slow search through all languages.
 DATE_SHAPE_PATTERN = re.compile(r"\D{0,30}\d{1,4}\D{1,15}\d{1,4}(\D.{0,40})?")
 LANGUAGES = "en hi de es fr it pt nl pl ru tr sv ja ko zh id".split()  # noqa: SIM905
 MONTH_COUNT = 12
+MIN_MONTH_NAME_LENGTH = 3
+ENGLISH_MONTHS = "Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec".split()  # noqa: SIM905
 EARLIEST_YEAR = 1970
 LATEST_YEAR = 2100
 
@@ -42,43 +47,41 @@ def find_date_order(texts: Iterable[str]) -> DateOrder | None:
 
 
 class TimestampParser:
-    """Parses each distinct text once. A text without an offset is local to time_zone."""
+    """Parses each distinct text once. A text without an offset is local to time_zone.
+
+    dateutil is fast but reads only English. dateparser reads many languages, 50 times slower, so
+    it translates each month name once and parses only the texts that still fail.
+    """
 
     def __init__(self, time_zone: str, date_order: DateOrder | None) -> None:
         self.zone = ZoneInfo(time_zone)
-        self.instant_by_text: dict[str, datetime | None] = {}
-        self.text_parser = create_date_parser(None)
-        self.year_first_parser = create_date_parser("YMD")
-        self.numeric_parser = create_date_parser(
-            "MDY" if date_order is DateOrder.MONTH_FIRST else "DMY"
+        self.is_day_first = date_order is not DateOrder.MONTH_FIRST
+        self.localized_parser = DateDataParser(
+            languages=LANGUAGES, settings={"PARSERS": ["absolute-time"], "STRICT_PARSING": True}
         )
-
-    def parse(self, text: str) -> datetime | None:
-        if text not in self.instant_by_text:
-            self.instant_by_text[text] = self.parse_instant(text)
-        return self.instant_by_text[text]
+        self.parse = cache(self.parse_instant)
+        self.translate = cache(self.translate_month)
 
     def parse_instant(self, text: str) -> datetime | None:
-        try:
-            value: datetime | None = datetime.fromisoformat(text)
-        except ValueError:
-            value = self.parse_localized(text)
+        value = self.parse_datetime(text) if DATE_SHAPE_PATTERN.fullmatch(text) else None
         if value is None or not EARLIEST_YEAR <= value.year <= LATEST_YEAR:
             return None
         return value.replace(tzinfo=value.tzinfo or self.zone).astimezone(UTC)
 
-    def parse_localized(self, text: str) -> datetime | None:
-        if not DATE_SHAPE_PATTERN.fullmatch(text):
-            return None
-        if NUMERIC_DATE_PATTERN.match(text):
-            parser = self.numeric_parser
-        else:
-            parser = self.year_first_parser if text[:4].isdigit() else self.text_parser
-        return parser.get_date_data(text).date_obj
+    def parse_datetime(self, text: str) -> datetime | None:
+        english_text = WORD_PATTERN.sub(lambda match: self.translate(match[0]), text)
+        is_day_first = self.is_day_first and NUMERIC_DATE_PATTERN.match(text) is not None
+        try:
+            # With this default, a text without a year falls before EARLIEST_YEAR.
+            value = dateutil.parser.parse(english_text, default=datetime.min, dayfirst=is_day_first)  # noqa: DTZ901
+            value.utcoffset()  # Raises ValueError for an offset of 24 hours or more.
+        except (ValueError, OverflowError):
+            is_localized = WORD_PATTERN.search(text) is not None
+            return self.localized_parser.get_date_data(text).date_obj if is_localized else None
+        return value
 
-
-def create_date_parser(date_order: str | None) -> DateDataParser:
-    settings = {"PARSERS": ["absolute-time"], "STRICT_PARSING": True}
-    if date_order:
-        settings["DATE_ORDER"] = date_order
-    return DateDataParser(languages=LANGUAGES, settings=settings)
+    def translate_month(self, word: str) -> str:
+        if word.isascii() and len(word) < MIN_MONTH_NAME_LENGTH:
+            return word
+        value = self.localized_parser.get_date_data(f"15 {word} 2020").date_obj
+        return ENGLISH_MONTHS[value.month - 1] if value else word
