@@ -60,7 +60,6 @@ SETS_SINCE = (
         WorkoutSession.user_id == bindparam("user_id"),
         WorkoutSession.status == SessionStatus.FINISHED,
         WorkoutSession.started_at >= bindparam("since"),
-        LoggedSet.exercise_id.in_(bindparam("exercise_ids")),
         IS_COUNTED_SET,
     )
     .order_by(WorkoutSession.started_at, WorkoutSession.id)
@@ -126,12 +125,13 @@ def load_sets_since(
     user_id: UUID, exercise_ids: Collection[str], since: datetime
 ) -> dict[ResultKey, list[SetValues]]:
     """Group the counted sets of finished sessions by session and exercise, oldest first."""
-    parameters = {"user_id": user_id, "exercise_ids": list(exercise_ids), "since": since}
-    rows = db.session.execute(SETS_SINCE, parameters)
+    rows = db.session.execute(SETS_SINCE, {"user_id": user_id, "since": since})
     sets_by_key = defaultdict(list)
     for session_id, exercise_id, started_at, local_date, weight_kg, reps, seconds in rows:
-        key = ResultKey(session_id, exercise_id, started_at, local_date)
-        sets_by_key[key].append(SetValues(weight_kg, reps, seconds))
+        # Filtered here: in SQL, the planner may scan all users' sets of an exercise once a session.
+        if exercise_id in exercise_ids:
+            key = ResultKey(session_id, exercise_id, started_at, local_date)
+            sets_by_key[key].append(SetValues(weight_kg, reps, seconds))
     return sets_by_key
 
 

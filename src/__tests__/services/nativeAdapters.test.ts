@@ -73,12 +73,10 @@ describe('network', () => {
       const listener = jest.fn();
       createDevice().network.subscribe(listener);
 
-      jest
-        .mocked(NetInfo.addEventListener)
-        .mock.lastCall?.[0]({
-          isConnected,
-          isInternetReachable,
-        } as NetInfoState);
+      jest.mocked(NetInfo.addEventListener).mock.lastCall?.[0]({
+        isConnected,
+        isInternetReachable,
+      } as NetInfoState);
 
       expect(listener).toHaveBeenCalledWith(expected);
     }

@@ -103,7 +103,8 @@ export function listNotes(
       tone: 'neutral',
       title: i18n.t('drafts.rationale.lighterTitle', {
         count: lighterWeeks.length,
-        lastWeek, earlierWeeks: lighterWeeks.slice(0, -1).join(', '),
+        lastWeek,
+        earlierWeeks: lighterWeeks.slice(0, -1).join(', '),
       }),
       message: i18n.t('drafts.rationale.lighter'),
     });
