@@ -5,7 +5,7 @@ import socket
 import subprocess
 import sys
 
-import httpx
+import httpx2
 import pytest
 
 from dev.jobs import SERVER_DIRECTORY
@@ -43,7 +43,7 @@ def server_url(session_app, database_url):
 def post_as(api, server_url):
     def post(user, path, body):
         headers = {"Authorization": f"Bearer {api.as_user(user).token}"} if user else {}
-        response = httpx.post(server_url + path, json=body, headers=headers, timeout=15)
+        response = httpx2.post(server_url + path, json=body, headers=headers, timeout=15)
         return response.raise_for_status()
 
     return post
@@ -54,7 +54,7 @@ def test_sign_in_succeeds(post_as, server_url):
     identifier = {"identifier": user.email}
 
     post_as(None, "/auth/request-code", identifier)
-    code = httpx.get(f"{server_url}/dev/sign-in-code", params=identifier).json()
+    code = httpx2.get(f"{server_url}/dev/sign-in-code", params=identifier).json()
     response = post_as(None, "/auth/verify", identifier | code)
 
     assert response.json()["user"]["id"] == str(user.id)

@@ -137,7 +137,7 @@ test('a client who put off the intake returns to it from Today', async () => {
   await launchApp({ account });
   await pressControl('Later');
 
-  await pressControl(/^Answer your coach’s questions/);
+  await pressControl(/Answer your coach’s questions/);
 
   expect(await screen.findByText('What’s your main goal?')).toBeOnTheScreen();
 });
