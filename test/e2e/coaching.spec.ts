@@ -43,6 +43,7 @@ test('a coach finds who needs attention and why', async ({ openApp }) => {
   await takeScreenshot(page, 'roster-no-match');
 
   await page.getByRole('searchbox').fill('rohan');
+  await expect(findText(page, 'No client matches “zzz”')).toBeHidden();
   await openClient(page, 'Rohan Mehta');
   await expect(findText(page, /sets logged in 14 days/)).toBeVisible();
   await takeScreenshot(page, 'client-attention');
