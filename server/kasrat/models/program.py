@@ -3,7 +3,7 @@ from decimal import Decimal
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Integer, Numeric, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Integer, Numeric, bindparam, text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -63,8 +63,21 @@ class Program(Entity):
     start_date: Mapped[date | None]
     weekdays: Mapped[list[int]] = mapped_column(ARRAY(Integer), default=list)
     published_at: Mapped[datetime | None]
+    # An archived program stays active until this time, when the program that replaced it starts.
+    active_until: Mapped[datetime | None]
     version: Mapped[int] = mapped_column(default=1)
     updated_at: Mapped[datetime] = mapped_column(default=get_now)
+
+    @property
+    def is_live(self) -> bool:
+        """Whether the program is active or yet to start. `IS_LIVE_PROGRAM` is the same in SQL."""
+        is_handing_over = self.active_until is not None and self.active_until > get_now()
+        return self.status is ProgramStatus.PUBLISHED or is_handing_over
+
+
+IS_LIVE_PROGRAM = (Program.status == ProgramStatus.PUBLISHED) | (
+    Program.active_until > bindparam("current_time", callable_=get_now)
+)
 
 
 class PlannedWorkout(Entity):

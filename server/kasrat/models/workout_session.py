@@ -7,6 +7,7 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, Numeric, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
+from kasrat.clock import get_now
 from kasrat.domain import limits
 from kasrat.domain.enums import SessionStatus, SetKind
 from kasrat.models.base import Base, Entity, build_enum_type, build_range_check
@@ -52,6 +53,8 @@ class WorkoutSession(Entity):
     note: Mapped[str] = mapped_column(default="")
     coach_reply: Mapped[str] = mapped_column(default="")
     coach_replied_at: Mapped[datetime | None]
+    # A former coach sees only the sessions that have not changed since the link ended.
+    updated_at: Mapped[datetime | None] = mapped_column(onupdate=get_now)
 
 
 class LoggedSet(Base):

@@ -1,6 +1,7 @@
 """Changes to an intake that the coach must look at, and the coach's acknowledgement of them."""
 
 import hashlib
+from collections.abc import Sequence
 from datetime import datetime
 from http import HTTPStatus
 from uuid import UUID
@@ -18,7 +19,7 @@ from kasrat.clock import get_now, get_today
 from kasrat.domain.activity import ActivityType
 from kasrat.domain.diet.plans import DietPlanStatus
 from kasrat.domain.diet.preferences import FoodConflict
-from kasrat.domain.enums import ClientStatus, ProgramStatus
+from kasrat.domain.enums import ClientStatus
 from kasrat.errors import ApiError
 from kasrat.models.base import db
 from kasrat.models.client import Client
@@ -38,6 +39,7 @@ from kasrat.services.activity import record_activity
 from kasrat.services.diet.plan_reads import list_signed_plan_conflicts
 from kasrat.services.health_screen import clear_withdrawn_risks, get_required_intake
 from kasrat.services.live_updates import emit_athlete_change, emit_change
+from kasrat.services.program_handover import list_live_programs
 from kasrat.services.push import send_push
 
 
@@ -87,18 +89,18 @@ def _build_review(client: Client) -> HealthReviewResponse:
     if intake is None:
         return HealthReviewResponse(risks=[], changes=None, program_id=None, intake_updated_at=None)
     risks = [HealthRiskResponse.model_validate(risk) for risk in intake.health_risks]
-    program = _find_live_program(client, intake)
-    changes = _find_changes(client, intake, risks, program)
+    programs = _list_unfinished_programs(client, intake)
+    changes = _find_changes(client, intake, risks, programs)
     return HealthReviewResponse(
         risks=risks,
         changes=None if changes == HealthChangesResponse() else changes,
-        program_id=program.id if program else None,
+        program_id=programs[0].id if programs else None,
         intake_updated_at=intake.updated_at,
     )
 
 
 def _find_changes(
-    client: Client, intake: Intake, risks: list[HealthRiskResponse], program: Program | None
+    client: Client, intake: Intake, risks: list[HealthRiskResponse], programs: Sequence[Program]
 ) -> HealthChangesResponse:
     """A plan conflicts only with answers given after its approval and the last acknowledgement."""
     changes = HealthChangesResponse(withdrawn_risks=[risk for risk in risks if risk.withdrawn_at])
@@ -109,18 +111,20 @@ def _find_changes(
             approved_at, acknowledged_at or approved_at
         )
 
-    published_at = program.published_at if program else None
     signed_at = db.session.scalar(
         select(DietPlan.signed_at).filter_by(client_id=client.id, status=DietPlanStatus.SIGNED)
     )
+    approval_times = [signed_at, *(program.published_at for program in programs)]
     changes.new_risks = [
         risk
         for risk in risks
         if not risk.withdrawn_at
-        and any(is_unreviewed(risk.created_at, at) for at in (published_at, signed_at))
+        and any(is_unreviewed(risk.created_at, at) for at in approval_times)
     ]
-    if program and is_unreviewed(intake.updated_at, published_at):
-        changes.exercise_conflicts = _list_exercise_conflicts(program, intake)
+    changes.exercise_conflicts = _list_exercise_conflicts(
+        [item.id for item in programs if is_unreviewed(intake.updated_at, item.published_at)],
+        intake,
+    )
     if is_unreviewed(intake.updated_at, signed_at):
         changes.conflicting_food_names = [
             conflict.food_name
@@ -134,22 +138,20 @@ def _find_acknowledgement_time(client: Client) -> datetime | None:
     return db.session.scalar(select(HealthReview.acknowledged_at).filter_by(client_id=client.id))
 
 
-def _find_live_program(client: Client, intake: Intake) -> Program | None:
+def _list_unfinished_programs(client: Client, intake: Intake) -> Sequence[Program]:
     has_remaining_workout = exists().where(
         PlannedWorkout.program_id == Program.id,
         PlannedWorkout.due_date >= get_today(intake.user.time_zone),
     )
-    return db.session.scalar(
-        select(Program)
-        .filter_by(client_id=client.id, status=ProgramStatus.PUBLISHED)
-        .where(has_remaining_workout)
-    )
+    return list_live_programs(Program.client_id == client.id, has_remaining_workout)
 
 
-def _list_exercise_conflicts(program: Program, intake: Intake) -> list[ExerciseConflictResponse]:
+def _list_exercise_conflicts(
+    program_ids: list[UUID], intake: Intake
+) -> list[ExerciseConflictResponse]:
     row = func.jsonb_array_elements(PlannedWorkout.exercises, type_=JSONB)
     remaining_ids = select(func.jsonb_extract_path_text(row, "exerciseId")).where(
-        PlannedWorkout.program_id == program.id,
+        PlannedWorkout.program_id.in_(program_ids),
         PlannedWorkout.due_date >= get_today(intake.user.time_zone),
     )
     exercises = db.session.scalars(

@@ -4,13 +4,12 @@ from sqlalchemy import select, update
 from sqlalchemy.orm import undefer
 
 from kasrat.access.exercises import find_visible_exercises, grant_exercises
-from kasrat.clock import get_today
 from kasrat.domain.enums import ProgramStatus
 from kasrat.models.base import db
 from kasrat.models.client import Client
 from kasrat.models.program import PlannedWorkout, Program
 from kasrat.models.user import User
-from kasrat.services.program_publishing import end_program
+from kasrat.services.program_handover import list_live_programs, replace_programs
 
 
 def assign_client_programs(client: Client, athlete: User) -> None:
@@ -18,8 +17,12 @@ def assign_client_programs(client: Client, athlete: User) -> None:
     programs = db.session.scalars(
         select(Program).where(Program.client_id == client.id).options(undefer(Program.days))
     ).all()
-    if any(program.status is ProgramStatus.PUBLISHED for program in programs):
-        _end_other_published_program(client, athlete)
+    start_dates = [item.start_date for item in programs if item.is_live and item.start_date]
+    if start_dates:
+        own_programs = list_live_programs(
+            Program.athlete_id == athlete.id, Program.client_id.is_distinct_from(client.id)
+        )
+        replace_programs(own_programs, min(start_dates), athlete.time_zone)
 
     exercise_ids = {
         row["exerciseId"]
@@ -36,15 +39,3 @@ def assign_client_programs(client: Client, athlete: User) -> None:
         .where(PlannedWorkout.program_id.in_([program.id for program in programs]))
         .values(athlete_id=athlete.id)
     )
-
-
-def _end_other_published_program(client: Client, athlete: User) -> None:
-    program = db.session.scalar(
-        select(Program).where(
-            Program.athlete_id == athlete.id,
-            Program.status == ProgramStatus.PUBLISHED,
-            Program.client_id.is_distinct_from(client.id),
-        )
-    )
-    if program:
-        end_program(program, get_today(athlete.time_zone))

@@ -81,8 +81,7 @@ def save_program(owner: User, program_id: UUID, request: SaveProgramRequest) -> 
 def revise_program(owner: User, program_id: UUID) -> Program:
     """Return the draft revision of a published program, and create it on the first call."""
     program, target = lock_writable_program(owner, program_id)
-    if program.status is not ProgramStatus.PUBLISHED:
-        raise ApiError(HTTPStatus.CONFLICT, "program_not_published", "status must be published")
+    require_live_program(program)
     revision = db.session.scalar(select(Program).where(Program.revision_of_id == program.id))
     if revision is None:
         revision = add_draft(target, read_program_content(program), source=program.source)
@@ -105,6 +104,11 @@ def require_draft(program: Program) -> None:
         raise ApiError(
             HTTPStatus.CONFLICT, "program_not_draft", f"status must be draft, got {program.status}"
         )
+
+
+def require_live_program(program: Program) -> None:
+    if not program.is_live:
+        raise ApiError(HTTPStatus.CONFLICT, "program_not_published", "status must be published")
 
 
 def build_stale_version_error(program: Program, version: int) -> ApiError:

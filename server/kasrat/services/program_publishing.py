@@ -1,11 +1,11 @@
-"""Publishing and archiving. An athlete has at most one published program."""
+"""Publishing and archiving a program."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from datetime import date
 from http import HTTPStatus
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import select
 
 from kasrat.access.clients import find_active_client, get_writable_client_for_coach
 from kasrat.access.exercises import grant_exercises
@@ -27,7 +27,17 @@ from kasrat.services.program_content import (
     resolve_content,
     write_program_content,
 )
-from kasrat.services.program_drafts import build_stale_version_error, require_draft
+from kasrat.services.program_drafts import (
+    build_stale_version_error,
+    require_draft,
+    require_live_program,
+)
+from kasrat.services.program_handover import (
+    continue_program,
+    end_program,
+    list_live_programs,
+    replace_programs,
+)
 from kasrat.services.push import send_push
 
 ATHLETE_TOPICS = ["programs", "today", "exercises"]
@@ -35,7 +45,7 @@ ATHLETE_TOPICS = ["programs", "today", "exercises"]
 
 def publish_program(owner: User, program_id: UUID, request: PublishProgramRequest) -> Program:
     draft, target = lock_writable_program(owner, program_id)
-    if draft.status is ProgramStatus.PUBLISHED:
+    if draft.is_live:
         return draft
     require_draft(draft)
     if request.version not in (None, draft.version):
@@ -62,21 +72,29 @@ def publish_draft(
 
     A revision is merged into the program that it revises, which is the return value.
     """
-    today = get_today(target.settings_user.time_zone)
+    time_zone = target.settings_user.time_zone
+    today = get_today(time_zone)
     start_date = start_date or draft.start_date or today
     weekdays = _choose_weekdays(draft, weekdays)
     content = read_program_content(draft)
     exercises = resolve_content(content, target)
 
+    live_programs = _lock_live_programs(target.athlete, draft.client_id)
     if draft.revision_of_id:
         program = db.session.get_one(Program, draft.revision_of_id)
+        require_live_program(program)
         db.session.delete(draft)
         delete_upcoming_workouts(program, today)
     else:
         program = draft
-        _archive_published_program(target, today)
+        if target.client is None:
+            _require_no_current_coach(live_programs, target.owner)
+    other_programs = [item for item in live_programs if item is not program]
+    next_program = other_programs[0] if program.active_until else None
+    if next_program is None:
+        replace_programs(other_programs, start_date, time_zone)
+        program.status = ProgramStatus.PUBLISHED
     write_program_content(program, content)
-    program.status = ProgramStatus.PUBLISHED
     program.start_date = start_date
     program.weekdays = weekdays
     program.published_at = get_now()
@@ -85,6 +103,8 @@ def publish_draft(
     schedule_workouts(
         program, content, start_date=start_date, weekdays=weekdays, first_due_date=first_due_date
     )
+    if next_program:
+        continue_program(program, next_program.start_date, time_zone)
     if target.athlete:
         grant_exercises(target.athlete.id, exercises)
     return program
@@ -96,25 +116,21 @@ def archive_program(viewer: User, program_id: UUID) -> Program:
     if program.status is ProgramStatus.DRAFT:
         raise ApiError(HTTPStatus.CONFLICT, "program_not_published", "status must be published")
     if program.owner_id != viewer.id:
-        _require_no_current_coach(program, viewer)
+        _require_no_current_coach([program], viewer)
     elif program.client_id:
         get_writable_client_for_coach(viewer, program.client_id)
 
-    athlete = db.session.get_one(User, program.athlete_id) if program.athlete_id else viewer
-    end_program(program, get_today(athlete.time_zone))
+    athlete = db.session.get(User, program.athlete_id) if program.athlete_id else None
+    time_zone = (athlete or viewer).time_zone
+    live_programs = _lock_live_programs(athlete, program.client_id)
+    end_program(program, get_today(time_zone))
+    # Cancelling a program that is yet to start lets the active one run to its end.
+    if live_programs[1:] == [program]:
+        continue_program(live_programs[0], until=None, time_zone=time_zone)
     db.session.commit()
-    if athlete.id != viewer.id:
+    if athlete and athlete.id != viewer.id:
         emit_change(athlete.id, ATHLETE_TOPICS)
     return program
-
-
-def end_program(program: Program, today: date) -> None:
-    """Archive program without a commit. Its past and started workouts stay."""
-    delete_upcoming_workouts(program, today)
-    db.session.execute(delete(Program).where(Program.revision_of_id == program.id))
-    program.status = ProgramStatus.ARCHIVED
-    program.updated_at = get_now()
-    db.session.flush()
 
 
 def _choose_weekdays(draft: Program, requested_weekdays: Collection[int] | None) -> list[int]:
@@ -136,28 +152,21 @@ def _choose_weekdays(draft: Program, requested_weekdays: Collection[int] | None)
     return weekdays
 
 
-def _archive_published_program(target: ProgramTarget, today: date) -> None:
-    # The row lock serializes concurrent publications for one athlete or invited client.
-    if target.athlete:
-        lock_statement = select(User.id).where(User.id == target.athlete.id)
-        is_same_trainee = Program.athlete_id == target.athlete.id
-    elif target.client:
-        lock_statement = select(Client.id).where(Client.id == target.client.id)
-        is_same_trainee = Program.client_id == target.client.id
+def _lock_live_programs(athlete: User | None, client_id: UUID | None) -> Sequence[Program]:
+    """Return the live programs of athlete, or of an invited client, and serialize their changes."""
+    if athlete:
+        lock_statement = select(User.id).where(User.id == athlete.id)
+        is_same_trainee = Program.athlete_id == athlete.id
+    else:
+        lock_statement = select(Client.id).where(Client.id == client_id)
+        is_same_trainee = Program.client_id == client_id
     db.session.execute(lock_statement.with_for_update(key_share=True))
-    program = db.session.scalar(
-        select(Program).where(is_same_trainee, Program.status == ProgramStatus.PUBLISHED)
-    )
-    if program is None:
-        return
-    if target.client is None:
-        _require_no_current_coach(program, target.owner)
-    end_program(program, today)
+    return list_live_programs(is_same_trainee)
 
 
-def _require_no_current_coach(program: Program, athlete: User) -> None:
+def _require_no_current_coach(programs: Sequence[Program], athlete: User) -> None:
     client = find_active_client(athlete.id)
-    if client and client.id == program.client_id:
+    if client and any(program.client_id == client.id for program in programs):
         raise ApiError(
             HTTPStatus.CONFLICT,
             "coach_program_active",

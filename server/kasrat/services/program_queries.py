@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, Select, Text, and_, cast, func, select
+from sqlalchemy import ColumnElement, Row, Select, Text, and_, case, cast, func, literal, select
 from sqlalchemy.orm import aliased
 
 from kasrat.access.clients import get_client_for_coach, get_read_only_client_ids
@@ -15,7 +15,7 @@ from kasrat.domain.program_calendar import calculate_current_week
 from kasrat.errors import NotFoundError
 from kasrat.models.base import db
 from kasrat.models.client import Client
-from kasrat.models.program import PlannedWorkout, Program
+from kasrat.models.program import IS_LIVE_PROGRAM, PlannedWorkout, Program
 from kasrat.models.user import User
 from kasrat.models.workout_session import WorkoutSession
 from kasrat.schemas.programs import (
@@ -33,8 +33,14 @@ MAX_LISTED_PROGRAM_COUNT = 200
 
 Athlete = aliased(User, name="athlete")
 Owner = aliased(User, name="owner")
+STATUS = case(
+    (IS_LIVE_PROGRAM, literal(ProgramStatus.PUBLISHED, Program.status.type)), else_=Program.status
+)
+LIVE_START_DATE = case((IS_LIVE_PROGRAM, Program.start_date))
 SUMMARY_COLUMNS = [
-    column for column in Program.__table__.c if column.name in ProgramSummaryResponse.model_fields
+    STATUS.label("status") if column.name == "status" else column
+    for column in Program.__table__.c
+    if column.name in ProgramSummaryResponse.model_fields
 ]
 SUMMARY_STATEMENT: Select[*tuple[Any, ...]] = (
     select(
@@ -62,7 +68,7 @@ def list_programs(viewer: User, query: ProgramListQuery) -> ProgramListResponse:
     is_unsaved_revision = and_(Program.revision_of_id.is_not(None), Program.version == 1)
     rows = db.session.execute(
         SUMMARY_STATEMENT.where(_build_scope_filter(viewer, query), ~is_unsaved_revision)
-        .order_by(Program.status != ProgramStatus.PUBLISHED, Program.updated_at.desc())
+        .order_by(LIVE_START_DATE.nulls_last(), Program.updated_at.desc())
         .limit(MAX_LISTED_PROGRAM_COUNT)
     )
     items = [ProgramSummaryResponse.model_validate(_build_summary(viewer, row)) for row in rows]

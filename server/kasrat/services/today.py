@@ -6,10 +6,10 @@ from sqlalchemy import bindparam, func, select
 from kasrat.access.athletes import AthleteAccess, get_athlete_access
 from kasrat.clock import get_now, get_today
 from kasrat.domain.dates import get_week_start
-from kasrat.domain.enums import ProgramStatus, SessionStatus
+from kasrat.domain.enums import SessionStatus
 from kasrat.domain.program_stats import estimate_day_minutes
 from kasrat.models.base import db
-from kasrat.models.program import PlannedWorkout, Program
+from kasrat.models.program import IS_LIVE_PROGRAM, PlannedWorkout, Program
 from kasrat.models.user import User
 from kasrat.models.workout_session import WorkoutSession
 from kasrat.schemas.prescription import PrescribedExercise
@@ -47,18 +47,19 @@ PLANNED_WORKOUT_QUERY = select(
     PlannedWorkout.working_set_count,
     IS_WORKOUT_FINISHED.label("is_finished"),
 ).order_by(PlannedWorkout.due_date)
+LIVE_PROGRAMS = select(Program.id, Program.title, Program.weeks).where(
+    Program.athlete_id == bindparam("user_id"), IS_LIVE_PROGRAM
+)
 UPCOMING_WORKOUTS = (
     PLANNED_WORKOUT_QUERY.add_columns(PlannedWorkout.exercises)
     .where(
-        PlannedWorkout.program_id == bindparam("program_id"),
+        PlannedWorkout.program_id.in_(LIVE_PROGRAMS.with_only_columns(Program.id)),
         PlannedWorkout.due_date >= bindparam("today"),
         ~IS_WORKOUT_FINISHED,
     )
     .limit(UPCOMING_WORKOUT_COUNT)
 )
-ACTIVE_PROGRAM = select(Program.id, Program.title, Program.weeks).where(
-    Program.athlete_id == bindparam("user_id"), Program.status == ProgramStatus.PUBLISHED
-)
+ACTIVE_PROGRAM = LIVE_PROGRAMS.order_by(Program.active_until.nulls_last()).limit(1)
 PLANNED_DATES = select(PlannedWorkout.due_date).where(
     PlannedWorkout.athlete_id == bindparam("user_id"),
     PlannedWorkout.due_date.between(bindparam("start"), bindparam("end")),
@@ -90,7 +91,7 @@ def get_today_overview(viewer: User, user_id: UUID) -> TodayResponse:
     access = get_athlete_access(viewer, user_id)
     today = get_today(access.athlete.time_zone)
     program = find_active_program(user_id)
-    workouts = list_upcoming_workouts(program.id, today) if program else []
+    workouts = list_upcoming_workouts(user_id, today) if program else []
     week_days = list_week_days(user_id, today)
     return TodayResponse(
         local_date=today,
@@ -124,8 +125,8 @@ def find_active_program(user_id: UUID) -> TodayProgramResponse | None:
     return TodayProgramResponse.model_validate(row) if row else None
 
 
-def list_upcoming_workouts(program_id: UUID, today: date) -> list[UpcomingWorkoutResponse]:
-    rows = db.session.execute(UPCOMING_WORKOUTS, {"program_id": program_id, "today": today})
+def list_upcoming_workouts(user_id: UUID, today: date) -> list[UpcomingWorkoutResponse]:
+    rows = db.session.execute(UPCOMING_WORKOUTS, {"user_id": user_id, "today": today})
     workouts = []
     for row in rows:
         prescription = [PrescribedExercise.model_validate(entry) for entry in row.exercises]

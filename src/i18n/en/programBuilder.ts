@@ -199,6 +199,8 @@ export const programBuilder = {
     emptyDayMessage: 'Days with no exercises are skipped.',
     replaces: 'Replaces {{title}}',
     replacesMessage: 'That plan ends today. Its logged workouts are kept.',
+    replacesLaterMessage:
+      'That plan carries on until this one starts on {{date}}.',
     revision: 'History stays as it is',
     revisionMessage:
       'Only workouts from today on that haven’t been started will change.',

@@ -1,8 +1,8 @@
 import { addDays } from 'date-fns/addDays';
 import { getISODay } from 'date-fns/getISODay';
 
-import type { PrescribedExercise } from '../../types/programs';
-import { ISO_WEEKDAYS, parseDate } from '../dates';
+import type { PrescribedExercise, ProgramSummary } from '../../types/programs';
+import { getTodayIsoDate, ISO_WEEKDAYS, parseDate } from '../dates';
 import type { BuilderWeek } from './builderDocument';
 import { getExerciseName } from './prescriptionText';
 import {
@@ -40,6 +40,28 @@ export function findFirstDueDate(startDate: string, weekdays: number[]) {
   return ISO_WEEKDAYS.map((_, offset) =>
     addDays(parseDate(startDate), offset)
   ).find((date) => weekdays.includes(getISODay(date)));
+}
+
+/** Returns the programs that publishing `draft` ends, now or on `startDate`. */
+export function listReplacedPrograms(
+  programs: ProgramSummary[],
+  draft: Pick<ProgramSummary, 'id' | 'revisionOfId'>,
+  startDate: string
+) {
+  const published = programs.filter(
+    ({ id, status }) => status === 'published' && id !== draft.id
+  );
+  // The list is in order of start, and a revision leaves a later program alone.
+  const revisedIndex = published.findIndex(
+    ({ id }) => id === draft.revisionOfId
+  );
+  const replaced =
+    revisedIndex < 0 ? published : published.slice(0, revisedIndex);
+  return replaced.map(({ title, currentWeek, weeks }) => ({
+    title,
+    isActiveUntilStart:
+      startDate > getTodayIsoDate() && !!currentWeek && currentWeek <= weeks,
+  }));
 }
 
 export function reviewProgram(

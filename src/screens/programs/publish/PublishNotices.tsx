@@ -9,8 +9,12 @@ import {
 import { useProgramList } from '../../../hooks/queries/programs';
 import type { Tone } from '../../../theme';
 import type { Program } from '../../../types/programs';
+import { formatWeekdayDate } from '../../../utils/dates';
 import type { BuilderWeek } from '../../../utils/programs/builderDocument';
-import { reviewProgram } from '../../../utils/programs/publishReview';
+import {
+  listReplacedPrograms,
+  reviewProgram,
+} from '../../../utils/programs/publishReview';
 import type { PrescriptionLookup } from '../../../utils/programs/setLoads';
 import {
   listInjuryConflicts,
@@ -25,21 +29,24 @@ type PublishNoticesProps = {
   program: Program;
   weeks: BuilderWeek[];
   lookup: PrescriptionLookup;
+  startDate: string;
 };
 
 export function PublishNotices({
   program,
   weeks,
   lookup,
+  startDate,
 }: PublishNoticesProps) {
   const { t } = useTranslation();
   const { clientId, clientName, athleteId, revisionOfId } = program;
   const programs = useProgramList(
     clientId ? { clientId } : { scope: 'personal' }
   );
-  const replacedProgram = programs.data?.find(
-    ({ id, status }) =>
-      status === 'published' && id !== revisionOfId && id !== program.id
+  const replacedPrograms = listReplacedPrograms(
+    programs.data ?? [],
+    program,
+    startDate
   );
   const { blankLoadNames, belowEmptyBarNames, hasEmptyDay } = reviewProgram(
     weeks,
@@ -92,12 +99,16 @@ export function PublishNotices({
       title: t('programs.notice.emptyDay'),
       message: t('programs.notice.emptyDayMessage'),
     },
-    replacedProgram && {
+    ...replacedPrograms.map(({ title, isActiveUntilStart }): Notice => ({
       icon: 'swap-horizontal',
       tone: 'accent',
-      title: t('programs.notice.replaces', { title: replacedProgram.title }),
-      message: t('programs.notice.replacesMessage'),
-    },
+      title: t('programs.notice.replaces', { title }),
+      message: isActiveUntilStart
+        ? t('programs.notice.replacesLaterMessage', {
+            date: formatWeekdayDate(startDate),
+          })
+        : t('programs.notice.replacesMessage'),
+    })),
     revisionOfId !== null && {
       icon: 'time',
       tone: 'success',
@@ -119,7 +130,7 @@ export function PublishNotices({
       <SectionLabel title={t('programs.notice.heading')} />
       {notices.map(({ icon, tone, title, message }) => (
         <ListRow
-          key={icon}
+          key={title}
           isFlush
           leading={<IconBadge icon={icon} tone={tone} />}
           title={title}

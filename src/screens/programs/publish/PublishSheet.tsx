@@ -152,7 +152,12 @@ export function PublishSheet({
           />
         )}
       />
-      <PublishNotices program={program} weeks={weeks} lookup={lookup} />
+      <PublishNotices
+        program={program}
+        weeks={weeks}
+        lookup={lookup}
+        startDate={startDate}
+      />
     </BottomSheet>
   );
 }
