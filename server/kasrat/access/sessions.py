@@ -1,9 +1,8 @@
 """Authorized access to a workout session."""
 
-from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, exists, func, select
 
 from kasrat.access.athletes import (
     AthleteAccess,
@@ -16,14 +15,18 @@ from kasrat.models.exercise_result import ExerciseResult
 from kasrat.models.user import User
 from kasrat.models.workout_session import WorkoutSession
 
-# created_at hides from a former coach a session that was backdated or imported after the link.
-SESSION_RECORDED_AT = func.greatest(WorkoutSession.finished_at, WorkoutSession.created_at)
+# A former coach does not see a session that was backdated, imported or changed after the link.
+SESSION_RECORDED_AT = func.greatest(
+    WorkoutSession.finished_at, WorkoutSession.created_at, WorkoutSession.updated_at
+)
 
 
 def get_session_for_viewer(viewer: User, session_id: UUID) -> tuple[WorkoutSession, AthleteAccess]:
     session = load_session(session_id)
     access = get_athlete_history_access(viewer, session.user_id)
-    if access.visible_until and not is_finished_before(session, access.visible_until):
+    if access.visible_until and not db.session.scalar(
+        select(exists().where(WorkoutSession.id == session_id, build_history_filter(access)))
+    ):
         raise NotFoundError("session")
     return session, access
 
@@ -50,12 +53,6 @@ def build_result_filter(access: AthleteAccess) -> ColumnElement[bool]:
         return is_own_result
     session_ids = select(WorkoutSession.id).where(build_history_filter(access)).correlate(None)
     return is_own_result & ExerciseResult.session_id.in_(session_ids)
-
-
-def is_finished_before(session: WorkoutSession, instant: datetime) -> bool:
-    return (
-        session.finished_at is not None and max(session.finished_at, session.created_at) <= instant
-    )
 
 
 def load_session(session_id: UUID) -> WorkoutSession:

@@ -11,6 +11,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import InstrumentedAttribute
 from sqlalchemy.sql.elements import Cast
 
+from kasrat.access.sessions import SESSION_RECORDED_AT
 from kasrat.clock import get_now
 from kasrat.domain.compliance import (
     COMPLIANCE_WINDOW_DAYS,
@@ -119,8 +120,11 @@ def build_due_workouts_subquery() -> ScalarSelect[Any]:
             func.sum(WorkoutSession.working_set_count).label("set_count"),
             func.bool_or(WorkoutSession.status == SessionStatus.FINISHED).label("is_finished"),
         )
-        .where(WorkoutSession.planned_workout_id == PlannedWorkout.id)
-        .correlate(PlannedWorkout)
+        .where(
+            WorkoutSession.planned_workout_id == PlannedWorkout.id,
+            Client.archived_at.is_(None) | (Client.archived_at >= SESSION_RECORDED_AT),
+        )
+        .correlate(PlannedWorkout, Client)
         .lateral()
     )
     # A date with a cancelled appointment and another that stands still has its workout.

@@ -16,6 +16,7 @@ from kasrat.schemas.exercises import (
     ExerciseLogResponse,
     ExerciseLogSetResponse,
 )
+from kasrat.services.former_coach_records import calculate_visible_records
 from kasrat.services.pagination import load_page
 
 PAGE_SIZE = 10
@@ -35,11 +36,19 @@ def list_exercise_log(
         statement, ExerciseResult.started_at, ExerciseResult.session_id, cursor, PAGE_SIZE
     )
     sets_by_session_id = _load_sets(exercise_id, [result.session_id for result in results])
+    if access.visible_until:
+        record_session_ids = {
+            session_id
+            for session_id, records in calculate_visible_records(access).items()
+            if any(record.exercise_id == exercise_id for record in records)
+        }
+    else:
+        record_session_ids = {result.session_id for result in results if result.new_record_type}
     items = [
         ExerciseLogEntryResponse(
             session_id=result.session_id,
             date=result.local_date,
-            is_record=result.new_record_type is not None,
+            is_record=result.session_id in record_session_ids,
             sets=sets_by_session_id[result.session_id],
         )
         for result in results

@@ -35,6 +35,7 @@ from kasrat.schemas.progress import SeriesPointResponse
 from kasrat.schemas.reports import ReportPeriodQuery
 from kasrat.services.body_progress import select_body_series
 from kasrat.services.compliance import load_due_workouts
+from kasrat.services.former_coach_records import calculate_visible_records
 from kasrat.services.personal_records import select_personal_records
 from kasrat.services.report_rendering import render_report_pdf
 from kasrat.services.report_settings import get_comment, get_report_athlete, load_branding
@@ -82,6 +83,7 @@ class ReportBuilder:
             self.access.athlete.id, start_date, end_date, self.access.visible_until
         )
         session_ids = [session.id for session in sessions]
+        record_exercise_ids = self.list_record_exercise_ids(session_ids)
         workouts = load_due_workouts([client.id], start_date, end_date).get(client.id, ())
         length_unit, cm_per_unit = ("in", CM_PER_INCH) if self.unit is WeightUnit.LB else ("cm", 1)
         return ProgressReport(
@@ -96,9 +98,9 @@ class ReportBuilder:
             compliance_percent=calculate_compliance(workouts, today, start_date).percent,
             workout_count=len(sessions),
             set_count=sum(session.set_count for session in sessions),
-            record_count=sum(session.record_count for session in sessions),
+            record_count=len(record_exercise_ids),
             lifts=self.build_lifts(session_ids),
-            records=self.build_records(session_ids),
+            records=self.build_records(record_exercise_ids),
             body_weight=self.build_body_series(
                 "Body weight", BodyMetric.WEIGHT, self.unit, self.convert_weight
             ),
@@ -134,17 +136,21 @@ class ReportBuilder:
             for exercise_id, name in exercises.all()
         ]
 
-    def build_records(self, session_ids: list[UUID]) -> list[ReportRecord]:
+    def list_record_exercise_ids(self, session_ids: list[UUID]) -> Sequence[str]:
+        """Return the exercise id of each record that one of the sessions set."""
+        if self.access.visible_until:
+            records = calculate_visible_records(self.access)
+            return [item.exercise_id for session_id in session_ids for item in records[session_id]]
+        return db.session.scalars(
+            select(ExerciseResult.exercise_id).where(
+                ExerciseResult.session_id.in_(session_ids),
+                ExerciseResult.new_record_type.is_not(None),
+            )
+        ).all()
+
+    def build_records(self, record_exercise_ids: Sequence[str]) -> list[ReportRecord]:
         """Return the newest best sets that beat an earlier one, which a baseline does not."""
         start_date, end_date = self.period
-        improved_exercise_ids = set(
-            db.session.scalars(
-                select(ExerciseResult.exercise_id).where(
-                    ExerciseResult.session_id.in_(session_ids),
-                    ExerciseResult.new_record_type.is_not(None),
-                )
-            )
-        )
         records = [
             ReportRecord(
                 exercise_name=record.exercise_name,
@@ -156,7 +162,7 @@ class ReportBuilder:
                 e1rm=self.convert_optional_weight(record.one_rep_max_kg),
             )
             for record in select_personal_records(self.access, end_date)
-            if record.exercise_id in improved_exercise_ids and record.date >= start_date
+            if record.exercise_id in record_exercise_ids and record.date >= start_date
         ]
         return records[:MAX_RECORD_COUNT]
 

@@ -19,6 +19,7 @@ from kasrat.schemas.session_history import (
     SessionHistoryResponse,
 )
 from kasrat.schemas.sessions import OpenSessionListResponse, WorkoutSessionResponse
+from kasrat.services.former_coach_records import calculate_visible_records
 from kasrat.services.pagination import load_page
 from kasrat.services.session_responses import build_session_response
 
@@ -93,10 +94,13 @@ def load_history_page(
     rows, next_cursor = load_page(
         statement, WorkoutSession.started_at, WorkoutSession.id, query.cursor, query.limit
     )
+    visible_records = calculate_visible_records(access) if access.visible_until else None
     items = []
     for row in rows:
         item = SessionHistoryItem.model_validate(row)
         if not access.can_see_private_content(row.created_at):
             item.has_note = item.has_coach_reply = False
+        if visible_records is not None:
+            item.record_count = len(visible_records[item.id])
         items.append(item)
     return SessionHistoryResponse(items=items, next_cursor=next_cursor)

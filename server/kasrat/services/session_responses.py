@@ -22,6 +22,7 @@ from kasrat.schemas.sessions import (
     SessionRecordResponse,
     WorkoutSessionResponse,
 )
+from kasrat.services.former_coach_records import calculate_visible_records
 from kasrat.services.last_values import build_last_values, load_last_performances
 
 STORED_SETS = (
@@ -94,7 +95,7 @@ def build_session_response(
         last_values=build_entry_last_values(access.athlete, prescription, sets) if is_open else {},
         sets=sets,
         deleted_set_ids=[row.id for row in stored_sets if row.is_deleted],
-        records=[] if is_open else list_session_records(session.id),
+        records=[] if is_open else list_session_records(session.id, access),
     )
 
 
@@ -133,6 +134,8 @@ def build_entry_last_values(
     }
 
 
-def list_session_records(session_id: UUID) -> list[SessionRecordResponse]:
+def list_session_records(session_id: UUID, access: AthleteAccess) -> list[SessionRecordResponse]:
+    if access.visible_until:
+        return calculate_visible_records(access)[session_id]
     rows = db.session.execute(SESSION_RECORDS, {"session_id": session_id})
     return [SessionRecordResponse.model_validate(row) for row in rows]

@@ -6,10 +6,11 @@ from uuid import UUID
 
 from sqlalchemy import func, select
 
-from kasrat.access.athletes import get_athlete_history_access
+from kasrat.access.athletes import AthleteAccess, get_athlete_history_access
 from kasrat.access.sessions import build_history_filter
 from kasrat.clock import get_now
 from kasrat.domain.dates import get_local_date, get_week_start
+from kasrat.domain.streak import TrainingWeek, calculate_streak
 from kasrat.domain.weekly_summary import WEEK
 from kasrat.models.base import db
 from kasrat.models.user import User
@@ -20,7 +21,7 @@ from kasrat.schemas.progress import (
     TrainingWeekResponse,
 )
 from kasrat.services.session_counts import select_session_counts
-from kasrat.services.streaks import get_streak, list_training_weeks
+from kasrat.services.streaks import TRAINING_WEEKS, get_streak, list_training_weeks
 
 
 def get_training_calendar(
@@ -42,19 +43,11 @@ def get_training_calendar(
         session.local_date: session.id
         for session in sorted(sessions, key=lambda item: (item.local_date, item.set_count))
     }
-    streak = get_streak(user_id, today)
-    current_week_start = get_week_start(today)
-    met_week_starts = {
-        week.week_start
-        for week in list_training_weeks(
-            user_id, first_week_start, week_starts[-1] + timedelta(days=6)
-        )
-        if week.is_met and week.week_start < current_week_start
-    }
-    # A former coach's last week can have been completed after the link ended.
-    is_current_week_hidden = streak.is_current_week_met and access.visible_until is not None
-    if streak.is_current_week_met and not is_current_week_hidden:
-        met_week_starts.add(current_week_start)
+    streak_week_count, met_week_starts = (
+        calculate_former_coach_streak(access, today)
+        if access.visible_until
+        else calculate_current_streak(user_id, today, first_week_start, week_starts[-1])
+    )
 
     return TrainingCalendarResponse(
         month=first_day,
@@ -62,7 +55,7 @@ def get_training_calendar(
         first_session_date=db.session.scalar(
             select(func.min(WorkoutSession.local_date)).where(build_history_filter(access))
         ),
-        streak_weeks=streak.week_count - int(is_current_week_hidden),
+        streak_weeks=streak_week_count,
         days=[
             TrainingDayResponse(date=day, session_id=session_id)
             for day, session_id in session_ids_by_date.items()
@@ -72,3 +65,25 @@ def get_training_calendar(
             for start in week_starts
         ],
     )
+
+
+def calculate_current_streak(
+    user_id: UUID, today: date, first_week_start: date, last_week_start: date
+) -> tuple[int, set[date]]:
+    """Return the streak's week count, and the starts of the met weeks in the given range."""
+    streak = get_streak(user_id, today)
+    current_week_start = get_week_start(today)
+    weeks = list_training_weeks(user_id, first_week_start, last_week_start + timedelta(days=6))
+    met_week_starts = {week.week_start for week in weeks if week.is_met} - {current_week_start}
+    if streak.is_current_week_met:
+        met_week_starts.add(current_week_start)
+    return streak.week_count, met_week_starts
+
+
+def calculate_former_coach_streak(access: AthleteAccess, today: date) -> tuple[int, set[date]]:
+    """Return the same from the visible sessions, and not from the current plan or intake."""
+    parameters = {"user_id": access.athlete.id, "start": date.min, "end": today}
+    rows = db.session.execute(TRAINING_WEEKS.where(build_history_filter(access)), parameters)
+    weeks = [TrainingWeek(*row) for row in rows]
+    met_week_starts = {week.week_start for week in weeks if week.is_met}
+    return calculate_streak(weeks, today).week_count, met_week_starts
