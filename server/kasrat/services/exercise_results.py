@@ -19,7 +19,6 @@ from kasrat.models.base import db
 from kasrat.models.bulk_insert import insert_rows
 from kasrat.models.exercise import Exercise
 from kasrat.models.exercise_result import AthleteExerciseStats, ExerciseResult
-from kasrat.models.upsert import build_upsert
 from kasrat.models.workout_session import LoggedSet, WorkoutSession
 
 IS_COUNTED_SET = (
@@ -73,7 +72,6 @@ DELETE_RESULTS_SINCE = (
     )
     .execution_options(synchronize_session=False)
 )
-UPSERT_STATS = build_upsert(AthleteExerciseStats)
 
 
 @dataclass(frozen=True)
@@ -174,5 +172,4 @@ def store_last_sessions(user_id: UUID, session_id_by_exercise_id: dict[str, UUID
         {"user_id": user_id, "exercise_id": exercise_id, "last_session_id": session_id}
         for exercise_id, session_id in session_id_by_exercise_id.items()
     ]
-    if rows:
-        db.session.execute(UPSERT_STATS, rows)
+    insert_rows(AthleteExerciseStats, rows, replace_existing=True)

@@ -13,7 +13,7 @@ from kasrat.access.exercises import find_visible_exercises, grant_exercises
 from kasrat.domain.enums import SessionStatus
 from kasrat.errors import ApiError
 from kasrat.models.base import db
-from kasrat.models.upsert import build_upsert
+from kasrat.models.bulk_insert import insert_rows
 from kasrat.models.user import User
 from kasrat.models.workout_session import LoggedSet, WorkoutSession
 from kasrat.schemas.logged_sets import (
@@ -37,7 +37,6 @@ SESSION_OWNERS = select(WorkoutSession.id, WorkoutSession.user_id).where(
 STORED_REVISIONS = select(
     LoggedSet.id, LoggedSet.session_id, LoggedSet.exercise_id, LoggedSet.revision
 ).where(LoggedSet.id.in_(bindparam("set_ids")))
-UPSERT_SET = build_upsert(LoggedSet)
 
 
 @dataclass(frozen=True)
@@ -146,7 +145,7 @@ def upsert_sets(items: list[LoggedSetRequest]) -> None:
         }
         for item in items
     ]
-    db.session.execute(UPSERT_SET, rows)
+    insert_rows(LoggedSet, rows, replace_existing=True)
 
 
 def load_default_entry_ids(session_ids: set[UUID]) -> dict[tuple[UUID, str], str]:
