@@ -1,14 +1,13 @@
 """Keeps the roll-ups of finished sessions equal to their logged sets."""
 
 from collections import defaultdict
-from collections.abc import Collection, Sequence
+from collections.abc import Collection, Mapping, Sequence
 from dataclasses import dataclass
-from datetime import date, datetime
+from datetime import UTC, date, datetime
 from typing import Any
 from uuid import UUID
 
 from sqlalchemy import bindparam, delete, select, true
-from sqlalchemy.orm import aliased
 
 from kasrat.domain import records
 from kasrat.domain.enums import LoadType, SessionStatus, SetKind
@@ -26,23 +25,31 @@ IS_COUNTED_SET = (
     & (LoggedSet.kind != SetKind.WARM_UP)
     & ((LoggedSet.reps > 0) | (LoggedSet.seconds > 0))
 )
-PREVIOUS_RESULT = aliased(
-    ExerciseResult,
-    select(ExerciseResult)
+END_OF_TIME = datetime.max.replace(tzinfo=UTC)
+
+PREVIOUS_RESULT = (
+    select(
+        ExerciseResult.session_id,
+        ExerciseResult.started_at,
+        ExerciseResult.record_weight_kg,
+        ExerciseResult.record_reps,
+        ExerciseResult.record_seconds,
+        ExerciseResult.record_date,
+        ExerciseResult.record_e1rm_kg,
+    )
     .where(
         ExerciseResult.user_id == bindparam("user_id"),
         ExerciseResult.exercise_id == Exercise.id,
-        ExerciseResult.started_at < bindparam("since"),
+        ExerciseResult.started_at < bindparam("before"),
     )
     .order_by(ExerciseResult.started_at.desc(), ExerciseResult.session_id.desc())
     .limit(1)
-    .lateral(),
+    .lateral()
 )
-PREVIOUS_RESULTS = (
+EXERCISE_HISTORIES = (
     select(Exercise.id, Exercise.load_type, PREVIOUS_RESULT)
     .outerjoin(PREVIOUS_RESULT, true())
     .where(Exercise.id.in_(bindparam("exercise_ids")))
-    .execution_options(populate_existing=True)
 )
 SETS_SINCE = (
     select(
@@ -82,6 +89,16 @@ class ResultKey:
     local_date: date
 
 
+@dataclass(frozen=True)
+class ExerciseHistory:
+    """An exercise's latest result before some time. The optional fields are None without one."""
+
+    load_type: LoadType
+    session_id: UUID | None
+    started_at: datetime | None
+    all_time_bests: Bests | None
+
+
 def rebuild_results(user_id: UUID, exercise_ids: Collection[str], since: datetime) -> None:
     """Recompute the results of exercise_ids in sessions that started at or after since.
 
@@ -90,33 +107,64 @@ def rebuild_results(user_id: UUID, exercise_ids: Collection[str], since: datetim
     """
     if not exercise_ids:
         return
-    load_types, previous_results = load_previous_results(user_id, exercise_ids, since)
-    bests = {result.exercise_id: get_all_time_bests(result) for result in previous_results}
-    last_session_ids = {result.exercise_id: result.session_id for result in previous_results}
-
-    rows = []
-    for key, sets in load_sets_since(user_id, exercise_ids, since).items():
-        load_type = load_types[key.exercise_id]
-        row, bests[key.exercise_id] = build_result_row(
-            key, sets, load_type, bests.get(key.exercise_id)
-        )
-        rows.append(row | {"user_id": user_id})
-        last_session_ids[key.exercise_id] = key.session_id
-
+    histories = load_histories(user_id, exercise_ids, before=since)
     parameters = {"user_id": user_id, "exercise_ids": list(exercise_ids), "since": since}
     db.session.execute(DELETE_RESULTS_SINCE, parameters)
+    insert_results(user_id, histories, load_sets_since(user_id, exercise_ids, since))
+
+
+def append_results(session: WorkoutSession, sets: Mapping[str, Sequence[SetValues]]) -> bool:
+    """Insert the results of a session that has none, from its counted sets by exercise id.
+
+    Return False and insert nothing if one of the exercises has a later result, which needs
+    `rebuild_results`. The caller holds the athlete's lock and commits.
+    """
+    histories = load_histories(session.user_id, sets.keys(), before=END_OF_TIME)
+    if any(
+        item.started_at and item.started_at >= session.started_at for item in histories.values()
+    ):
+        return False
+    sets_by_key = {
+        ResultKey(session.id, exercise_id, session.started_at, session.local_date): exercise_sets
+        for exercise_id, exercise_sets in sets.items()
+    }
+    insert_results(session.user_id, histories, sets_by_key)
+    return True
+
+
+def insert_results(
+    user_id: UUID,
+    histories: Mapping[str, ExerciseHistory],
+    sets_by_key: Mapping[ResultKey, Sequence[SetValues]],
+) -> None:
+    """Continue histories with one result for each key of sets_by_key, which is oldest first."""
+    bests = {exercise_id: item.all_time_bests for exercise_id, item in histories.items()}
+    last_session_ids = {exercise_id: item.session_id for exercise_id, item in histories.items()}
+    rows = []
+    for key, sets in sets_by_key.items():
+        load_type = histories[key.exercise_id].load_type
+        row, bests[key.exercise_id] = build_result_row(key, sets, load_type, bests[key.exercise_id])
+        rows.append(row | {"user_id": user_id})
+        last_session_ids[key.exercise_id] = key.session_id
     insert_rows(ExerciseResult, rows)
-    store_last_sessions(user_id, last_session_ids)
+    stats_rows = (
+        {"user_id": user_id, "exercise_id": exercise_id, "last_session_id": session_id}
+        for exercise_id, session_id in last_session_ids.items()
+        if session_id
+    )
+    insert_rows(AthleteExerciseStats, stats_rows, replace_existing=True)
 
 
-def load_previous_results(
+def load_histories(
     user_id: UUID, exercise_ids: Collection[str], before: datetime
-) -> tuple[dict[str, LoadType], list[ExerciseResult]]:
-    """Return each exercise's load type, and its latest result from before the given time."""
-    parameters = {"user_id": user_id, "exercise_ids": list(exercise_ids), "since": before}
-    rows = db.session.execute(PREVIOUS_RESULTS, parameters).all()
-    load_types = {exercise_id: load_type for exercise_id, load_type, _ in rows}
-    return load_types, [result for _, _, result in rows if result]
+) -> dict[str, ExerciseHistory]:
+    parameters = {"user_id": user_id, "exercise_ids": list(exercise_ids), "before": before}
+    histories = {}
+    for row in db.session.execute(EXERCISE_HISTORIES, parameters):
+        best_set = SetValues(row.record_weight_kg, row.record_reps, row.record_seconds)
+        bests = Bests(best_set, row.record_date, row.record_e1rm_kg) if row.session_id else None
+        histories[row.id] = ExerciseHistory(row.load_type, row.session_id, row.started_at, bests)
+    return histories
 
 
 def load_sets_since(
@@ -131,11 +179,6 @@ def load_sets_since(
             key = ResultKey(session_id, exercise_id, started_at, local_date)
             sets_by_key[key].append(SetValues(weight_kg, reps, seconds))
     return sets_by_key
-
-
-def get_all_time_bests(result: ExerciseResult) -> Bests:
-    best_set = SetValues(result.record_weight_kg, result.record_reps, result.record_seconds)
-    return Bests(best_set, result.record_date, result.record_e1rm_kg)
 
 
 def build_result_row(
@@ -165,11 +208,3 @@ def build_result_row(
         "record_e1rm_kg": all_time_bests.e1rm_kg,
     }
     return row, all_time_bests
-
-
-def store_last_sessions(user_id: UUID, session_id_by_exercise_id: dict[str, UUID]) -> None:
-    rows = [
-        {"user_id": user_id, "exercise_id": exercise_id, "last_session_id": session_id}
-        for exercise_id, session_id in session_id_by_exercise_id.items()
-    ]
-    insert_rows(AthleteExerciseStats, rows, replace_existing=True)

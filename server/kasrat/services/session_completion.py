@@ -1,27 +1,35 @@
 """Finishing and deleting a session."""
 
+from collections import defaultdict
+from collections.abc import Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, func, select
+from sqlalchemy import ColumnElement, delete, select
 
 from kasrat.access.clients import find_active_client
 from kasrat.access.sessions import get_writable_session
 from kasrat.clock import get_now, get_today
 from kasrat.domain.enums import SessionStatus
-from kasrat.errors import NotFoundError
+from kasrat.domain.records import SetValues
 from kasrat.models.activity_event import ActivityEvent
 from kasrat.models.base import db
 from kasrat.models.client import Client
 from kasrat.models.user import User
-from kasrat.models.workout_session import LoggedSet, WorkoutSession
+from kasrat.models.workout_session import WorkoutSession
 from kasrat.schemas.sessions import FinishedSessionResponse
 from kasrat.services.appointments import complete_nearest_appointment
-from kasrat.services.session_activity import emit_history_change, rewrite_session_activity
-from kasrat.services.session_responses import build_session_response
+from kasrat.services.exercise_results import append_results, rebuild_results
+from kasrat.services.session_activity import (
+    add_session_activity,
+    emit_history_change,
+    rewrite_session_activity,
+)
+from kasrat.services.session_responses import StoredSet, build_session_response, load_stored_sets
 from kasrat.services.session_totals import (
     find_logged_exercises,
     lock_athletes,
+    lock_session_athlete,
     rebuild_logged_exercises,
 )
 from kasrat.services.streaks import get_streak
@@ -31,24 +39,22 @@ MAX_IDLE_DURATION = timedelta(hours=3)
 
 
 def finish_session(viewer: User, session_id: UUID, note: str | None) -> FinishedSessionResponse:
-    _, access = get_writable_session(viewer, session_id)
+    lock_session_athlete(session_id)
+    session, access = get_writable_session(viewer, session_id)
     athlete = access.athlete
-    lock_athletes([athlete.id])
-    session = db.session.get(WorkoutSession, session_id, populate_existing=True)
-    if session is None:
-        raise NotFoundError("session")
     client = access.client or find_active_client(athlete.id)
+    stored_sets = load_stored_sets(session.id)
 
     if session.status is SessionStatus.IN_PROGRESS:
-        last_activity_at = find_last_set_time(session) or session.started_at
+        last_activity_at = get_last_activity_time(session, stored_sets)
         is_abandoned = get_now() - last_activity_at > MAX_IDLE_DURATION
         session.note = note or session.note
-        close_session(session, client, last_activity_at if is_abandoned else get_now())
+        close_session(session, stored_sets, client, last_activity_at if is_abandoned else get_now())
         if access.client:
             complete_nearest_appointment(access.client, session.started_at)
 
     response = FinishedSessionResponse(
-        **dict(build_session_response(session, access)),
+        **dict(build_session_response(session, access, stored_sets)),
         streak=get_streak(athlete.id, get_today(athlete.time_zone)),
     )
     db.session.commit()
@@ -58,23 +64,35 @@ def finish_session(viewer: User, session_id: UUID, note: str | None) -> Finished
 
 def close_abandoned_session(session: WorkoutSession, client: Client | None) -> None:
     """Close session at its last set. One without sets is kept too: a phone may still hold some."""
-    close_session(session, client, find_last_set_time(session) or session.started_at)
+    stored_sets = load_stored_sets(session.id)
+    close_session(session, stored_sets, client, get_last_activity_time(session, stored_sets))
 
 
-def close_session(session: WorkoutSession, client: Client | None, finished_at: datetime) -> None:
+def close_session(
+    session: WorkoutSession,
+    stored_sets: Sequence[StoredSet],
+    client: Client | None,
+    finished_at: datetime,
+) -> None:
     session.status = SessionStatus.FINISHED
     # A phone's clock can be wrong, and a session cannot end before it starts or in the future.
     session.finished_at = min(max(finished_at, session.started_at), get_now())
-    rebuild_logged_exercises(
-        session.user_id, find_logged_exercises(WorkoutSession.id == session.id)
-    )
-    rewrite_session_activity(client, since=session.started_at)
+    sets_by_exercise_id = defaultdict(list)
+    for row in stored_sets:
+        if row.is_counted:
+            sets_by_exercise_id[row.exercise_id].append(
+                SetValues(row.weight_kg, row.reps, row.seconds)
+            )
+    if append_results(session, sets_by_exercise_id):
+        add_session_activity(client, session)
+    else:
+        rebuild_results(session.user_id, sets_by_exercise_id.keys(), since=session.started_at)
+        rewrite_session_activity(client, since=session.started_at)
 
 
-def find_last_set_time(session: WorkoutSession) -> datetime | None:
-    return db.session.scalar(
-        select(func.max(LoggedSet.logged_at)).filter_by(session_id=session.id, is_deleted=False)
-    )
+def get_last_activity_time(session: WorkoutSession, stored_sets: Sequence[StoredSet]) -> datetime:
+    logged_times = (row.logged_at for row in stored_sets if not row.is_deleted)
+    return max(logged_times, default=session.started_at)
 
 
 def delete_session(viewer: User, session_id: UUID) -> None:

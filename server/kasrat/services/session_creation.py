@@ -44,7 +44,7 @@ def start_session(viewer: User, request: StartSessionRequest) -> WorkoutSessionR
         close_abandoned_session(open_session, client)
     db.session.add(session)
     db.session.flush()
-    response = build_session_response(session, access)
+    response = build_session_response(session, access, stored_sets=[])
     db.session.commit()
     emit_change = emit_history_change if open_session else emit_open_session_change
     emit_change(athlete.id, client)

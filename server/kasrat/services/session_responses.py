@@ -1,9 +1,10 @@
 """Builds the response that holds all that the app needs to run a session offline."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import Row, bindparam, select
 
 from kasrat.access.athletes import AthleteAccess
 from kasrat.access.clients import get_read_only_client_ids
@@ -22,11 +23,14 @@ from kasrat.schemas.sessions import (
     SessionRecordResponse,
     WorkoutSessionResponse,
 )
+from kasrat.services.exercise_results import IS_COUNTED_SET
 from kasrat.services.former_coach_records import calculate_visible_records
 from kasrat.services.last_values import build_last_values, load_last_performances
 
+StoredSet = Row[*tuple[Any, ...]]
+
 STORED_SETS = (
-    select(LoggedSet.__table__)
+    select(LoggedSet.__table__, IS_COUNTED_SET.label("is_counted"))
     .where(LoggedSet.session_id == bindparam("session_id"))
     .order_by(LoggedSet.exercise_position, LoggedSet.set_position, LoggedSet.logged_at)
 )
@@ -61,12 +65,21 @@ SESSION_RECORDS = (
 )
 
 
+def load_stored_sets(session_id: UUID) -> Sequence[StoredSet]:
+    """Return the session's sets in order, tombstones included."""
+    return db.session.execute(STORED_SETS, {"session_id": session_id}).all()
+
+
 def build_session_response(
-    session: WorkoutSession, access: AthleteAccess
+    session: WorkoutSession, access: AthleteAccess, stored_sets: Sequence[StoredSet] | None = None
 ) -> WorkoutSessionResponse:
+    """A caller that already has the session's stored_sets saves a statement by passing them."""
+    if stored_sets is None:
+        stored_sets = load_stored_sets(session.id)
     prescription = [PrescribedExercise.model_validate(entry) for entry in session.prescription]
-    stored_sets = db.session.execute(STORED_SETS, {"session_id": session.id}).all()
-    sets = [LoggedSetResponse.model_validate(row) for row in stored_sets if not row.is_deleted]
+    sets = [
+        LoggedSetResponse.model_validate(row._asdict()) for row in stored_sets if not row.is_deleted
+    ]
     exercise_ids = {entry.exercise_id for entry in prescription} | {s.exercise_id for s in sets}
     is_open = session.status is SessionStatus.IN_PROGRESS
     can_see_notes = access.can_see_private_content(session.created_at)

@@ -19,6 +19,12 @@ LOCKED_ATHLETES = (
     .order_by(User.id)
     .with_for_update(key_share=True)
 )
+LOCKED_SESSION_ATHLETE = (
+    select(User.id)
+    .join(WorkoutSession, WorkoutSession.user_id == User.id)
+    .where(WorkoutSession.id == bindparam("session_id"))
+    .with_for_update(key_share=True, of=User)
+)
 IS_COUNTED_IN_SESSION = (LoggedSet.session_id == WorkoutSession.id) & IS_COUNTED_SET
 SET_COUNT = select(func.count()).where(IS_COUNTED_IN_SESSION).scalar_subquery()
 # Assistance is weight taken away, so it adds no volume.
@@ -40,6 +46,11 @@ UPDATE_TOTALS = (
 def lock_athletes(user_ids: Collection[UUID]) -> None:
     """Serialize writes to these athletes' logs until the transaction ends."""
     db.session.execute(LOCKED_ATHLETES, {"user_ids": list(user_ids)})
+
+
+def lock_session_athlete(session_id: UUID) -> None:
+    """Take the same lock before the session is read, so that it needs no second read."""
+    db.session.execute(LOCKED_SESSION_ATHLETE, {"session_id": session_id})
 
 
 def update_session_totals(session_ids: Collection[UUID]) -> Sequence[WorkoutSession]:
