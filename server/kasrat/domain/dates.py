@@ -5,6 +5,8 @@ from zoneinfo import ZoneInfo
 
 DEFAULT_TIME_ZONE = "Asia/Kolkata"
 ADULT_AGE_YEARS = 18
+# Local dates differ from the UTC date by at most one day.
+TIME_ZONE_MARGIN = timedelta(days=1)
 
 
 def get_local_date(instant: datetime, time_zone: str) -> date:

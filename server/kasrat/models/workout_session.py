@@ -47,6 +47,8 @@ class WorkoutSession(Entity):
     local_date: Mapped[date]
     # The week's streak target when the session started, so later plans leave past weeks alone.
     planned_day_count: Mapped[int]
+    # The consecutive met weeks that end directly before the week of local_date.
+    prior_streak_week_count: Mapped[int] = mapped_column(default=0, server_default="0")
     prescribed_set_count: Mapped[int] = mapped_column(default=0)
     working_set_count: Mapped[int] = mapped_column(default=0)
     volume_kg: Mapped[Decimal] = mapped_column(Numeric(16, 3), default=Decimal(0))

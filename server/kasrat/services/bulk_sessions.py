@@ -13,7 +13,7 @@ from kasrat.models.bulk_insert import insert_rows
 from kasrat.models.user import User
 from kasrat.models.workout_session import LoggedSet, WorkoutSession
 from kasrat.services.session_totals import refresh_bulk_sessions
-from kasrat.services.streaks import get_planned_day_count
+from kasrat.services.streaks import load_training_week
 
 
 @dataclass(frozen=True)
@@ -42,7 +42,7 @@ def insert_sessions(athlete: User, sessions: Sequence[BulkSession]) -> None:
     if not sessions:
         return
     first_date = get_local_date(min(session.started_at for session in sessions), athlete.time_zone)
-    planned_day_count = get_planned_day_count(athlete.id, first_date)
+    planned_day_count = load_training_week(athlete.id, first_date).planned_day_count
     insert_rows(
         WorkoutSession, (build_session_row(athlete, item, planned_day_count) for item in sessions)
     )

@@ -21,7 +21,7 @@ from kasrat.domain.compliance import (
     calculate_compliance,
     find_attention_reasons,
 )
-from kasrat.domain.dates import get_local_date
+from kasrat.domain.dates import TIME_ZONE_MARGIN, get_local_date
 from kasrat.domain.enums import AppointmentOutcome, ClientStatus, SessionStatus
 from kasrat.models.appointment import Appointment
 from kasrat.models.base import db
@@ -30,9 +30,6 @@ from kasrat.models.client import Client
 from kasrat.models.program import PlannedWorkout, Program
 from kasrat.models.user import User
 from kasrat.models.workout_session import WorkoutSession
-
-# Local dates differ from the UTC date by at most one day.
-TIME_ZONE_MARGIN = timedelta(days=1)
 
 
 @dataclass(frozen=True, slots=True)

@@ -17,7 +17,7 @@ from kasrat.services.session_completion import close_abandoned_session
 from kasrat.services.session_totals import (
     find_logged_exercises,
     lock_athletes,
-    rebuild_logged_exercises,
+    rebuild_roll_ups,
 )
 
 # Each value names the other columns of a unique key. On a conflict, the account's row is kept.
@@ -66,7 +66,7 @@ def transfer_history(managed_user: User, athlete: User) -> None:
     for qualified_name, unique_column_names in MOVED_COLUMNS.items():
         move_rows(qualified_name, unique_column_names, managed_user.id, athlete.id)
     db.session.execute(delete(User).where(User.id == managed_user.id))
-    rebuild_logged_exercises(athlete.id, logged_exercises)
+    rebuild_roll_ups(athlete.id, logged_exercises)
 
 
 def close_conflicting_session(managed_user: User, athlete: User) -> None:

@@ -10,6 +10,8 @@ from sqlalchemy import bindparam, select
 from kasrat.access.athletes import get_writable_athlete_access
 from kasrat.access.clients import find_active_client
 from kasrat.access.exercises import find_visible_exercises, grant_exercises
+from kasrat.clock import get_now
+from kasrat.domain.dates import TIME_ZONE_MARGIN, get_week_start
 from kasrat.domain.enums import SessionStatus
 from kasrat.errors import ApiError
 from kasrat.models.base import db
@@ -28,6 +30,7 @@ from kasrat.schemas.logged_sets import (
 from kasrat.services import session_activity
 from kasrat.services.exercise_results import rebuild_results
 from kasrat.services.session_totals import lock_athletes, update_session_totals
+from kasrat.services.streaks import rebuild_prior_streaks
 
 Outcome = SetUploadStatus | SetRejectionCode
 
@@ -104,6 +107,10 @@ def store_athlete_sets(
     upsert_sets(list(accepted_items.values()))
     session_ids = {item.session_id for item in accepted_items.values()}
     sessions = update_session_totals(session_ids)
+    first_date = min(session.local_date for session in sessions)
+    # Only a session of a later week stores a streak that these sets can change.
+    if first_date < get_week_start((get_now() + TIME_ZONE_MARGIN).date()):
+        rebuild_prior_streaks(user_id, first_date)
     finished_start_times = [s.started_at for s in sessions if s.status is SessionStatus.FINISHED]
     client = access.client or find_active_client(user_id)
     if finished_start_times:

@@ -30,7 +30,7 @@ from kasrat.services.session_totals import (
     find_logged_exercises,
     lock_athletes,
     lock_session_athlete,
-    rebuild_logged_exercises,
+    rebuild_roll_ups,
 )
 from kasrat.services.streaks import get_streak
 
@@ -113,5 +113,5 @@ def delete_sessions(
     db.session.execute(delete(ActivityEvent).where(ActivityEvent.subject_id.in_(session_ids)))
     db.session.execute(delete(WorkoutSession).where(session_filter))
     if start_by_exercise_id:
-        rebuild_logged_exercises(user_id, start_by_exercise_id)
+        rebuild_roll_ups(user_id, start_by_exercise_id)
         rewrite_session_activity(client, since=min(start_by_exercise_id.values()))

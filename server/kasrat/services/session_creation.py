@@ -22,7 +22,7 @@ from kasrat.services.session_activity import emit_history_change, emit_open_sess
 from kasrat.services.session_completion import close_abandoned_session
 from kasrat.services.session_responses import build_session_response
 from kasrat.services.session_totals import lock_athletes
-from kasrat.services.streaks import get_planned_day_count
+from kasrat.services.streaks import load_training_week
 
 
 def start_session(viewer: User, request: StartSessionRequest) -> WorkoutSessionResponse:
@@ -90,6 +90,7 @@ def build_session(
 ) -> WorkoutSession:
     """Return an open session with a copy of its prescription, which later edits leave alone."""
     local_date = get_local_date(started_at, athlete.time_zone)
+    week = load_training_week(athlete.id, local_date)
     session = WorkoutSession(
         id=session_id or uuid4(),
         user_id=athlete.id,
@@ -97,7 +98,8 @@ def build_session(
         status=SessionStatus.IN_PROGRESS,
         started_at=started_at,
         local_date=local_date,
-        planned_day_count=get_planned_day_count(athlete.id, local_date),
+        planned_day_count=week.planned_day_count,
+        prior_streak_week_count=week.prior_streak_week_count,
     )
     if planned_workout_id:
         workout = db.session.get(PlannedWorkout, planned_workout_id)

@@ -6,12 +6,15 @@ from uuid import UUID
 
 from sqlalchemy import ColumnElement, bindparam, func, select, update
 
+from kasrat.clock import get_now
+from kasrat.domain.dates import TIME_ZONE_MARGIN
 from kasrat.domain.enums import LoadType
 from kasrat.models.base import db
 from kasrat.models.exercise import Exercise
 from kasrat.models.user import User
 from kasrat.models.workout_session import LoggedSet, WorkoutSession
 from kasrat.services.exercise_results import IS_COUNTED_SET, rebuild_results
+from kasrat.services.streaks import rebuild_prior_streaks
 
 LOCKED_ATHLETES = (
     select(User.id)
@@ -69,12 +72,14 @@ def find_logged_exercises(session_filter: ColumnElement[bool]) -> dict[str, date
     return dict(rows.all())
 
 
-def rebuild_logged_exercises(user_id: UUID, start_by_exercise_id: dict[str, datetime]) -> None:
-    if start_by_exercise_id:
-        rebuild_results(user_id, start_by_exercise_id.keys(), min(start_by_exercise_id.values()))
+def rebuild_roll_ups(user_id: UUID, start_by_exercise_id: dict[str, datetime]) -> None:
+    """Rebuild results and streaks after sessions with these exercises were added or removed."""
+    since = min(start_by_exercise_id.values(), default=get_now())
+    rebuild_results(user_id, start_by_exercise_id.keys(), since)
+    rebuild_prior_streaks(user_id, (since - TIME_ZONE_MARGIN).date())
 
 
 def refresh_bulk_sessions(user_id: UUID, session_filter: ColumnElement[bool]) -> None:
     """Derive totals and results for sessions that were inserted or moved in bulk."""
     update_session_totals(db.session.scalars(select(WorkoutSession.id).where(session_filter)).all())
-    rebuild_logged_exercises(user_id, find_logged_exercises(session_filter))
+    rebuild_roll_ups(user_id, find_logged_exercises(session_filter))

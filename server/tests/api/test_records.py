@@ -1,11 +1,18 @@
 import pytest
 from sqlalchemy import select
 
+from kasrat.clock import get_now
 from kasrat.models.activity_event import ActivityEvent
 from kasrat.models.base import db
 from kasrat.models.exercise_result import AthleteExerciseStats
 from tests.support.factories import create_client
-from tests.support.session_factories import log_past_session, log_session, upload_sets
+from tests.support.session_factories import (
+    build_set,
+    log_past_session,
+    log_session,
+    start_session,
+    upload_sets,
+)
 
 ASSISTED = {"exerciseId": "assisted-pull-up"}
 PLANK = {"exerciseId": "plank", "weightKg": 0, "reps": 0}
@@ -84,3 +91,14 @@ def test_deleting_a_session_restores_the_previous_last_values(lifter, lifter_api
 
     [last_values] = lifter_api.get(f"/users/{lifter.id}/last-values").json["items"]
     assert last_values["sets"][0]["weightKg"] == 60
+
+
+def test_finishing_an_older_session_gives_a_later_session_its_record(lifter, lifter_api):
+    open_session_id = start_session(lifter_api)["id"]
+    upload_sets(lifter_api, build_set(open_session_id, weightKg=60))
+    started_at = get_now().isoformat()
+    later_id = log_past_session(lifter_api, lifter, {"weightKg": 65}, started_at=started_at)["id"]
+
+    lifter_api.post(f"/sessions/{open_session_id}/finish")
+
+    assert get_records(lifter_api.get(f"/sessions/{later_id}").json) == [("weight", 5)]
