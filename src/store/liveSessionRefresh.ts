@@ -1,21 +1,19 @@
 import { api } from '../services/api/client';
-import { hasErrorCode } from '../utils/apiError';
+import type { TransportOptions } from '../services/api/types';
+import { convertNotFoundToNull } from '../utils/apiError';
 import { closeLiveSession, openLiveSession } from './liveSessionActions';
 import {
   selectSessionsInProgress,
   useLiveSessionStore,
 } from './liveSessionStore';
 
-async function findSession(sessionId: string, signal?: AbortSignal) {
-  try {
-    return await api.get('/sessions/{sessionId}', {
-      path: { sessionId },
-      signal,
-    });
-  } catch (error) {
-    if (hasErrorCode(error, 'not_found')) return undefined;
-    throw error;
-  }
+export function findRemoteSession(
+  sessionId: string,
+  options: TransportOptions
+) {
+  return api
+    .get('/sessions/{sessionId}', { path: { sessionId }, ...options })
+    .catch(convertNotFoundToNull);
 }
 
 /** Opens sessions that were started on another phone, and closes those that ended there. */
@@ -32,7 +30,7 @@ export async function refreshLiveSessions(
     useLiveSessionStore.getState()
   ).filter((local) => !items.some(({ id }) => id === local.id));
   for (const { id } of unlistedSessions) {
-    const remote = await findSession(id, signal);
+    const remote = await findRemoteSession(id, { signal });
     await (remote?.status === 'in_progress'
       ? openLiveSession(ownerId, remote)
       : closeLiveSession(ownerId, id));

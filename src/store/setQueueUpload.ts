@@ -1,8 +1,12 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 
 import { api } from '../services/api/client';
+import type { QueuedSet, SetUploadResult } from '../types/liveSession';
+import { mapShared } from '../utils/programs/immutableArrays';
+import { mergeCurrentSession } from '../utils/session/sessionMerge';
 import { applyUploadResults, selectBatch } from '../utils/session/setQueue';
 import { useAuthStore } from './authStore';
+import { findRemoteSession } from './liveSessionRefresh';
 import { useLiveSessionStore } from './liveSessionStore';
 import { useSetQueueStore } from './setQueueStore';
 import { commitWorkoutLog } from './workoutLogStorage';
@@ -20,6 +24,28 @@ function getNextUpload() {
   return account && isOwner && batch.length > 0 ? { account, batch } : null;
 }
 
+/**
+ * Fetches the open sessions in which a set was a duplicate. The stored revision
+ * may be another phone's, with other values.
+ */
+function fetchSessionsWithDuplicates(
+  batch: QueuedSet[],
+  results: SetUploadResult[],
+  token: string
+) {
+  const duplicates = batch.filter(({ set }) =>
+    results.some(({ id, status }) => id === set.id && status === 'duplicate')
+  );
+  return Promise.all(
+    useLiveSessionStore
+      .getState()
+      .sessions.filter(({ id }) =>
+        duplicates.some(({ set }) => set.sessionId === id)
+      )
+      .map(({ id }) => findRemoteSession(id, { token }))
+  );
+}
+
 async function uploadBatches(): Promise<void> {
   for (let upload = getNextUpload(); upload; upload = getNextUpload()) {
     const { account, batch } = upload;
@@ -33,10 +59,20 @@ async function uploadBatches(): Promise<void> {
         `The response names none of the ${sets.length} sets sent`
       );
     }
-    await commitWorkoutLog(account.userId, ({ sessions, queue }) => ({
-      sessions,
-      queue: applyUploadResults(queue, batch, results),
-    }));
+    // If this fails, the batch stays queued, and its retry fetches them again.
+    const remoteSessions = await fetchSessionsWithDuplicates(
+      batch,
+      results,
+      account.token
+    );
+    await commitWorkoutLog(account.userId, (log) => {
+      const queue = applyUploadResults(log.queue, batch, results);
+      const sessions = mapShared(log.sessions, (local) => {
+        const remote = remoteSessions.find((item) => item?.id === local.id);
+        return remote ? mergeCurrentSession(local, remote, queue) : local;
+      });
+      return { sessions, queue };
+    });
   }
 }
 

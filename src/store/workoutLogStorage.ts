@@ -16,20 +16,16 @@ function runTransaction(transaction: () => Promise<void> | void) {
   return result;
 }
 
-function getStorageKeys(ownerId: string) {
-  return { sessions: `liveSessions.${ownerId}`, queue: `setQueue.${ownerId}` };
-}
-
-async function readList<Item>(key: string): Promise<Item[]> {
-  return JSON.parse((await AsyncStorage.getItem(key)) ?? '[]');
+/** One key holds both lists, because `multiSet` is not atomic on iOS. */
+function getStorageKey(ownerId: string): string {
+  return `workoutLog.v1.${ownerId}`;
 }
 
 async function readWorkoutLog(ownerId: string): Promise<void> {
-  const keys = getStorageKeys(ownerId);
-  const [sessions, queue] = await Promise.all([
-    readList<LiveSession>(keys.sessions),
-    readList<QueuedSet>(keys.queue),
-  ]);
+  const text = await AsyncStorage.getItem(getStorageKey(ownerId));
+  const { sessions, queue }: StoredLog = text
+    ? JSON.parse(text)
+    : { sessions: [], queue: [] };
   useLiveSessionStore.setState({
     ownerId,
     // A finished session is open only while its correction screen is.
@@ -73,15 +69,9 @@ export function commitWorkoutLog(
       sessions: useLiveSessionStore.getState().sessions,
     };
     const nextLog = update(log);
-    const keys = getStorageKeys(ownerId);
-    const writes = (['queue', 'sessions'] as const)
-      .filter((name) => nextLog[name] !== log[name])
-      .map((name): [string, string] => [
-        keys[name],
-        JSON.stringify(nextLog[name]),
-      ]);
-    if (writes.length === 0) return;
-    await AsyncStorage.multiSet(writes);
+    if (nextLog.queue === log.queue && nextLog.sessions === log.sessions)
+      return;
+    await AsyncStorage.setItem(getStorageKey(ownerId), JSON.stringify(nextLog));
     useLiveSessionStore.setState({ sessions: nextLog.sessions });
     useSetQueueStore.setState({ queue: nextLog.queue });
   });

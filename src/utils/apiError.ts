@@ -27,6 +27,14 @@ export function hasErrorCode(error: unknown, code: string): error is ApiError {
   return error instanceof ApiError && error.code === code;
 }
 
+/** A `catch` handler that turns a 404 into null, and rethrows any other `error`. */
+export function convertNotFoundToNull(error: unknown): null {
+  if (hasErrorCode(error, 'not_found')) {
+    return null;
+  }
+  throw error;
+}
+
 /** True when the same request may succeed later: no response, 429 or 5xx. */
 export function isTransientError(error: unknown): boolean {
   return (

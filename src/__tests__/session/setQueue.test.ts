@@ -135,12 +135,65 @@ test('sets upload oldest first', async () => {
 test('a set that the device cannot store is not shown as logged', async () => {
   await startSession();
   jest
-    .mocked(AsyncStorage.multiSet)
+    .mocked(AsyncStorage.setItem)
     .mockRejectedValueOnce(new Error('disk full'));
 
   await expect(logRow(getBenchRowId(0))).rejects.toThrow('disk full');
 
   expect(listLoggedSets(getSession())).toEqual([]);
+});
+
+test('a set and its queue entry are stored in one write', async () => {
+  await startSession();
+  // The library's mock implements setItem with multiSet.
+  const { mock } = jest.mocked(AsyncStorage.multiSet).mockClear();
+
+  await logRow(getBenchRowId(0));
+
+  expect(mock.calls.flatMap(([entries]) => entries)).toHaveLength(1);
+});
+
+describe('after another phone has stored the same revision of a set', () => {
+  async function storeOtherPhonesEdit(weightKg: number) {
+    await startSession();
+    await logRow(getBenchRowId(0));
+    await flushSetQueue();
+    const sets = listServerSets().map((set) => ({
+      ...set,
+      weightKg,
+      revision: 2,
+    }));
+    await api.post('/sets/batch', { body: { sets } });
+  }
+
+  test('an edit gives way to the stored weight', async () => {
+    await storeOtherPhonesEdit(70);
+    await changeWeight(getBenchRowId(0), 65);
+
+    await flushSetQueue();
+
+    expect(listLoggedSets(getSession())).toMatchObject([{ weightKg: 70 }]);
+  });
+
+  test('a deletion gives way to the stored set', async () => {
+    await storeOtherPhonesEdit(70);
+    await editSession((session) => undoRow(session, getBenchRowId(0)));
+
+    await flushSetQueue();
+
+    expect(listLoggedSets(getSession())).toMatchObject([{ weightKg: 70 }]);
+  });
+
+  test('a failed fetch of the stored weight is repeated by the next upload', async () => {
+    await storeOtherPhonesEdit(70);
+    await changeWeight(getBenchRowId(0), 65);
+    standIn.injectFault(/^\/sessions\//, { type: 'drop_response' });
+    await expect(flushSetQueue()).rejects.toMatchObject({ code: 'network' });
+
+    await flushSetQueue();
+
+    expect(listLoggedSets(getSession())).toMatchObject([{ weightKg: 70 }]);
+  });
 });
 
 test('after a token expires, queued sets upload only as their owner', async () => {

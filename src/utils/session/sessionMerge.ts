@@ -169,3 +169,20 @@ export function mergeSession(
   }
   return local ? session : sortLoggedEntries(session);
 }
+
+/**
+ * Merges a `remote` that was fetched after the last upload, and so also restores
+ * a set whose deletion lost to another phone's edit.
+ */
+export function mergeCurrentSession(
+  local: LiveSession,
+  remote: WorkoutSession,
+  queue: QueuedSet[]
+): LiveSession {
+  const deletedSetIds = local.deletedSetIds.filter(
+    (setId) =>
+      queue.some(({ set }) => set.id === setId) ||
+      !remote.sets.some(({ id }) => id === setId)
+  );
+  return mergeSession({ ...local, deletedSetIds }, remote, queue);
+}
