@@ -41,6 +41,7 @@ const config: ExpoConfig = {
     package: APPLICATION_ID,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: ACCENT_COLOR,
     },
     // The cache holds health data, and the server can restore all of it.
@@ -79,7 +80,11 @@ const config: ExpoConfig = {
     ],
     [
       'expo-notifications',
-      { icon: './assets/notification-icon.png', color: ACCENT_COLOR },
+      {
+        icon: './assets/notification-icon.png',
+        color: ACCENT_COLOR,
+        defaultChannel: 'default',
+      },
     ],
     [
       'expo-secure-store',

@@ -56,6 +56,7 @@ export function createBrowserDevice(): Omit<Device, 'billing'> {
       requestExactScheduling: async () => true,
     },
     push: { getToken: async () => null },
+    notificationTaps: { subscribe: () => () => undefined },
     haptics: { playSuccess: () => undefined, playWarning: () => undefined },
     keepAwake: {
       activate: async () => undefined,

@@ -17,6 +17,7 @@ import { scheduleScreens } from './screens/scheduleScreens';
 import { sessionScreens } from './screens/sessionScreens';
 import { tiersScreens } from './screens/tiersScreens';
 import { AthleteTabs, TrainerTabs } from './tabNavigators';
+import { useNotificationNavigation } from './useNotificationNavigation';
 
 export function SignedInNavigator() {
   const isTrainer = useCurrentUser().role === 'trainer';
@@ -24,6 +25,7 @@ export function SignedInNavigator() {
   useSetQueueSync();
   useLiveUpdates();
   usePushRegistration();
+  useNotificationNavigation(onboardingStatus === 'done');
 
   if (onboardingStatus === 'loading') {
     return null;

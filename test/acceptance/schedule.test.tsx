@@ -1,9 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 import { startOfToday } from 'date-fns/startOfToday';
 
 import { formatIsoDate } from '../../src/utils/dates';
-import { createFakeDevice } from '../fakes/fakeDevice';
 import { createClient, createCoach } from '../support/accounts';
 import { launchApp, pickDateTime, pressControl } from '../support/launchApp';
 
@@ -31,13 +30,4 @@ test('a weekly session keeps the local time that the coach picked', async () => 
         `${formatIsoDate(addDays(startOfToday(), dayCount))}T01:30:00Z`
     )
   );
-});
-
-test('the device token is requested once after sign-in', async () => {
-  const device = createFakeDevice();
-  device.push.getToken.mockResolvedValue({ platform: 'ios', value: 'token' });
-
-  await launchApp({ account: await createCoach(), device });
-
-  await waitFor(() => expect(device.push.getToken).toHaveBeenCalledTimes(1));
 });

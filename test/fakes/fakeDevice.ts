@@ -1,7 +1,9 @@
 import type {
   Billing,
+  Clipboard,
   Device,
   LocalFile,
+  NotificationTap,
   PhotoPickOptions,
   PhotoPickResult,
   PushToken,
@@ -33,6 +35,24 @@ function createFakeNetwork() {
     setOnline(nextIsOnline: boolean) {
       isOnline = nextIsOnline;
       emitter.emit(isOnline);
+    },
+  };
+}
+
+function createFakeNotificationTaps() {
+  let subscriber: ((tap: NotificationTap) => void) | null = null;
+  let launchTap: NotificationTap | null = null;
+  return {
+    subscribe(listener: (tap: NotificationTap) => void) {
+      subscriber = listener;
+      if (launchTap) listener(launchTap);
+      launchTap = null;
+      return () => void (subscriber = null);
+    },
+    /** While the app is not running, the tap waits for its launch. */
+    receiveTap(tap: NotificationTap) {
+      if (subscriber) subscriber(tap);
+      else launchTap = tap;
     },
   };
 }
@@ -83,6 +103,7 @@ export function createFakeDevice(overrides: { billing?: Billing } = {}) {
     clipboard: {
       copyText: createActionMock<[string]>(),
       readText: createAsyncMock(''),
+      PasteButton: null as Clipboard['PasteButton'],
     },
     restAlerts: {
       schedule: createActionMock<[RestAlert]>(),
@@ -91,6 +112,7 @@ export function createFakeDevice(overrides: { billing?: Billing } = {}) {
       requestExactScheduling: createAsyncMock(true),
     },
     push: { getToken: createAsyncMock<PushToken | null>(null) },
+    notificationTaps: createFakeNotificationTaps(),
     haptics: { playSuccess: jest.fn(), playWarning: jest.fn() },
     keepAwake: { activate: createActionMock(), deactivate: createActionMock() },
     billing: overrides.billing ?? billing,

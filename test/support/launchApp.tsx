@@ -34,7 +34,7 @@ configure({ asyncUtilTimeout: 30_000 });
 void [Animated.View, FlatList, Modal, ScrollView, SectionList, TextInput];
 
 /** Ends the app as the system would: memory is lost, and storage is kept. */
-export async function terminateApp(): Promise<void> {
+async function terminateApp(): Promise<void> {
   await cleanup();
   useAuthStore.getState().account?.cache.close();
   await resetStores();
@@ -82,6 +82,7 @@ export async function launchApp({
     device,
     setOnline: (isOnline: boolean) =>
       act(async () => device.network.setOnline(isOnline)),
+    terminate: terminateApp,
     relaunch: () => launchApp({ device, apiBaseUrl }),
   };
 }

@@ -1,11 +1,11 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import { type ReactElement, useState } from 'react';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { useState } from 'react';
 
 import {
-  type QueryLike,
-  QueryState,
-  UiProvider,
-} from '../../components/layout';
+  pressButton,
+  renderInProvider,
+} from '../../../test/support/renderInProvider';
+import { type QueryLike, QueryState } from '../../components/layout';
 import {
   ActionSheet,
   AppText,
@@ -17,18 +17,6 @@ import {
   useSnackbar,
   WeekdaySelector,
 } from '../../components/ui';
-
-function renderInProvider(element: ReactElement, { isOffline = false } = {}) {
-  return render(element, {
-    wrapper: ({ children }) => (
-      <UiProvider isOffline={isOffline}>{children}</UiProvider>
-    ),
-  });
-}
-
-async function pressButton(name: string) {
-  await fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 describe('NumberField', () => {
   function WeightField() {

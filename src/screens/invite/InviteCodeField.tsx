@@ -25,8 +25,8 @@ export function InviteCodeField({
     onChange(code);
   }
 
-  async function pasteCode() {
-    const code = findCodeInPastedText(await clipboard.readText());
+  function pasteCode(text: string) {
+    const code = findCodeInPastedText(text);
     if (code) {
       changeCode(code);
     } else {
@@ -43,13 +43,19 @@ export function InviteCodeField({
         onChange={changeCode}
         error={hasPasteFailed ? t('auth.invite.nothingToPaste') : error}
       />
-      <Button
-        isCompact
-        variant="text"
-        icon="clipboard-outline"
-        label={t('auth.invite.paste')}
-        onPress={() => pasteCode().catch(() => setHasPasteFailed(true))}
-      />
+      {clipboard.PasteButton ? (
+        <clipboard.PasteButton onPaste={pasteCode} />
+      ) : (
+        <Button
+          isCompact
+          variant="text"
+          icon="clipboard-outline"
+          label={t('auth.invite.paste')}
+          onPress={() =>
+            clipboard.readText().then(pasteCode, () => setHasPasteFailed(true))
+          }
+        />
+      )}
     </>
   );
 }

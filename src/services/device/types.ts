@@ -65,9 +65,14 @@ export type Photos = {
   pick(options: PhotoPickOptions): Promise<PhotoPickResult>;
 };
 
+export type PasteButtonProps = { onPaste: (text: string) => void };
+
 export type Clipboard = {
   copyText(text: string): Promise<void>;
+  /** On iOS 16 and later it raises a permission prompt, which `PasteButton` avoids. */
   readText(): Promise<string>;
+  /** The system's paste control, where the platform has one. */
+  PasteButton: ComponentType<PasteButtonProps> | null;
 };
 
 export type RestAlert = { id: string; at: Date; title: string; body: string };
@@ -78,6 +83,7 @@ export type RestAlerts = {
    * schedules nothing when it is denied.
    */
   schedule(alert: RestAlert): Promise<void>;
+  /** Also removes the alert from the notification list, if it has been delivered. */
   cancel(id: string): Promise<void>;
   /** False on Android 12 and later until the user allows exact alarms. */
   canScheduleExactly(): Promise<boolean>;
@@ -90,6 +96,14 @@ export type PushToken = { platform: 'ios' | 'android'; value: string };
 export type Push = {
   /** Asks for permission on first use. Returns null when push is denied or unsupported. */
   getToken(): Promise<PushToken | null>;
+};
+
+export type NotificationTap =
+  { kind: 'restAlert'; id: string } | { kind: 'push' };
+
+export type NotificationTaps = {
+  /** Reports each tap once, including one that launched the app. Returns the unsubscribe function. */
+  subscribe(listener: (tap: NotificationTap) => void): () => void;
 };
 
 export type Haptics = {
@@ -139,6 +153,7 @@ export type Device = {
   clipboard: Clipboard;
   restAlerts: RestAlerts;
   push: Push;
+  notificationTaps: NotificationTaps;
   haptics: Haptics;
   keepAwake: KeepAwake;
   billing: Billing;

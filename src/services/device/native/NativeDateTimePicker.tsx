@@ -10,17 +10,33 @@ import type { DateTimePickerProps } from '../types';
 
 const MONDAY = 1;
 
+/** The iOS wheels move an out-of-range value to the nearest limit without reporting a change. */
+function getStartValue({
+  initialValue,
+  minimumDate,
+  maximumDate,
+}: DateTimePickerProps): Date {
+  if (minimumDate && initialValue < minimumDate) return minimumDate;
+  if (maximumDate && initialValue > maximumDate) return maximumDate;
+  return initialValue;
+}
+
 function AndroidDialog(props: DateTimePickerProps) {
   const openDialog = useEffectEvent(() =>
     DateTimePickerAndroid.open({
       mode: props.mode,
-      value: props.initialValue,
+      value: getStartValue(props),
       minimumDate: props.minimumDate,
       maximumDate: props.maximumDate,
       startOnYearSelection: props.startsWithYear,
       firstDayOfWeek: MONDAY,
       onValueChange: (_event, value) => props.onConfirm(value),
       onDismiss: props.onCancel,
+      // Without this the field would stay open, and ignore every later tap.
+      onError(error) {
+        console.warn('The date and time dialog could not be opened', error);
+        props.onCancel();
+      },
     })
   );
 
@@ -33,19 +49,19 @@ function AndroidDialog(props: DateTimePickerProps) {
   return null;
 }
 
-function IosSheet({
-  isVisible,
-  title,
-  mode,
-  initialValue,
-  minimumDate,
-  maximumDate,
-  onConfirm,
-  onCancel,
-}: DateTimePickerProps) {
+function IosSheet(props: DateTimePickerProps) {
+  const {
+    isVisible,
+    title,
+    mode,
+    minimumDate,
+    maximumDate,
+    onConfirm,
+    onCancel,
+  } = props;
   const { t } = useTranslation();
   const [changedValue, setChangedValue] = useState<Date | null>(null);
-  const value = changedValue ?? initialValue;
+  const value = changedValue ?? getStartValue(props);
 
   function confirm() {
     setChangedValue(null);
@@ -79,8 +95,13 @@ function IosSheet({
   );
 }
 
-export const NativeDateTimePicker =
-  Platform.OS === 'android' ? AndroidDialog : IosSheet;
+export function NativeDateTimePicker(props: DateTimePickerProps) {
+  return Platform.OS === 'android' ? (
+    <AndroidDialog {...props} />
+  ) : (
+    <IosSheet {...props} />
+  );
+}
 
 const styles = StyleSheet.create({
   spinner: { alignSelf: 'center' },

@@ -7,6 +7,7 @@ import { keepAwake } from './keepAwake';
 import { links } from './links';
 import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { createNetwork } from './network';
+import { notificationTaps } from './notificationTaps';
 import { photos } from './photos';
 import { push } from './push';
 import { restAlerts } from './restAlerts';
@@ -24,6 +25,7 @@ export function createNativeDevice(apiBaseUrl: string): Device {
     clipboard,
     restAlerts,
     push,
+    notificationTaps,
     haptics,
     keepAwake,
     billing,

@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import type { Network } from '../types';
 
@@ -12,10 +13,25 @@ export function createNetwork(apiBaseUrl: string): Network {
   });
 
   return {
-    // Null means "not known yet", which must not block the first requests.
-    subscribe: (listener) =>
-      NetInfo.addEventListener(({ isConnected, isInternetReachable }) =>
-        listener(isConnected !== false && isInternetReachable !== false)
-      ),
+    subscribe(listener) {
+      // Null means "not known yet", which must not block the first requests.
+      const unsubscribe = NetInfo.addEventListener(
+        ({ isConnected, isInternetReachable }) =>
+          listener(isConnected !== false && isInternetReachable !== false)
+      );
+      // iOS reports no change that happened in the background, where a probe can also fail.
+      const appStateSubscription = AppState.addEventListener(
+        'change',
+        (state) => {
+          if (state === 'active') {
+            void NetInfo.refresh();
+          }
+        }
+      );
+      return () => {
+        unsubscribe();
+        appStateSubscription.remove();
+      };
+    },
   };
 }

@@ -7,6 +7,7 @@ import { prepareNotifications } from './notificationPermission';
 export const push: Push = {
   async getToken() {
     const isPermitted = await prepareNotifications({
+      // app.config.ts names this channel as the default for pushes.
       id: 'default',
       name: i18n.t('common.notificationChannels.updates'),
       importance: Notifications.AndroidImportance.DEFAULT,

@@ -26,7 +26,7 @@ export const restAlerts: RestAlerts = {
       if (isPermitted && at.getTime() > Date.now()) {
         await Notifications.scheduleNotificationAsync({
           identifier: id,
-          content: { title, body, sound: true },
+          content: { title, body, sound: true, data: { restAlertId: id } },
           trigger: {
             type: Notifications.SchedulableTriggerInputTypes.DATE,
             date: at,
@@ -36,7 +36,10 @@ export const restAlerts: RestAlerts = {
       }
     }),
   cancel: (id) =>
-    runInOrder(() => Notifications.cancelScheduledNotificationAsync(id)),
+    runInOrder(async () => {
+      await Notifications.cancelScheduledNotificationAsync(id);
+      await Notifications.dismissNotificationAsync(id);
+    }),
   canScheduleExactly: async () =>
     (await Notifications.getExactAlarmPermissionsAsync()).granted,
   requestExactScheduling: async () =>
