@@ -7,6 +7,7 @@ import {
   createCoach,
   type LifterOptions,
 } from '../support/accounts';
+import { signGeneratedDietPlan } from '../support/dietPlans';
 import { enterText, launchApp, pressControl } from '../support/launchApp';
 
 async function arrangeClient(intake: LifterOptions['intake'] = {}) {
@@ -24,21 +25,13 @@ async function arrangeClient(intake: LifterOptions['intake'] = {}) {
     return app;
   }
 
-  async function signGeneratedPlan() {
-    const { id, version } = await generateDraft();
-    await coach.api.post('/diet-plans/{dietPlanId}/sign', {
-      path: { dietPlanId: id },
-      body: { version },
-    });
-  }
-
   return {
     coach,
     client,
     getDiet,
     generateDraft,
     openBuilder,
-    signGeneratedPlan,
+    signGeneratedPlan: () => signGeneratedDietPlan(coach, client.clientId),
   };
 }
 

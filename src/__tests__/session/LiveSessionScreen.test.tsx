@@ -331,3 +331,28 @@ describe('relaunch', () => {
     ).toHaveLength(3);
   });
 });
+
+test('signing out warns about the sets that have not uploaded', async () => {
+  const { setOnline } = await openLiveSession();
+  await setOnline(false);
+  await logBenchSet(1);
+  await logBenchSet(2);
+  await pressControl('Minimize');
+  await pressControl('Profile', 'tab');
+
+  await pressControl(/Sign out/);
+
+  expect(
+    await screen.findByText(/^2 sets haven’t uploaded yet/)
+  ).toBeOnTheScreen();
+});
+
+test('the screen stays awake only while the session is shown', async () => {
+  const { keepAwake } = (await openLiveSession()).device;
+  expect(keepAwake.activate).toHaveBeenCalledTimes(1);
+  expect(keepAwake.deactivate).not.toHaveBeenCalled();
+
+  await pressControl('Minimize');
+
+  await waitFor(() => expect(keepAwake.deactivate).toHaveBeenCalledTimes(1));
+});
