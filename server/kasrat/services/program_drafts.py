@@ -52,16 +52,22 @@ def add_draft(
     return program
 
 
-def create_program(owner: User, request: ProgramTargetRequest, content: ProgramContent) -> Program:
+def create_program(
+    owner: User,
+    request: ProgramTargetRequest,
+    content: ProgramContent,
+    source: ProgramSource = ProgramSource.MANUAL,
+) -> Program:
     target = get_writable_target(owner, request.client_id, is_template=request.is_template)
-    program = add_draft(target, content, program_id=request.id)
+    program = add_draft(target, content, program_id=request.id, source=source)
     db.session.commit()
     return program
 
 
 def copy_program(owner: User, program_id: UUID, request: ProgramTargetRequest) -> Program:
-    content = read_program_content(get_visible_program(owner, program_id))
-    return create_program(owner, request, content)
+    """The copy keeps the source, so that a generated program stays subject to the health screen."""
+    original = get_visible_program(owner, program_id)
+    return create_program(owner, request, read_program_content(original), original.source)
 
 
 def save_program(owner: User, program_id: UUID, request: SaveProgramRequest) -> Program:

@@ -50,8 +50,8 @@ def publish_program(owner: User, program_id: UUID, request: PublishProgramReques
     require_draft(draft)
     if request.version not in (None, draft.version):
         raise build_stale_version_error(draft, request.version or 0)
-    if draft.source is ProgramSource.AI and target.athlete:
-        get_unflagged_intake(target.athlete.id)
+    if draft.source is ProgramSource.AI and not target.is_template:
+        get_unflagged_intake(target.athlete.id if target.athlete else None)
 
     program = publish_draft(draft, target, request.start_date, request.weekdays)
     db.session.commit()

@@ -12,9 +12,11 @@ from kasrat.models.program import PlannedWorkout
 from kasrat.models.workout_session import WorkoutSession
 from kasrat.services.program_assignment import assign_client_programs
 from tests.support.api_client import run_concurrently
+from tests.support.coaching_factories import create_invited_client
 from tests.support.factories import (
     build_health_answers,
     create_client,
+    create_client_with_intake,
     create_intake,
     create_lifter,
     save_row,
@@ -279,3 +281,34 @@ def test_program_of_an_invited_client_replaces_their_own_on_assignment(api):
 
     assert own_program.status is ProgramStatus.ARCHIVED
     assert [workout.program_id for workout in list_workouts(lifter)] == [draft.id] * 4
+
+
+@pytest.mark.parametrize("is_via_template", [False, True])
+def test_copy_of_a_generated_program_is_blocked_by_the_health_flag(api, is_via_template):
+    client = create_client_with_intake(healthAnswers=build_health_answers(chest_pain=True))
+    coach_api = api.as_user(client.coach)
+    other_target = get_client_target(create_client(client.coach))
+    program_id = create_draft(other_target, source=ProgramSource.AI).id
+    if is_via_template:
+        program_id = coach_api.post(f"/programs/{program_id}/copy", {"isTemplate": True}).json["id"]
+
+    copy = coach_api.post(f"/programs/{program_id}/copy", {"clientId": client.id}).json
+
+    assert publish(api, client.coach, copy["id"]).json["code"] == "health_flagged"
+
+
+def test_generated_program_needs_the_intake_of_an_invited_client(api):
+    client = create_invited_client()
+    draft = create_draft(get_client_target(client), source=ProgramSource.AI)
+
+    assert publish(api, client.coach, draft.id).json["code"] == "intake_missing"
+
+
+def test_copy_for_another_client_has_no_rationale(api):
+    client = create_client()
+    draft = create_draft(get_client_target(client), source=ProgramSource.AI, rationale="Weak knee")
+    body = {"clientId": create_client(client.coach).id}
+
+    copy = api.as_user(client.coach).post(f"/programs/{draft.id}/copy", body).json
+
+    assert copy["rationale"] is None
