@@ -1,13 +1,11 @@
 """Deletes an account. Foreign keys cascade to the user's own data; the rest is handled here."""
 
-import re
 from uuid import UUID
 
 from sqlalchemy import delete, exists, func, or_, select, update
 
 from kasrat.clock import get_now
 from kasrat.domain.enums import ClientStatus, ProgramStatus
-from kasrat.domain.limits import MAX_NAME_LENGTH, MAX_NOTE_LENGTH
 from kasrat.models.base import Base, db
 from kasrat.models.client import Client
 from kasrat.models.exercise import Exercise, ExerciseGrant
@@ -15,12 +13,11 @@ from kasrat.models.program import Program
 from kasrat.models.user import User
 from kasrat.models.workout_session import LoggedSet, WorkoutSession
 from kasrat.services.client_links import emit_link_change, end_link
-from kasrat.services.program_content import read_program_content, write_program_content
+from kasrat.services.name_redaction import redact_client_name
 from kasrat.services.session_totals import lock_athletes
 from kasrat.services.sign_in_codes import delete_codes
 
 DELETED_CLIENT_NAME = "Deleted client"
-REDACTED_NAME = "client"
 
 
 def delete_account(user: User) -> None:
@@ -48,7 +45,7 @@ def anonymize_client(client: Client, user: User) -> None:
             WorkoutSession.started_at.between(client.created_at, client.archived_at),
         )
     )
-    redact_templates(client.coach_id, [client.name, user.display_name])
+    redact_client_name(client, user)
     client.name = DELETED_CLIENT_NAME
     client.goal = ""
     client.renewal_date = None
@@ -64,31 +61,6 @@ def delete_client_rows(client_id: UUID) -> None:
         for foreign_key in table.foreign_keys:
             if foreign_key.references(Client.__table__):
                 db.session.execute(delete(table).where(foreign_key.parent == client_id))
-
-
-def redact_templates(coach_id: UUID, names: list[str]) -> None:
-    """A template that was saved from a client's program can name them in a title or a note."""
-    variants = [*names, *(name.split()[0] for name in names)]
-    pattern = re.compile(rf"(?<!\w)({'|'.join(map(re.escape, variants))})(?!\w)")
-
-    def redact(text: str) -> str:
-        return pattern.sub(REDACTED_NAME, text)
-
-    for template in db.session.scalars(
-        select(Program).filter_by(owner_id=coach_id, is_template=True)
-    ):
-        content = read_program_content(template)
-        original_content = content.model_copy(deep=True)
-        content.title = redact(content.title)[:MAX_NAME_LENGTH]
-        for day in content.days:
-            day.title = redact(day.title)[:MAX_NAME_LENGTH]
-            for exercise in day.exercises:
-                for prescribed_set in exercise.sets:
-                    prescribed_set.note = redact(prescribed_set.note)[:MAX_NOTE_LENGTH]
-        if content != original_content:
-            write_program_content(template, content)
-            # A builder that is open with the old text then cannot save it unnoticed.
-            template.version += 1
 
 
 def release_clients(coach: User) -> list[Client]:

@@ -141,3 +141,39 @@ def test_only_a_template_that_names_the_client_gets_a_new_version(api, title, ex
     api.as_user(client.user).delete("/me")
 
     assert template.version == expected_version
+
+
+def test_no_table_keeps_the_name_in_a_program_that_another_client_follows(api):
+    client = create_client(user=create_lifter(display_name=NAME), name="Zubeida")
+    other_client = create_client(client.coach)
+    body = build_program_body(note="As for Mrs QURESHI") | {"title": "Zubeida's block"}
+    body["days"][0]["title"] = "zubeida qureshi legs"
+    program = create_published_program(get_client_target(other_client), body)
+    other_api = api.as_user(other_client.user)
+    workout_id = other_api.get(f"/programs/{program.id}/workouts").json["items"][0]["id"]
+    log_session(other_api, {}, programDayRef=workout_id)
+    expected_tables = {"programs", "planned_workouts", "workout_sessions", "activity_events"}
+    assert expected_tables <= set(find_tables_containing("zubeida"))
+
+    api.as_user(client.user).delete("/me")
+
+    assert find_tables_containing("zubeida|qureshi") == []
+
+
+@pytest.mark.parametrize(
+    ("other_name", "title", "expected_title"),
+    [
+        ("Kabir Singh", "Max's block", "client's block"),
+        ("Kabir Singh", "Maximum strength, max reps", "Maximum strength, max reps"),
+        ("Max Pinto", "Max's block", "Max's block"),
+        ("Max Pinto", "From Max Dias", "From client"),
+    ],
+)
+def test_only_the_deleted_clients_name_is_replaced(api, other_name, title, expected_title):
+    client = create_client(user=create_lifter(display_name="Max Dias"), name="Max Dias")
+    other_target = get_client_target(create_client(client.coach, name=other_name))
+    draft = create_draft(other_target, build_program_body() | {"title": title})
+
+    api.as_user(client.user).delete("/me")
+
+    assert draft.title == expected_title

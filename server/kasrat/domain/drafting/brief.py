@@ -8,6 +8,7 @@ from decimal import Decimal
 from kasrat.domain.drafting.pool import PoolExercise
 from kasrat.domain.drafting.volume import VolumeTarget, get_volume_target
 from kasrat.domain.enums import Equipment, Experience, Goal, InjuryArea, Sex
+from kasrat.domain.text import replace_words
 
 REDACTION_MARKER = "[removed]"
 EMAIL_PATTERN = re.compile(r"(?<![\w.+-])[\w.+-]+@[\w-]+(?:\.[\w-]+)+")
@@ -47,7 +48,4 @@ def redact_identity(text: str, names: Iterable[str]) -> str:
         for part in re.split(r"[\s.,()]+", name)
         if len(part) >= MIN_NAME_PART_LENGTH
     }
-    if not name_parts:
-        return text
-    alternatives = "|".join(map(re.escape, sorted(name_parts, key=len, reverse=True)))
-    return re.sub(rf"(?<!\w)(?:{alternatives})(?!\w)", REDACTION_MARKER, text, flags=re.IGNORECASE)
+    return replace_words(text, name_parts, REDACTION_MARKER, re.IGNORECASE)
