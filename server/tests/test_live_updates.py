@@ -1,17 +1,22 @@
 """A real server, socket clients and Celery worker, connected through Redis."""
 
 from contextlib import ExitStack
+from datetime import timedelta
 from threading import Thread
 
 import pytest
 import socketio
+from sqlalchemy import select, update
 from werkzeug.serving import make_server
 
 from dev.jobs import run_worker
 from kasrat.clock import get_now
+from kasrat.models.auth import AuthToken
+from kasrat.models.base import db
 from kasrat.services.jobs import enqueue_job
 from kasrat.services.live_updates import emit_change
 from tests.support.factories import create_client, create_client_with_intake, create_coach
+from tests.support.polling import wait_until
 from tests.support.program_factories import create_draft, get_client_target
 from tests.support.session_factories import build_set, start_session, upload_sets
 
@@ -110,3 +115,37 @@ def test_disconnection_makes_the_coach_refetch_private_content(api, connect_sock
     api.as_user(client.user).delete("/me/coach")
 
     assert {"checkIns", "sessions", "intake"} <= set(receive_topics(socket))
+
+
+@pytest.mark.parametrize(("method", "path"), [("POST", "/auth/sign-out"), ("DELETE", "/me")])
+def test_revoking_a_token_closes_its_socket(lifter_api, connect_socket, method, path):
+    socket = connect_socket(lifter_api.token)
+
+    lifter_api.request(method, path)
+
+    wait_until(lambda: not socket.client.connected)
+
+
+def test_sign_out_leaves_the_socket_of_another_phone_open(api, lifter, lifter_api, connect_socket):
+    other_socket = connect_socket(api.as_user(lifter).token)
+
+    lifter_api.post("/auth/sign-out")
+
+    emit_change(lifter.id, ["sentinel"])
+    assert receive_topics(other_socket) == ["sentinel"]
+
+
+def test_worker_closes_the_socket_of_an_idle_token(lifter_api, connect_socket, database_url):
+    socket = connect_socket(lifter_api.token)
+    db.session.execute(update(AuthToken).values(last_used_at=get_now() - timedelta(days=31)))
+    db.session.commit()
+
+    with run_worker(database_url):
+        enqueue_job("delete_expired_credentials")
+        wait_until(lambda: not socket.client.connected)
+
+
+def test_closed_socket_is_removed_from_its_token(lifter_api, connect_socket):
+    connect_socket(lifter_api.token).disconnect()
+
+    wait_until(lambda: db.session.scalar(select(AuthToken.socket_ids)) == [])

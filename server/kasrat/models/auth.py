@@ -27,3 +27,5 @@ class AuthToken(Entity):
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
     last_used_at: Mapped[datetime] = mapped_column(default=get_now)
+    # The open Socket.IO connections, in any process, which revocation closes.
+    socket_ids: Mapped[list[str]] = mapped_column(server_default="{}")

@@ -6,13 +6,16 @@ from sqlalchemy import delete, exists, func, or_, select, update
 
 from kasrat.clock import get_now
 from kasrat.domain.enums import ClientStatus, ProgramStatus
+from kasrat.models.auth import AuthToken
 from kasrat.models.base import Base, db
 from kasrat.models.client import Client
 from kasrat.models.exercise import Exercise, ExerciseGrant
 from kasrat.models.program import Program
 from kasrat.models.user import User
 from kasrat.models.workout_session import LoggedSet, WorkoutSession
+from kasrat.services.auth_tokens import delete_tokens
 from kasrat.services.client_links import emit_link_change, end_link
+from kasrat.services.live_updates import close_sockets
 from kasrat.services.name_redaction import redact_client_name
 from kasrat.services.session_totals import lock_athletes
 from kasrat.services.sign_in_codes import delete_codes
@@ -27,9 +30,11 @@ def delete_account(user: User) -> None:
         anonymize_client(client, user)
     released_clients = release_clients(user)
     delete_codes([identifier for identifier in (user.phone, user.email) if identifier])
+    socket_ids = delete_tokens(AuthToken.user_id == user.id)
     db.session.execute(delete(User).filter_by(id=user.id))
     delete_orphaned_exercises()
     db.session.commit()
+    close_sockets(socket_ids)
     for client in [*records_of_user, *released_clients]:
         emit_link_change(client)
 

@@ -5,7 +5,7 @@ from http import HTTPStatus
 from uuid import UUID
 
 import jwt
-from sqlalchemy import bindparam, delete, select, update
+from sqlalchemy import ColumnElement, bindparam, delete, func, select, update
 
 from kasrat.clock import get_now
 from kasrat.config import get_settings
@@ -13,6 +13,7 @@ from kasrat.errors import ApiError
 from kasrat.models.auth import AuthToken
 from kasrat.models.base import db
 from kasrat.models.user import User
+from kasrat.services.live_updates import close_sockets
 
 JWT_ALGORITHM = "HS256"
 TOKEN_IDLE_LIFETIME = timedelta(days=30)
@@ -59,13 +60,44 @@ def load_signing_key() -> jwt.Key:
     return jwt.Key.load(get_settings().secret_key.get_secret_value(), JWT_ALGORITHM)
 
 
-def revoke_token(token_id: UUID) -> None:
-    db.session.execute(delete(AuthToken).filter_by(id=token_id))
+def add_token_socket(token_id: UUID, socket_id: str) -> bool:
+    """Record an open socket. Return False when the token has been revoked."""
+    updated_id = db.session.scalar(
+        update(AuthToken)
+        .filter_by(id=token_id)
+        .values(socket_ids=func.array_append(AuthToken.socket_ids, socket_id))
+        .returning(AuthToken.id)
+    )
     db.session.commit()
+    return updated_id is not None
+
+
+def remove_token_socket(token_id: UUID, socket_id: str) -> None:
+    db.session.execute(
+        update(AuthToken)
+        .filter_by(id=token_id)
+        .values(socket_ids=func.array_remove(AuthToken.socket_ids, socket_id))
+    )
+    db.session.commit()
+
+
+def delete_tokens(condition: ColumnElement[bool]) -> list[str]:
+    """Return the ids of the deleted tokens' sockets. The caller commits, then closes them."""
+    id_lists = db.session.scalars(
+        delete(AuthToken).where(condition).returning(AuthToken.socket_ids)
+    )
+    return [socket_id for socket_ids in id_lists for socket_id in socket_ids]
+
+
+def revoke_tokens(condition: ColumnElement[bool]) -> None:
+    socket_ids = delete_tokens(condition)
+    db.session.commit()
+    close_sockets(socket_ids)
+
+
+def revoke_token(token_id: UUID) -> None:
+    revoke_tokens(AuthToken.id == token_id)
 
 
 def delete_idle_tokens() -> None:
-    db.session.execute(
-        delete(AuthToken).where(AuthToken.last_used_at < get_now() - TOKEN_IDLE_LIFETIME)
-    )
-    db.session.commit()
+    revoke_tokens(AuthToken.last_used_at < get_now() - TOKEN_IDLE_LIFETIME)

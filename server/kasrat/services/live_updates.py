@@ -48,3 +48,10 @@ def emit_athlete_change(
     emit_change(athlete_id, topics)
     if client := find_active_client(athlete_id):
         emit_change(client.coach_id, [*topics, *coach_topics])
+
+
+def close_sockets(socket_ids: Sequence[str]) -> None:
+    """Disconnect the sockets, in whichever process holds them."""
+    socket_server: SocketIO = current_app.extensions["socketio"]
+    for socket_id in socket_ids:
+        socket_server.server.disconnect(socket_id)

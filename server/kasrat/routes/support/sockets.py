@@ -2,12 +2,12 @@
 
 from typing import Literal
 
-from flask import Flask
+from flask import Flask, request, session
 from flask_socketio import SocketIO, join_room
 
 from kasrat.config import Settings
 from kasrat.errors import ApiError
-from kasrat.services.auth_tokens import authenticate_token
+from kasrat.services.auth_tokens import add_token_socket, authenticate_token, remove_token_socket
 from kasrat.services.live_updates import get_user_room
 
 
@@ -25,14 +25,25 @@ def create_socket_server(
         transports=["websocket"],
     )
     socket_server.on_event("connect", authorize_socket)
+    socket_server.on_event("disconnect", unregister_socket)
     return socket_server
 
 
 def authorize_socket(auth: object = None) -> bool:
     bearer_token = auth.get("token") if isinstance(auth, dict) else None
     try:
-        user, _ = authenticate_token(str(bearer_token))
+        user, token_id = authenticate_token(str(bearer_token))
     except ApiError:
         return False
+    session["token_id"] = token_id
     join_room(get_user_room(user.id))
-    return True
+    return add_token_socket(token_id, get_socket_id())
+
+
+def unregister_socket(_reason: object = None) -> None:
+    remove_token_socket(session["token_id"], get_socket_id())
+
+
+def get_socket_id() -> str:
+    socket_id: str = request.sid  # type: ignore[attr-defined]
+    return socket_id
