@@ -13,7 +13,7 @@ from kasrat.models.user import User
 
 
 class DietPlan(Entity):
-    """A client has at most one draft and one signed plan. A signed plan never changes."""
+    """A client has at most one draft and one signed plan."""
 
     __tablename__ = "diet_plans"
     __table_args__ = (
@@ -47,7 +47,7 @@ class DietPlan(Entity):
     target_kcal: Mapped[int]
     target_protein_g: Mapped[int]
     meals: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
-    # A copy of each food that meals names, as it was when the plan was saved.
+    # A copy of each food that meals names, as saved. Only its tags follow later corrections.
     foods: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
     note: Mapped[str] = mapped_column(default="")
     signed_at: Mapped[datetime | None]

@@ -54,4 +54,5 @@ def close_sockets(socket_ids: Sequence[str]) -> None:
     """Disconnect the sockets, in whichever process holds them."""
     socket_server: SocketIO = current_app.extensions["socketio"]
     for socket_id in socket_ids:
-        socket_server.server.disconnect(socket_id)
+        # flask_socketio.disconnect needs a socket event's context. The stubs omit `server`.
+        socket_server.server.disconnect(socket_id)  # type: ignore[attr-defined]

@@ -1,8 +1,11 @@
+import pytest
 from sqlalchemy import delete, select
 
 from kasrat.models.base import db
 from kasrat.models.diet_plan import DietPlan
+from kasrat.models.food import Food
 from kasrat.models.user import User
+from kasrat.services.catalogs import store_catalogs
 from kasrat.services.diet.plan_reads import list_signed_plan_conflicts
 from tests.support.diet_factories import (
     build_draft_body,
@@ -140,7 +143,7 @@ def test_signing_a_revision_replaces_the_signed_plan(api):
     assert [plan["id"] for plan in list_plans(api, client.user)] == [revision["id"]]
 
 
-def test_editing_a_custom_food_leaves_a_signed_plan_unchanged(api):
+def test_editing_a_custom_foods_nutrients_leaves_a_signed_plan_unchanged(api):
     client = create_client_with_intake()
     food = create_food(client.coach)
     save_and_sign(api, client, (food.id, "roti", 15))
@@ -173,3 +176,41 @@ def test_deleting_the_coach_keeps_the_signed_plan_and_removes_the_draft(api):
     [plan] = list_plans(api, athlete)
     assert (plan["coachName"], plan["foods"][0]["name"]) == (None, "Nani's roti")
     assert db.session.scalars(select(DietPlan.status)).all() == ["signed"]
+
+
+@pytest.mark.parametrize(
+    ("corrected_fields", "expected_reason"),
+    [({"allergens": ["gluten", "peanut"]}, "allergen"), ({"dietTags": ["egg"]}, "diet_type")],
+)
+def test_a_corrected_custom_food_is_marked_in_the_signed_plan(
+    api, corrected_fields, expected_reason
+):
+    client = create_client_with_intake(allergens=["peanut"])
+    food = create_food(client.coach)
+    save_and_sign(api, client, (food.id, "roti", 15))
+
+    api.as_user(client.coach).put(f"/foods/{food.id}", build_food_body(**corrected_fields))
+
+    [conflict] = list_plans(api, client.user)[0]["conflicts"]
+    assert (conflict["foodId"], conflict["reason"]) == (food.id, expected_reason)
+
+
+def test_a_correction_outlives_the_coachs_account(api):
+    client = create_client_with_intake(allergens=["peanut"])
+    athlete, coach_api, food = client.user, api.as_user(client.coach), create_food(client.coach)
+    save_and_sign(api, client, (food.id, "roti", 15))
+    coach_api.put(f"/foods/{food.id}", build_food_body(allergens=["peanut"]))
+
+    coach_api.delete("/me")
+
+    assert list_plans(api, athlete)[0]["conflicts"][0]["allergens"] == ["peanut"]
+
+
+def test_a_corrected_catalog_food_is_marked_in_the_signed_plan(api):
+    client = create_client_with_intake(allergens=["peanut"])
+    db.session.get(Food, "poha").allergens = []
+    save_and_sign(api, client, *FULL_DAY_ITEMS)
+
+    store_catalogs()
+
+    assert [item["foodId"] for item in list_plans(api, client.user)[0]["conflicts"]] == ["poha"]

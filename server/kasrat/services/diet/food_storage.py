@@ -5,7 +5,7 @@ from http import HTTPStatus
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import update
+from sqlalchemy import select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from kasrat.access.foods import get_owned_food
@@ -19,6 +19,8 @@ from kasrat.models.base import db
 from kasrat.models.food import Food
 from kasrat.models.user import User
 from kasrat.schemas.foods import FoodCreateRequest, FoodResponse, FoodSnapshot, FoodUpdateRequest
+from kasrat.services.diet.tag_corrections import correct_plan_tags
+from kasrat.services.live_updates import emit_athlete_change
 
 DEFECT_DESCRIPTIONS = {
     FoodDefect.MACROS_EXCEED_WEIGHT: "protein100 + carb100 + fat100 must be at most 100",
@@ -39,6 +41,7 @@ def store_food_catalog() -> None:
         }
         for index, dish in enumerate(dishes, start=1)
     ]
+    _correct_catalog_tags([FoodSnapshot.from_food(dish.food) for dish in dishes])
     statement = insert(Food)
     updates = {column_name: statement.excluded[column_name] for column_name in rows[0]}
     db.session.execute(statement.on_conflict_do_update(index_elements=["id"], set_=updates), rows)
@@ -61,13 +64,26 @@ def update_custom_food(owner: User, food_id: UUID, request: FoodUpdateRequest) -
     food = get_owned_food(owner, str(food_id))
     for column_name, value in _build_custom_columns(food.id, request).items():
         setattr(food, column_name, value)
+    athlete_ids = correct_plan_tags(food.id, food.diet_tags, food.allergens)
     db.session.commit()
+    for athlete_id in athlete_ids:
+        emit_athlete_change(athlete_id, ["diet"])
     return FoodResponse.model_validate(food)
 
 
 def delete_custom_food(owner: User, food_id: UUID) -> None:
     get_owned_food(owner, str(food_id)).deleted_at = get_now()
     db.session.commit()
+
+
+def _correct_catalog_tags(foods: list[FoodSnapshot]) -> None:
+    rows = db.session.execute(
+        select(Food.id, Food.diet_tags, Food.allergens).where(Food.owner_id.is_(None))
+    )
+    stored_tags = {row.id: (row.diet_tags, row.allergens) for row in rows}
+    for food in foods:
+        if stored_tags.get(food.id) not in (None, (food.diet_tags, food.allergens)):
+            correct_plan_tags(food.id, food.diet_tags, food.allergens)
 
 
 def _build_custom_columns(food_id: str, request: FoodUpdateRequest) -> dict[str, Any]:
