@@ -1,4 +1,5 @@
 from datetime import UTC, datetime
+from decimal import Decimal
 
 import pytest
 
@@ -26,6 +27,11 @@ def parse_content(content, **options):
         CLEAN_FILE.replace(";", ","),
         CLEAN_FILE.replace(";", "\t"),
         CLEAN_FILE.replace("62.5", "62,5"),
+        CLEAN_FILE.replace("62.5", "62.5 kg"),
+        CLEAN_FILE.replace("62.5", "62,5KGS."),
+        CLEAN_FILE.replace("62.5", "６２．５"),
+        CLEAN_FILE.replace(";5\n", ";5 reps\n"),
+        CLEAN_FILE.replace("2026-03-14 18:30:00", "46095,7708333"),
         CLEAN_FILE.replace("62.5", "6.25E+01"),
         CLEAN_FILE.replace("62.5", "६२.५"),
         CLEAN_FILE.replace("\n", "\n;;;;\n\n"),
@@ -88,12 +94,14 @@ def test_chosen_date_order_settles_ambiguous_dates(order, month):
     ("row", "reason", "column_name"),
     [
         ("yesterday;Legs;Squat;60;5", "invalid_date", "Date"),
-        ("46095.77;Legs;Squat;60;5", "invalid_date", "Date"),
+        ("12345;Legs;Squat;60;5", "invalid_date", "Date"),
         ("14 Mar, 18:30;Legs;Squat;60;5", "invalid_date", "Date"),
         ("2026-02-30;Legs;Squat;60;5", "invalid_date", "Date"),
         ("2030-01-01;Legs;Squat;60;5", "future_date", "Date"),
         ("2026-03-14;Legs;;60;5", "missing_value", "Exercise Name"),
         ("2026-03-14;Legs;Squat;heavy;5", "invalid_value", "Weight (kg)"),
+        ("2026-03-14;Legs;Squat;60 stone;5", "invalid_value", "Weight (kg)"),
+        ("2026-03-14;Legs;Squat;1,000 lb;5", "invalid_value", "Weight (kg)"),
         ("2026-03-14;Legs;Squat;1001;5", "out_of_range", "Weight (kg)"),
         ("2026-03-14;Legs;Squat;60;5.5", "invalid_value", "Reps"),
     ],
@@ -114,3 +122,17 @@ def test_exercise_in_two_blocks_stays_two_entries():
     [workout] = parse_content(HEADER + "".join(rows)).workouts
 
     assert [len(entry.sets) for entry in workout.entries] == [2, 1, 1]
+
+
+@pytest.mark.parametrize("heading", ["Weight", "Weight (kg)"])
+def test_unit_in_a_weight_cell_applies_to_that_cell(heading):
+    log = parse_content(CLEAN_FILE.replace("Weight (kg)", heading).replace("62.5", "135lb"))
+
+    weight_kg = log.workouts[0].entries[0].sets[0].weight_kg
+    assert (weight_kg, log.is_unit_missing) == (Decimal("61.235"), False)
+
+
+def test_weight_cell_that_contradicts_the_unit_column_is_skipped():
+    [skipped_row] = parse_content(samples.FITNOTES.replace("135.0", "135 kg")).skipped_rows
+
+    assert (skipped_row.line_number, skipped_row.column_name) == (4, "Weight Unit")

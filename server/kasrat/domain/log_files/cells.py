@@ -8,21 +8,23 @@ from kasrat.domain.enums import SetKind, WeightUnit
 from kasrat.domain.log_files.columns import Column, normalize_heading
 from kasrat.domain.log_files.errors import RowError, SkipReason
 from kasrat.domain.log_files.table import Row
-from kasrat.domain.units import convert_to_kg, round_half_up
+from kasrat.domain.units import round_half_up
 
 DECIMAL_PATTERN = re.compile(r"-?\d{0,12}[.,]?\d{1,20}([eE][+-]?0?\d)?")
 GROUPED_INTEGER_PATTERN = re.compile(r"[1-9]\d{0,2}[,.\s]\d{3}")
+REPS_SUFFIX_PATTERN = re.compile(r"reps?$")
 CLOCK_PATTERN = re.compile(r"(?:(\d{1,3}):)?(\d{1,3}):(\d\d)")
 SPELLED_DURATION_PATTERN = re.compile(
     r"(?:(\d{1,5})h[a-z]*)?(?:(\d{1,5})m[a-z]*)?(?:(\d{1,5})s[a-z]*)?"
 )
 
 UNIT_BY_TEXT = {
-    "kg": WeightUnit.KG,
-    "kgs": WeightUnit.KG,
-    "lb": WeightUnit.LB,
-    "lbs": WeightUnit.LB,
+    **dict.fromkeys(("kg", "kgs", "kilo", "kilos", "kilogram", "kilograms"), WeightUnit.KG),
+    **dict.fromkeys(("lb", "lbs", "pound", "pounds"), WeightUnit.LB),
 }
+UNIT_SUFFIX_PATTERN = re.compile(rf"({'|'.join(UNIT_BY_TEXT)})$")
+# In pounds this is a heavy leg press with a thousands separator, or a decimal comma.
+AMBIGUOUS_POUNDS_PATTERN = re.compile(r"1,\d{3}(?!\d)")
 SET_KIND_BY_TEXT = {
     "": SetKind.WORKING,
     "normal": SetKind.WORKING,
@@ -49,16 +51,22 @@ def require_range(row: Row, column: Column, value: Decimal, minimum: int, maximu
     return value
 
 
-def read_decimal(row: Row, column: Column) -> Decimal:
-    """Return the cell as a number with a decimal point or comma. An empty cell is 0."""
-    text = row.get_text(column) or "0"
-    if not DECIMAL_PATTERN.fullmatch(text):
+def parse_decimal(text: str, row: Row, column: Column) -> Decimal:
+    """Return text, from column, as a number with a decimal point or comma. Empty text is 0."""
+    if text and not DECIMAL_PATTERN.fullmatch(text):
         raise build_row_error(SkipReason.INVALID_VALUE, row, column)
-    return Decimal(text.replace(",", "."))
+    return Decimal(text.replace(",", ".") or 0)
+
+
+def read_decimal(row: Row, column: Column) -> Decimal:
+    return parse_decimal(row.get_normalized_text(column), row, column)
 
 
 def read_reps(row: Row) -> int:
-    reps = require_range(row, Column.REPS, read_decimal(row, Column.REPS), 0, limits.MAX_REPS)
+    text = REPS_SUFFIX_PATTERN.sub("", row.get_normalized_text(Column.REPS)).strip()
+    reps = require_range(
+        row, Column.REPS, parse_decimal(text, row, Column.REPS), 0, limits.MAX_REPS
+    )
     if reps % 1:
         raise build_row_error(SkipReason.INVALID_VALUE, row, Column.REPS)
     return int(reps)
@@ -70,21 +78,26 @@ def read_rpe(row: Row) -> Decimal | None:
     return round_half_up(rpe, 1) if rpe >= limits.MIN_RPE else None
 
 
-def read_unit(row: Row) -> WeightUnit | None:
-    text = row.get_text(Column.WEIGHT_UNIT).casefold()
-    if text and text not in UNIT_BY_TEXT:
+def read_weight(row: Row) -> tuple[Decimal, WeightUnit | None]:
+    """Return the weight with the unit in its cell, else in the unit column, else in its heading."""
+    text = row.get_normalized_text(Column.WEIGHT)
+    suffix = UNIT_SUFFIX_PATTERN.search(text)
+    weight = parse_decimal(text[: suffix.start()].strip() if suffix else text, row, Column.WEIGHT)
+    cell_unit = UNIT_BY_TEXT[suffix[1]] if suffix else None
+
+    unit_text = row.get_normalized_text(Column.WEIGHT_UNIT)
+    column_unit = UNIT_BY_TEXT.get(unit_text)
+    if unit_text and (column_unit is None or cell_unit not in (None, column_unit)):
         raise build_row_error(SkipReason.INVALID_VALUE, row, Column.WEIGHT_UNIT)
-    return UNIT_BY_TEXT.get(text)
-
-
-def read_weight_kg(row: Row, unit: WeightUnit) -> Decimal:
-    weight_kg = convert_to_kg(read_decimal(row, Column.WEIGHT), unit)
-    return require_range(row, Column.WEIGHT, weight_kg, 0, limits.MAX_WEIGHT_KG)
+    unit = cell_unit or column_unit or row.layout.heading_unit
+    if unit is not WeightUnit.KG and AMBIGUOUS_POUNDS_PATTERN.match(text):
+        raise build_row_error(SkipReason.INVALID_VALUE, row, Column.WEIGHT)
+    return weight, unit
 
 
 def read_duration_seconds(row: Row, column: Column) -> int:
     """Read `90`, `3,600`, `1:30`, `0:01:30` or `1h 13m`. An empty cell is 0."""
-    text = row.get_text(column).casefold()
+    text = row.get_normalized_text(column)
     if GROUPED_INTEGER_PATTERN.fullmatch(text):
         return int(re.sub(r"\D", "", text))
     match = CLOCK_PATTERN.fullmatch(text) or SPELLED_DURATION_PATTERN.fullmatch(
@@ -103,7 +116,7 @@ def read_set_seconds(row: Row) -> int | None:
 
 def read_set_kind(row: Row) -> SetKind | None:
     """Return None for a row that is no set, such as Strong's rest timer."""
-    text = row.get_text(Column.SET_KIND)
+    text = row.get_normalized_text(Column.SET_KIND)
     if DECIMAL_PATTERN.fullmatch(text):
         return SetKind.WORKING
     keyword = normalize_heading(text)

@@ -5,7 +5,12 @@ from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 
 from kasrat.domain.enums import WeightUnit
-from kasrat.domain.limits import MAX_IMPORT_ROW_COUNT, MAX_NAME_LENGTH, MAX_SET_SECONDS
+from kasrat.domain.limits import (
+    MAX_IMPORT_ROW_COUNT,
+    MAX_NAME_LENGTH,
+    MAX_SET_SECONDS,
+    MAX_WEIGHT_KG,
+)
 from kasrat.domain.log_files import cells
 from kasrat.domain.log_files.columns import Column
 from kasrat.domain.log_files.errors import LogFileError, RowError, SkipReason
@@ -19,6 +24,7 @@ from kasrat.domain.log_files.parsed_log import (
 )
 from kasrat.domain.log_files.table import Row, read_rows
 from kasrat.domain.log_files.timestamps import DateOrder, TimestampParser, find_date_order
+from kasrat.domain.units import convert_to_kg
 
 
 def parse_log(
@@ -104,9 +110,11 @@ class LogBuilder:
         kind = cells.read_set_kind(row)
         if kind is None:
             return None
-        unit = cells.read_unit(row) or row.layout.heading_unit or self.default_unit
+        weight, file_unit = cells.read_weight(row)
+        unit = file_unit or self.default_unit
         # Without a unit the result serves only a preview, where lb rejects the fewest rows.
-        weight_kg = cells.read_weight_kg(row, unit or WeightUnit.LB)
+        weight_kg = convert_to_kg(weight, unit or WeightUnit.LB)
+        cells.require_range(row, Column.WEIGHT, weight_kg, 0, MAX_WEIGHT_KG)
         parsed_set = ParsedSet(
             kind, weight_kg, cells.read_reps(row), cells.read_set_seconds(row), cells.read_rpe(row)
         )
@@ -122,9 +130,9 @@ def read_exercise(row: Row) -> ParsedExercise:
         raise cells.build_row_error(SkipReason.MISSING_VALUE, row, Column.EXERCISE)
     return ParsedExercise(
         name=name[:MAX_NAME_LENGTH],
-        muscle=row.get_text(Column.MUSCLE).casefold(),
-        equipment=row.get_text(Column.EQUIPMENT).casefold(),
-        load_type=row.get_text(Column.LOAD_TYPE).casefold(),
+        muscle=row.get_normalized_text(Column.MUSCLE),
+        equipment=row.get_normalized_text(Column.EQUIPMENT),
+        load_type=row.get_normalized_text(Column.LOAD_TYPE),
     )
 
 

@@ -2,6 +2,7 @@
 
 import csv
 import io
+import unicodedata
 from collections.abc import Iterator
 from dataclasses import dataclass
 from itertools import islice
@@ -29,6 +30,10 @@ class Row:
         index = self.layout.index_by_column.get(column, len(self.cells))
         text = self.cells[index].strip() if index < len(self.cells) else ""
         return unescape_cell(text) if self.layout.is_kasrat_export else text
+
+    def get_normalized_text(self, column: Column) -> str:
+        """Return a number or keyword in lower case, without full-width forms or a final period."""
+        return unicodedata.normalize("NFKC", self.get_text(column)).casefold().removesuffix(".")
 
 
 def read_rows(content: bytes) -> Iterator[Row]:

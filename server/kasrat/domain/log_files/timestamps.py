@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Iterable
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 from enum import StrEnum, auto
 from functools import cache
 from zoneinfo import ZoneInfo
@@ -16,6 +16,10 @@ NUMERIC_DATE_PATTERN = re.compile(r"(\d{1,2})[./-](\d{1,2})[./-]\d{2,4}\b")
 WORD_PATTERN = re.compile(r"[^\s\d,.:/+-]+")
 # A date has a day and a year. Checking that first spares the slow search through all languages.
 DATE_SHAPE_PATTERN = re.compile(r"\D{0,30}\d{1,4}\D{1,15}\d{1,4}(\D.{0,40})?")
+# A spreadsheet saves a date in a cell without a date format as a count of days.
+SERIAL_DATE_PATTERN = re.compile(r"[3-5]\d{4}([.,]\d{1,20})?")
+SERIAL_DATE_EPOCH = datetime(1899, 12, 30)  # noqa: DTZ001
+SECONDS_PER_DAY = 24 * 60 * 60
 LANGUAGES = "en hi de es fr it pt nl pl ru tr sv ja ko zh id".split()  # noqa: SIM905
 MONTH_COUNT = 12
 MIN_MONTH_NAME_LENGTH = 3
@@ -46,6 +50,11 @@ def find_date_order(texts: Iterable[str]) -> DateOrder | None:
     return None
 
 
+def parse_serial_date(text: str) -> datetime:
+    day_count = float(text.replace(",", "."))
+    return SERIAL_DATE_EPOCH + timedelta(seconds=round(day_count * SECONDS_PER_DAY))
+
+
 class TimestampParser:
     """Parses each distinct text once. A text without an offset is local to time_zone.
 
@@ -63,7 +72,10 @@ class TimestampParser:
         self.translate = cache(self.translate_month)
 
     def parse_instant(self, text: str) -> datetime | None:
-        value = self.parse_datetime(text) if DATE_SHAPE_PATTERN.fullmatch(text) else None
+        if SERIAL_DATE_PATTERN.fullmatch(text):
+            value: datetime | None = parse_serial_date(text)
+        else:
+            value = self.parse_datetime(text) if DATE_SHAPE_PATTERN.fullmatch(text) else None
         if value is None or not EARLIEST_YEAR <= value.year <= LATEST_YEAR:
             return None
         return value.replace(tzinfo=value.tzinfo or self.zone).astimezone(UTC)
