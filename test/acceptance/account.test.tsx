@@ -47,13 +47,19 @@ async function confirmDeletion() {
   await pressControl('Delete my account');
 }
 
+async function signOut() {
+  await pressControl(/Sign out/);
+  await pressControl('Yes, sign out');
+  await screen.findByText('Send code');
+}
+
 async function listStorageKeysOf(userId: string) {
   return (await AsyncStorage.getAllKeys()).filter((key) =>
     key.includes(userId)
   );
 }
 
-test('check 12, account deletion: a lifter’s data is removed and sign-in starts an empty app', async () => {
+test('acceptance check 12, account deletion: a lifter’s data is removed and sign-in starts an empty app', async () => {
   const account = await createLifter();
   const { device } = await openProfile(account);
   await pickImportFile(device, STRONG_EXPORT);
@@ -103,16 +109,24 @@ test('a signed-in app opens offline from its cache', async () => {
   expect(await screen.findByText('Priya Nair')).toBeOnTheScreen();
 });
 
-test('signing out revokes the token and clears the cache', async () => {
+test('signing out revokes the token', async () => {
   const account = await createLifter();
   await openProfile(account);
 
-  await pressControl(/Sign out/);
-  await pressControl('Yes, sign out');
+  await signOut();
 
-  await screen.findByText('Send code');
   await waitFor(() => expect(account.api.get('/me')).rejects.toThrow('401'));
-  expect(await listStorageKeysOf(`account.${account.user.id}`)).toEqual([]);
+});
+
+test('signing out clears the cache', async () => {
+  const account = await createLifter();
+  const listCacheKeys = () => listStorageKeysOf(`account.${account.user.id}`);
+  await openProfile(account);
+  await waitFor(async () => expect(await listCacheKeys()).not.toEqual([]));
+
+  await signOut();
+
+  await waitFor(async () => expect(await listCacheKeys()).toEqual([]));
 });
 
 test('a corrected exercise match reaches the exported log', async () => {

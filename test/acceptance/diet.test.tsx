@@ -42,7 +42,7 @@ async function listServingLabels(): Promise<string[]> {
   );
 }
 
-test('8. Diet filtering: a vegetarian draft has no meat or peanut, meets the floor and repeats', async () => {
+test('acceptance check 8, diet filtering: a vegetarian draft has no meat or peanut, meets the floor and repeats', async () => {
   const { openBuilder, getDiet } = await arrangeClient({
     dietType: 'veg',
     allergens: ['peanut'],
@@ -73,7 +73,7 @@ test('8. Diet filtering: a vegetarian draft has no meat or peanut, meets the flo
   expect(await listServingLabels()).toEqual(firstLabels);
 });
 
-test('9. Diet sign-off: the client sees the plan only after Sign', async () => {
+test('acceptance check 9, diet sign-off: the client sees the plan only after Sign', async () => {
   const { client, generateDraft, openBuilder } = await arrangeClient();
   await generateDraft();
   await launchApp({ account: client });

@@ -22,7 +22,7 @@ async function listPrograms(account: TestAccount, clientId?: string) {
   return (await account.api.get('/programs', { query: { clientId } })).items;
 }
 
-test('acceptance check 3: flagged health screen', async () => {
+test('acceptance check 3, flagged health screen: Draft with AI shows the referral, and no draft is created', async () => {
   const healthAnswers = { ...CLEAR_HEALTH_ANSWERS, chest_pain: true };
   const { coach, client } = await openClientPage({ intake: { healthAnswers } });
   const { clientId } = client;
@@ -40,7 +40,7 @@ test('acceptance check 3: flagged health screen', async () => {
   expect(await listPrograms(coach, clientId)).toEqual([]);
 });
 
-test('acceptance check 4: AI draft stays private', async () => {
+test('acceptance check 4, AI draft stays private: the client sees a draft from the vetted pool only after Publish', async () => {
   const { coach, client } = await openClientPage();
 
   await pressControl('Draft with AI');

@@ -39,7 +39,7 @@ test('the intake refuses a birth date under 18 years ago', async () => {
   ).toBeOnTheScreen();
 });
 
-test('the intake resumes after a restart and saves every answer', async () => {
+test('an intake that a restart interrupts still saves every answer', async () => {
   const account = await createLifter({ intake: null });
   const app = await launchApp({ account });
   await fillBodyStep('1995-07-01');

@@ -34,7 +34,7 @@ async function startPlannedSession(account: TestAccount) {
   return app;
 }
 
-test('check 6, progression suggestion: 3 x 10 at 60 kg and RPE 8 reads "+2.5 kg, drop to 8"', async () => {
+test('acceptance check 6, progression suggestion: 3 x 10 at 60 kg and RPE 8 reads "+2.5 kg, drop to 8"', async () => {
   const account = await createLifter();
   await logPastSession(account, [BENCH_SET, BENCH_SET, BENCH_SET]);
 
@@ -43,7 +43,7 @@ test('check 6, progression suggestion: 3 x 10 at 60 kg and RPE 8 reads "+2.5 kg,
   expect(screen.getByText('+2.5 kg, drop to 8')).toBeOnTheScreen();
 });
 
-test('check 7, offline logging: 3 sets appear locally and upload once, and Finish is disabled meanwhile', async () => {
+test('acceptance check 7, offline logging: 3 sets appear locally and upload once, and Finish is disabled meanwhile', async () => {
   const account = await createLifter();
   const { setOnline } = await startPlannedSession(account);
 
@@ -68,7 +68,7 @@ test('check 7, offline logging: 3 sets appear locally and upload once, and Finis
   expect(await screen.findByText('3 / 3')).toBeOnTheScreen();
 });
 
-test('check 10, rest timer: a set with 90 s of prescribed rest starts the timer at 1:30', async () => {
+test('acceptance check 10, rest timer: a set with 90 s of prescribed rest starts the timer at 1:30', async () => {
   await startPlannedSession(await createLifter());
   jest.spyOn(Date, 'now').mockReturnValue(Date.now());
 
@@ -142,7 +142,7 @@ test('a client who put off the intake returns to it from Today', async () => {
   expect(await screen.findByText('What’s your main goal?')).toBeOnTheScreen();
 });
 
-test('135 lb stays 135 lb after ten unit changes, and repeating it is no record', async () => {
+test('135 lb stays 135 lb after ten unit changes', async () => {
   const account = await createLifter();
   await logPastSession(account, [{ ...BENCH_SET, weightKg: 61.235, reps: 8 }]);
   await account.api.patch('/me', { body: { units: 'lb' } });
@@ -151,8 +151,17 @@ test('135 lb stays 135 lb after ten unit changes, and repeating it is no record'
       body: { units: count % 2 === 0 ? 'kg' : 'lb' },
     });
   }
+
   await startPlannedSession(account);
+
   expect(screen.getByText('135 × 8')).toBeOnTheScreen();
+});
+
+test('repeating 135 lb is no record', async () => {
+  const account = await createLifter();
+  await logPastSession(account, [{ ...BENCH_SET, weightKg: 61.235, reps: 8 }]);
+  await account.api.patch('/me', { body: { units: 'lb' } });
+  await startPlannedSession(account);
 
   await pressControl('Weight (lb), Bench press, Set 1');
   await enterText('Weight (lb)', '135');

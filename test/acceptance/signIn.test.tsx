@@ -23,7 +23,7 @@ function getClient(coach: TestAccount, clientId: string) {
   return coach.api.get('/clients/{clientId}', { path: { clientId } });
 }
 
-test('check 2, invite redemption: a new install that opens an invite link is linked without typing the code', async () => {
+test('acceptance check 2, invite redemption: a new install that opens an invite link is linked without typing the code', async () => {
   const { coach, clientId, code } = await createInvite();
   const device = createFakeDevice();
   device.links.getInitialUrl.mockResolvedValueOnce(

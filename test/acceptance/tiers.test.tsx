@@ -16,7 +16,7 @@ async function openPlanScreen(
   return coach;
 }
 
-test('11. Lapsed tier: all 5 clients remain visible and 2 are read-only', async () => {
+test('acceptance check 11, lapsed tier: all 5 clients remain visible and 2 are read-only', async () => {
   await launchApp({ account: await createLapsedCoach() });
 
   await pressControl('Clients', 'tab');

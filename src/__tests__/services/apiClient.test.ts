@@ -1,29 +1,26 @@
-import {
-  type StandInServer,
-  startStandInServer,
-} from '../../../dev/stand-in-server/server';
 import { createFakeDevice } from '../../../test/fakes/fakeDevice';
+import {
+  serveStandInForEachTest,
+  standIn,
+} from '../../../test/support/standInServer';
 import { initializeApp } from '../../initializeApp';
 import { api } from '../../services/api/client';
 import { closeAccount, openAccount, useAuthStore } from '../../store/authStore';
 
 const device = createFakeDevice();
-let server: StandInServer;
+
+serveStandInForEachTest();
 
 beforeEach(async () => {
-  server = await startStandInServer();
   device.network.setOnline(true);
-  initializeApp({ device, apiBaseUrl: server.url });
-  await openAccount(server.signIn('priya@example.com'));
+  initializeApp({ device, apiBaseUrl: standIn.url });
+  await openAccount(standIn.signIn('priya@example.com'));
 });
 
-afterEach(async () => {
-  await closeAccount();
-  await server.stop();
-});
+afterEach(closeAccount);
 
 test('a stalled request fails with the timeout code', async () => {
-  server.injectFault(/\/me/, { type: 'stall' });
+  standIn.injectFault(/\/me/, { type: 'stall' });
 
   await expect(api.get('/me', { timeoutMs: 50 })).rejects.toMatchObject({
     code: 'timeout',
@@ -31,8 +28,8 @@ test('a stalled request fails with the timeout code', async () => {
   });
 });
 
-test('a dropped response fails with the network code and keeps the account', async () => {
-  server.injectFault(/\/me/, { type: 'drop_response' });
+test('a network failure keeps the account open', async () => {
+  standIn.injectFault(/\/me/, { type: 'drop_response' });
 
   await expect(api.get('/me')).rejects.toMatchObject({ code: 'network' });
   expect(useAuthStore.getState().account).not.toBeNull();
@@ -42,11 +39,11 @@ test('nothing is sent while the device is offline', async () => {
   device.network.setOnline(false);
 
   await expect(api.get('/me')).rejects.toMatchObject({ code: 'offline' });
-  expect(server.requests).toEqual([]);
+  expect(standIn.requests).toEqual([]);
 });
 
 test('a refused download carries the server’s code', async () => {
-  server.injectFault(/export/, {
+  standIn.injectFault(/export/, {
     type: 'refuse',
     status: 429,
     code: 'too_many_requests',
@@ -63,7 +60,7 @@ test('a refused download carries the server’s code', async () => {
 });
 
 test('a 401 for the current token closes the account', async () => {
-  server.injectFault(/\/me/, {
+  standIn.injectFault(/\/me/, {
     type: 'refuse',
     status: 401,
     code: 'unauthorized',

@@ -86,3 +86,7 @@ export function editSets(
     ...options,
   });
 }
+
+export function listDayIds(weeks: BuilderWeek[]) {
+  return weeks.map((days) => days.map((day) => day.id).join(''));
+}

@@ -20,7 +20,7 @@ async function listClientNames(coach: TestAccount): Promise<string[]> {
   return items.filter((client) => !client.isDemo).map((client) => client.name);
 }
 
-test('1. Invite limit: a free coach with 3 active clients gets the upgrade prompt, and no client is created', async () => {
+test('acceptance check 1, invite limit: a free coach with 3 active clients gets the upgrade prompt, and no client is created', async () => {
   const coach = await createCoach();
   await addActiveClients(coach, ['Divya', 'Kabir', 'Priya']);
   await launchApp({ account: coach });

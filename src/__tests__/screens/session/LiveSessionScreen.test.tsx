@@ -5,12 +5,12 @@ import {
   enterText,
   launchApp,
   pressControl,
-} from '../../../test/support/launchApp';
+} from '../../../../test/support/launchApp';
 import {
   listServerSets,
   serveStandInForEachTest,
   standIn,
-} from '../../../test/support/standInServer';
+} from '../../../../test/support/standInServer';
 
 const WEIGHT_FIELD = 'Weight (kg)';
 
@@ -67,13 +67,20 @@ const getRenderMarker = (name: string) =>
   screen.getByRole('heading', { name }).props.style;
 
 describe('logging', () => {
-  test('a planned set takes one tap, with a haptic, and does not wait for the server', async () => {
-    const { device } = await openLiveSession();
+  test('a planned set is logged by one tap while the server stalls', async () => {
+    await openLiveSession();
     standIn.injectFault(/batch/, { type: 'stall' });
 
     await pressControl('Log Bench press, Set 1');
 
     expect(await findButton('Undo Bench press, Set 1')).toBeOnTheScreen();
+  });
+
+  test('a logged set plays one haptic', async () => {
+    const { device } = await openLiveSession();
+
+    await logBenchSet(1);
+
     expect(device.haptics.playSuccess).toHaveBeenCalledTimes(1);
   });
 
@@ -163,8 +170,8 @@ describe('logging', () => {
 });
 
 describe('rest timer', () => {
-  test('after 60 s in the background, a 90 s rest has 0:30 left and one alert', async () => {
-    const { device } = await openLiveSession();
+  test('after 60 s in the background, a 90 s rest has 0:30 left', async () => {
+    await openLiveSession();
     const startMs = Date.now();
     freezeClock(startMs);
     await logBenchSet(1);
@@ -174,6 +181,15 @@ describe('rest timer', () => {
     expect(
       await screen.findByRole('timer', { name: /0:30/ })
     ).toBeOnTheScreen();
+  });
+
+  test('a 90 s rest schedules one alert at its end', async () => {
+    const { device } = await openLiveSession();
+    const startMs = Date.now();
+    freezeClock(startMs);
+
+    await logBenchSet(1);
+
     expect(device.restAlerts.schedule.mock.calls).toMatchObject([
       [{ at: new Date(startMs + 90_000) }],
     ]);

@@ -1,24 +1,42 @@
-import { SAMPLE_PRESCRIPTION } from '../../../dev/stand-in-server/sampleWorkout';
-import { removeEntry } from '../../utils/session/entryEdits';
-import { reopenRow, startCountdown } from '../../utils/session/setCompletion';
+import { SAMPLE_PRESCRIPTION } from '../../../../dev/stand-in-server/sampleWorkout';
+import {
+  completeCountdown,
+  reopenRow,
+  startCountdown,
+} from '../../../utils/session/setCompletion';
 import {
   buildLiveSession,
   getBenchRowId,
   listLoggedSets,
   logRows,
+  PLANK,
   START_MS,
-} from './sessionFixtures';
+} from './fixtures';
 
 const PLANK_ROW_ID = 'plank-entry:0';
 
 const logFirstBenchSet = () =>
   logRows(buildLiveSession(SAMPLE_PRESCRIPTION), getBenchRowId(0));
 
-test('removing an exercise keeps a set that was logged meanwhile', () => {
-  const session = removeEntry(logFirstBenchSet(), 'bench-press-entry');
+test.each([
+  [30_000, 30],
+  [600_000, 45],
+])(
+  'a countdown that stops after %i ms logs %i seconds',
+  (elapsedMs, expectedSeconds) => {
+    const started = startCountdown(
+      buildLiveSession([PLANK]),
+      PLANK_ROW_ID,
+      START_MS
+    );
 
-  expect(listLoggedSets(session)).toHaveLength(1);
-});
+    const [set] = listLoggedSets(
+      completeCountdown(started, 'set', START_MS + elapsedMs)
+    );
+
+    expect(set?.seconds).toBe(expectedSeconds);
+  }
+);
 
 test('logging another set keeps a running countdown', () => {
   const timing = startCountdown(logFirstBenchSet(), PLANK_ROW_ID, START_MS);

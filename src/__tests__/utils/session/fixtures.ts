@@ -1,15 +1,43 @@
-import { buildSession } from '../../../dev/stand-in-server/sessionRoutes';
-import type { Schemas } from '../../services/api/types';
+import {
+  buildPrescribedExercise,
+  buildPrescribedSet,
+} from '../../../../dev/stand-in-server/sampleWorkout';
+import { buildSession } from '../../../../dev/stand-in-server/sessionRoutes';
+import type { Schemas } from '../../../services/api/types';
 import type {
   LastValues,
   LiveSession,
+  SessionExercise,
   WorkoutSession,
-} from '../../types/liveSession';
-import { getRowValues } from '../../utils/session/prefill';
-import { mergeSession } from '../../utils/session/sessionMerge';
-import { completeRow } from '../../utils/session/setCompletion';
+} from '../../../types/liveSession';
+import { getRowValues } from '../../../utils/session/prefill';
+import { mergeSession } from '../../../utils/session/sessionMerge';
+import { completeRow } from '../../../utils/session/setCompletion';
 
 export const START_MS = Date.parse('2027-01-11T01:30:00Z');
+
+export const UNLOADED_BENCH = buildPrescribedExercise('bench-press');
+export const BENCH = buildPrescribedExercise(
+  'bench-press',
+  buildPrescribedSet({ loadKg: 55 })
+);
+export const PRESS = buildPrescribedExercise(
+  'overhead-press',
+  buildPrescribedSet({ loadKg: 35, restSec: 120 })
+);
+export const PLANK = buildPrescribedExercise(
+  'plank',
+  buildPrescribedSet({ type: 'timed', repRange: null, seconds: 45 })
+);
+export const SUPERSET = [{ ...BENCH, isSupersetWithNext: true }, PRESS];
+export const DIP: SessionExercise = {
+  id: 'dip',
+  name: 'Dip',
+  primaryMuscle: 'chest',
+  secondaryMuscles: [],
+  equipment: 'bodyweight',
+  loadType: 'bodyweight',
+};
 
 export function buildRemoteSession(
   fields: Partial<WorkoutSession> = {}
@@ -83,3 +111,8 @@ export function listLoggedSets({ entries }: LiveSession) {
     rows.flatMap(({ loggedSet }) => loggedSet ?? [])
   );
 }
+
+export const listWeights = (session: LiveSession) =>
+  listRowValues(session).map(({ weightKg }) => weightKg);
+export const listExerciseIds = ({ entries }: LiveSession) =>
+  entries.map(({ exercise }) => exercise.id);

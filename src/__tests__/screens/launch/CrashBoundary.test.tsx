@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFakeDevice } from '../fakes/fakeDevice';
-import { createLifter } from '../support/accounts';
-import { launchApp, pressControl } from '../support/launchApp';
+import { createFakeDevice } from '../../../../test/fakes/fakeDevice';
+import { createLifter } from '../../../../test/support/accounts';
+import { launchApp, pressControl } from '../../../../test/support/launchApp';
 
 afterEach(() => jest.restoreAllMocks());
 

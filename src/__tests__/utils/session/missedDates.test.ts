@@ -1,4 +1,4 @@
-import { listMissedDates } from '../../utils/session/missedDates';
+import { listMissedDates } from '../../../utils/session/missedDates';
 
 const WEEK_DAYS = [
   { localDate: '2027-01-11', isPlanned: true, isTrained: true },

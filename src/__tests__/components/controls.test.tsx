@@ -5,16 +5,12 @@ import {
   pressButton,
   renderInProvider,
 } from '../../../test/support/renderInProvider';
-import { type QueryLike, QueryState } from '../../components/layout';
 import {
-  ActionSheet,
   AppText,
-  BottomSheet,
   Button,
   CodeInput,
   NumberField,
   Stepper,
-  useSnackbar,
   WeekdaySelector,
 } from '../../components/ui';
 
@@ -104,98 +100,6 @@ test('WeekdaySelector reports ISO weekdays in order', async () => {
   await fireEvent.press(screen.getByRole('checkbox', { name: 'Monday' }));
 
   expect(onChange).toHaveBeenCalledWith([1, 7]);
-});
-
-describe('QueryState', () => {
-  async function renderQuery(
-    state: Partial<QueryLike<string>>,
-    isOffline = false
-  ) {
-    const query = {
-      data: undefined,
-      isError: false,
-      isFetching: false,
-      refetch: jest.fn(),
-      ...state,
-    };
-    await renderInProvider(
-      <QueryState query={query}>
-        {(data) => <AppText>{data}</AppText>}
-      </QueryState>,
-      { isOffline }
-    );
-    return query;
-  }
-
-  test('offers Retry after a failed load', async () => {
-    const { refetch } = await renderQuery({ isError: true });
-
-    await pressButton('Retry');
-
-    expect(refetch).toHaveBeenCalledTimes(1);
-  });
-
-  test('keeps the old data after a failed refresh', async () => {
-    await renderQuery({ data: 'Push A', isError: true });
-
-    expect(screen.getByText('Push A')).toBeOnTheScreen();
-    expect(screen.getByText(/Couldn’t refresh/)).toBeOnTheScreen();
-  });
-
-  test('says that it is offline instead of loading forever', async () => {
-    await renderQuery({}, true);
-
-    expect(screen.getByText('You’re offline')).toBeOnTheScreen();
-  });
-});
-
-describe('overlays', () => {
-  function SheetPair({ isFirstVisible }: { isFirstVisible: boolean }) {
-    return (
-      <>
-        <BottomSheet
-          title="First"
-          isVisible={isFirstVisible}
-          onClose={jest.fn()}
-        />
-        <BottomSheet title="Second" isVisible onClose={jest.fn()} />
-      </>
-    );
-  }
-
-  test('a sibling sheet appears only after the open one has closed', async () => {
-    await renderInProvider(<SheetPair isFirstVisible />);
-    expect(screen.queryByText('Second')).toBeNull();
-
-    await screen.rerender(<SheetPair isFirstVisible={false} />);
-
-    expect(await screen.findByText('Second')).toBeOnTheScreen();
-  });
-
-  function ConditionalMenu({ onUndo }: { onUndo: () => void }) {
-    const showSnackbar = useSnackbar();
-    const [isOpen, setIsOpen] = useState(true);
-    const onPress = () => showSnackbar('Archived', { onUndo });
-    return (
-      isOpen && (
-        <ActionSheet
-          isVisible
-          actions={[{ label: 'Archive', icon: 'archive', onPress }]}
-          onClose={() => setIsOpen(false)}
-        />
-      )
-    );
-  }
-
-  test('an action runs although its sheet was unmounted, and can be undone', async () => {
-    const onUndo = jest.fn();
-    await renderInProvider(<ConditionalMenu onUndo={onUndo} />);
-
-    await pressButton('Archive');
-    await pressButton('Undo');
-
-    expect(onUndo).toHaveBeenCalledTimes(1);
-  });
 });
 
 test('a loading button ignores a second press', async () => {
