@@ -3,6 +3,7 @@ import { useEffect, useRef, useSyncExternalStore } from 'react';
 
 import { subscribeToLiveUpdates } from '../services/liveUpdates';
 import { useAuthStore } from '../store/authStore';
+import { invalidateTopics } from './queries/topics';
 import { useIsOnline } from './useIsOnline';
 
 /** Refetches what the server reports as changed, while the app is online and in front. */
@@ -28,10 +29,7 @@ export function useLiveUpdates(): void {
 
     return subscribeToLiveUpdates(token, {
       onReconnect: refetchAll,
-      onChange: (topics) =>
-        void queryClient.invalidateQueries({
-          predicate: ({ queryKey }) => topics.includes(String(queryKey[0])),
-        }),
+      onChange: (topics) => void invalidateTopics(queryClient, topics),
     });
   }, [token, isOnline, isFocused, queryClient]);
 }

@@ -14,7 +14,7 @@ export type ClientTab =
 
 export type SessionStartOptions = Omit<Schemas['StartSessionRequest'], 'id'>;
 
-export type TrainerTabRoutes = {
+type TrainerTabRoutes = {
   Home: undefined;
   Clients: undefined;
   Schedule: undefined;
@@ -22,7 +22,7 @@ export type TrainerTabRoutes = {
   MyLog: undefined;
 };
 
-export type AthleteTabRoutes = {
+type AthleteTabRoutes = {
   Today: undefined;
   Plans: undefined;
   Progress: undefined;

@@ -49,4 +49,3 @@ export function buildCheckInFormSchema(units: WeightUnit) {
 
 type CheckInFormSchema = ReturnType<typeof buildCheckInFormSchema>;
 export type CheckInFormInput = z.input<CheckInFormSchema>;
-export type CheckInFormOutput = z.output<CheckInFormSchema>;

@@ -1,12 +1,13 @@
 import { z } from 'zod';
 
 import type { Schemas } from '../services/api/types';
+import { MAX_NAME_LENGTH } from './limits';
 
 export const MAX_CUE_COUNT = 5;
 export const MAX_CUE_LENGTH = 200;
 
 export const customExerciseSchema = z.object({
-  name: z.string().trim().min(1).max(100),
+  name: z.string().trim().min(1).max(MAX_NAME_LENGTH),
   primaryMuscle: z
     .custom<Schemas['Muscle'] | null>()
     .pipe(z.custom<Schemas['Muscle']>((muscle) => muscle !== null)),

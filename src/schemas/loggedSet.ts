@@ -1,9 +1,8 @@
 import { z } from 'zod';
 
 import { convertFromKg, type WeightUnit } from '../utils/weight';
-import { MAX_REPS } from './limits';
+import { MAX_REPS, MAX_WEIGHT_KG } from './limits';
 
-const MAX_WEIGHT_KG = 1000;
 export const MAX_SET_SECONDS = 24 * 60 * 60;
 
 export function getMaxWeight(unit: WeightUnit): number {

@@ -13,7 +13,7 @@ export const CREDENTIALS_KEY = 'credentials';
 
 export type Credentials = { userId: string; token: string };
 
-export type Account = Credentials & { cache: QueryCache };
+type Account = Credentials & { cache: QueryCache };
 
 type AuthState = {
   /** False until the stored credentials have been read at launch. */

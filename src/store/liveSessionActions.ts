@@ -1,5 +1,5 @@
 import type { LiveSession, WorkoutSession } from '../types/liveSession';
-import { mapShared } from '../utils/programs/immutableArrays';
+import { mapShared } from '../utils/immutableArrays';
 import { mergeSession } from '../utils/session/sessionMerge';
 import { collectSetChanges } from '../utils/session/setChanges';
 import { enqueueSets } from '../utils/session/setQueue';

@@ -2,7 +2,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 
 import { api } from '../services/api/client';
 import type { QueuedSet, SetUploadResult } from '../types/liveSession';
-import { mapShared } from '../utils/programs/immutableArrays';
+import { mapShared } from '../utils/immutableArrays';
 import { mergeCurrentSession } from '../utils/session/sessionMerge';
 import { applyUploadResults, selectBatch } from '../utils/session/setQueue';
 import { useAuthStore } from './authStore';

@@ -64,7 +64,7 @@ export function sumNutrients(servings: readonly Serving[]): Nutrients {
 }
 
 /** "2", "½", "1½" or "0.3" */
-export function formatQuantity(qty: number): string {
+function formatQuantity(qty: number): string {
   const wholePart = Math.floor(qty);
   const symbol = FRACTION_SYMBOLS[qty - wholePart];
   return symbol ? `${wholePart || ''}${symbol}` : formatNumber(qty, 2);

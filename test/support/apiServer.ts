@@ -6,7 +6,7 @@ import path from 'node:path';
 const SERVER_DIRECTORY = path.resolve(__dirname, '../../server');
 const READY_MESSAGE = 'Kasrat API:';
 
-export async function findFreePort(): Promise<number> {
+async function findFreePort(): Promise<number> {
   const server = createServer().listen(0, '127.0.0.1');
   await once(server, 'listening');
   const { port } = server.address() as AddressInfo;

@@ -3,4 +3,3 @@ export { type QueryLike, QueryState } from './QueryState';
 export { Screen } from './Screen';
 export { ScreenList } from './ScreenList';
 export { UiProvider } from './UiProvider';
-export { useScrollProps } from './useScrollProps';

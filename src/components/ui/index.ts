@@ -47,6 +47,5 @@ export { SwitchRow } from './SwitchRow';
 export { Tag } from './Tag';
 export { TextField } from './TextField';
 export { Touchable } from './Touchable';
-export { useNumberInput } from './useNumberInput';
 export { useReducedMotion } from './useReducedMotion';
 export { WeekdaySelector } from './WeekdaySelector';

@@ -9,7 +9,8 @@ import {
 import { api } from '../../services/api/client';
 import type { Schemas } from '../../services/api/types';
 import type { LocalFile } from '../../services/device';
-import { hasErrorCode } from '../../utils/apiError';
+import { convertNotFoundToNull } from '../../utils/apiError';
+import { invalidateTopics } from './topics';
 
 export type PhotoSize = 'full' | 'thumbnail';
 
@@ -77,9 +78,12 @@ export function usePhotoFile(
 function useInvalidateCheckIns() {
   const queryClient = useQueryClient();
   return () => {
-    for (const topic of ['checkIns', 'progress', 'clients', 'activity']) {
-      void queryClient.invalidateQueries({ queryKey: [topic] });
-    }
+    void invalidateTopics(queryClient, [
+      'checkIns',
+      'progress',
+      'clients',
+      'activity',
+    ]);
   };
 }
 
@@ -134,14 +138,10 @@ export function useSaveCheckIn() {
 export function useDeleteCheckIn() {
   return useMutation({
     mutationFn: (checkInId: string) =>
+      // A retry after a lost response finds the check-in already deleted.
       api
         .delete('/checkins/{checkInId}', { path: { checkInId } })
-        .catch((error: unknown) => {
-          // A retry after a lost response finds the check-in already deleted.
-          if (!hasErrorCode(error, 'not_found')) {
-            throw error;
-          }
-        }),
+        .catch(convertNotFoundToNull),
     onSuccess: useInvalidateCheckIns(),
   });
 }

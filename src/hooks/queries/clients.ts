@@ -2,6 +2,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { api } from '../../services/api/client';
 import type { Schemas } from '../../services/api/types';
+import { invalidateTopics } from './topics';
 
 export type Client = Schemas['ClientResponse'];
 export type ClientDetail = Schemas['ClientDetailResponse'];
@@ -50,9 +51,7 @@ function useClientMutation<Variables = void>(
   return useMutation({
     mutationFn,
     onSuccess(client) {
-      for (const topic of CLIENT_TOPICS) {
-        void queryClient.invalidateQueries({ queryKey: [topic] });
-      }
+      void invalidateTopics(queryClient, CLIENT_TOPICS);
       queryClient.setQueryData(getClientKey(client.id), client);
     },
   });

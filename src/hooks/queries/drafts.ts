@@ -9,7 +9,6 @@ import { api } from '../../services/api/client';
 import type { Schemas } from '../../services/api/types';
 import { hasErrorCode } from '../../utils/apiError';
 
-export type DraftStatus = Schemas['DraftStatusResponse'];
 export type DraftRationale = Schemas['DraftRationaleResponse'];
 export type DraftParameters = {
   id: string;

@@ -2,6 +2,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { api } from '../../services/api/client';
 import type { Schemas } from '../../services/api/types';
+import { invalidateTopics } from './topics';
 
 export type HealthReview = Schemas['HealthReviewResponse'];
 
@@ -29,9 +30,7 @@ export function useAcknowledgeHealthChanges(clientId: string) {
       }),
     // A refusal means that the answers changed again, so it needs a refetch too.
     onSettled() {
-      for (const topic of DEPENDENT_TOPICS) {
-        void queryClient.invalidateQueries({ queryKey: [topic] });
-      }
+      void invalidateTopics(queryClient, DEPENDENT_TOPICS);
     },
   });
 }

@@ -2,8 +2,9 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { api } from '../../services/api/client';
 import type { Schemas } from '../../services/api/types';
-import { hasErrorCode } from '../../utils/apiError';
+import { convertNotFoundToNull } from '../../utils/apiError';
 import { useCurrentUser } from '../useCurrentUser';
+import { invalidateTopics } from './topics';
 
 export type Intake = Schemas['IntakeResponse'];
 
@@ -26,19 +27,10 @@ export function useIntake(userId: string) {
   return useQuery({
     meta: { isPersisted: isOwnIntake },
     queryKey: getIntakeKey(userId),
-    async queryFn({ signal }) {
-      try {
-        return await api.get('/users/{userId}/intake', {
-          path: { userId },
-          signal,
-        });
-      } catch (error) {
-        if (hasErrorCode(error, 'not_found')) {
-          return null;
-        }
-        throw error;
-      }
-    },
+    queryFn: ({ signal }) =>
+      api
+        .get('/users/{userId}/intake', { path: { userId }, signal })
+        .catch(convertNotFoundToNull),
   });
 }
 
@@ -58,9 +50,7 @@ function useIntakeMutation<Variables>(
     mutationFn,
     onSuccess(intake) {
       queryClient.setQueryData(getIntakeKey(intake.userId), intake);
-      for (const topic of DEPENDENT_TOPICS) {
-        void queryClient.invalidateQueries({ queryKey: [topic] });
-      }
+      void invalidateTopics(queryClient, DEPENDENT_TOPICS);
     },
   });
 }

@@ -13,6 +13,7 @@ import {
   type BuilderDocument,
   flattenWeeks,
 } from '../../utils/programs/builderDocument';
+import { invalidateTopics } from './topics';
 
 type ProgramListFilter =
   { scope: Schemas['ProgramListScope'] } | { clientId: string };
@@ -44,9 +45,7 @@ function storeScheduledProgram(queryClient: QueryClient, program: Program) {
     predicate: ({ state }) => !(state.data as Partial<Program>)?.revisionOfId,
   });
   queryClient.setQueryData(getProgramKey(program.id), program);
-  for (const topic of SCHEDULE_TOPICS) {
-    void queryClient.invalidateQueries({ queryKey: [topic] });
-  }
+  void invalidateTopics(queryClient, SCHEDULE_TOPICS);
 }
 
 function useProgramMutation<Variables = void>(

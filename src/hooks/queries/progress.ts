@@ -7,6 +7,7 @@ import {
 
 import { api } from '../../services/api/client';
 import type { Schemas } from '../../services/api/types';
+import { invalidateTopics } from './topics';
 
 export type SeriesSource =
   { exerciseId: string } | { metric: Schemas['BodyMetric'] };
@@ -93,9 +94,5 @@ export function useWeeklySummaries(userId: string) {
 export function useRefreshProgress(): () => Promise<unknown> {
   const queryClient = useQueryClient();
   return () =>
-    Promise.all(
-      ['progress', 'checkIns', 'sessions'].map((topic) =>
-        queryClient.invalidateQueries({ queryKey: [topic] })
-      )
-    );
+    invalidateTopics(queryClient, ['progress', 'checkIns', 'sessions']);
 }

@@ -2,6 +2,7 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { api } from '../../services/api/client';
 import type { Schemas } from '../../services/api/types';
+import { invalidateTopics } from './topics';
 
 export type Appointment = Schemas['AppointmentResponse'];
 export type MarkedOutcome = Schemas['AppointmentOutcomeRequest']['outcome'];
@@ -71,9 +72,7 @@ function useScheduleMutation<Variables>(
   return useMutation({
     mutationFn,
     onSuccess() {
-      for (const topic of AFFECTED_TOPICS) {
-        void queryClient.invalidateQueries({ queryKey: [topic] });
-      }
+      void invalidateTopics(queryClient, AFFECTED_TOPICS);
     },
   });
 }

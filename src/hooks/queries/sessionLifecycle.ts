@@ -12,7 +12,7 @@ import {
   useLiveSessionStore,
 } from '../../store/liveSessionStore';
 import { flushSetQueue } from '../../store/setQueueUpload';
-import { hasErrorCode } from '../../utils/apiError';
+import { convertNotFoundToNull } from '../../utils/apiError';
 import { useCurrentUser } from '../useCurrentUser';
 import {
   cacheSession,
@@ -99,12 +99,10 @@ export function useDeleteSession() {
   const queryClient = useQueryClient();
   return useMutation({
     async mutationFn(sessionId: string) {
-      try {
-        await api.delete('/sessions/{sessionId}', { path: { sessionId } });
-      } catch (error) {
-        // An earlier attempt, whose response was lost, has already deleted it.
-        if (!hasErrorCode(error, 'not_found')) throw error;
-      }
+      // A retry after a lost response finds the session already deleted.
+      await api
+        .delete('/sessions/{sessionId}', { path: { sessionId } })
+        .catch(convertNotFoundToNull);
       await queryClient.cancelQueries({ queryKey: OPEN_SESSIONS_QUERY_KEY });
       await discardLiveSession(ownerId, sessionId);
     },

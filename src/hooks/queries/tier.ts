@@ -7,6 +7,7 @@ import {
   device,
   type StoreTier,
 } from '../../services/device';
+import { invalidateTopics } from './topics';
 
 export type TierDetails = Schemas['TierResponse'];
 
@@ -54,9 +55,7 @@ function useReceiptMutation<Variables>(
     },
     // After a failed upload, the refetched store tier offers to restore the purchase.
     onSettled() {
-      for (const topic of AFFECTED_TOPICS) {
-        void queryClient.invalidateQueries({ queryKey: [topic] });
-      }
+      void invalidateTopics(queryClient, AFFECTED_TOPICS);
     },
   });
 }

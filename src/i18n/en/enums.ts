@@ -87,11 +87,4 @@ export const enums = {
     published: 'Published',
     archived: 'Archived',
   },
-  appointmentOutcome: {
-    scheduled: 'Scheduled',
-    completed: 'Completed',
-    missed: 'Missed',
-    cancelled: 'Cancelled',
-    rescheduled: 'Moved',
-  },
 } as const;

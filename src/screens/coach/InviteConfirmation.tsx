@@ -47,7 +47,7 @@ export function InviteConfirmation({
     },
   ] as const;
 
-  function connect() {
+  function connectToCoach() {
     redeemInvite.mutate(code, {
       onSuccess() {
         showSnackbar(t('auth.invite.connected', { name }));
@@ -64,7 +64,7 @@ export function InviteConfirmation({
       <Button
         label={t('profile.coach.confirm')}
         isLoading={redeemInvite.isPending}
-        onPress={connect}
+        onPress={connectToCoach}
       />
     </>
   );

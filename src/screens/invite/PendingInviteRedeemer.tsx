@@ -59,7 +59,7 @@ export function PendingInviteRedeemer() {
     }
   }, [pendingCode, isOnline]);
 
-  function recover() {
+  function retryOrChangeCode() {
     if (canRetry && pendingCode) {
       void redeemCode(pendingCode);
     } else {
@@ -77,7 +77,7 @@ export function PendingInviteRedeemer() {
       message={getErrorMessage(failure.error)}
       confirmLabel={t(canRetry ? 'common.retry' : 'auth.invite.enterAnother')}
       cancelLabel={t('auth.invite.notNow')}
-      onConfirm={recover}
+      onConfirm={retryOrChangeCode}
       onClose={hideFailure}
     />
   );

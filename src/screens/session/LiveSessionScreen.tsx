@@ -66,20 +66,20 @@ export function LiveSessionScreen({
     });
   }
 
-  function finish() {
+  function requestFinish() {
     if (hasRequestedEnd.current) return;
     hasRequestedEnd.current = true;
     finishSession.mutate(sessionId, {
       onSuccess: ({ streak }) =>
         navigation.replace('SessionSummary', { sessionId, streak }),
-      onError: (error) => reportFailure(error, finish),
+      onError: (error) => reportFailure(error, requestFinish),
     });
   }
 
-  function discard() {
+  function discardSession() {
     deleteSession.mutate(sessionId, {
       onSuccess: () => navigation.goBack(),
-      onError: (error) => reportFailure(error, discard),
+      onError: (error) => reportFailure(error, discardSession),
     });
   }
 
@@ -117,8 +117,8 @@ export function LiveSessionScreen({
         isFinished={session.isFinished}
         isEnding={isEnding}
         canOpenPicker={!blockedStart}
-        onFinish={finish}
-        onDiscard={discard}
+        onFinish={requestFinish}
+        onDiscard={discardSession}
       />
       <ConfirmationSheet
         isVisible={Boolean(blockedStart)}

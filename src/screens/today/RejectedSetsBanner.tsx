@@ -43,7 +43,7 @@ export function RejectedSetsBanner() {
     first.rejectionCode === 'invalid_set' ||
     first.rejectionCode === 'exercise_not_found';
 
-  function resolve(action: (id: string) => Promise<void>) {
+  function resolveRejectedSets(action: (id: string) => Promise<void>) {
     setIsReviewing(false);
     action(sessionId).catch(() => showSnackbar(t('session.storageFailed')));
   }
@@ -65,18 +65,18 @@ export function RejectedSetsBanner() {
           isCorrectable ? (
             <Button
               label={t('session.rejected.fix')}
-              onPress={() => resolve(async (id) => openSession(id))}
+              onPress={() => resolveRejectedSets(async (id) => openSession(id))}
             />
           ) : (
             <>
               <Button
                 label={t('session.rejected.retry')}
-                onPress={() => resolve(retryRejectedSets)}
+                onPress={() => resolveRejectedSets(retryRejectedSets)}
               />
               <Button
                 label={t('session.rejected.discard')}
                 variant="danger"
-                onPress={() => resolve(removeRejectedSets)}
+                onPress={() => resolveRejectedSets(removeRejectedSets)}
               />
             </>
           )

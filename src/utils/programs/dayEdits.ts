@@ -1,3 +1,4 @@
+import { insertAt, moveBy } from '../immutableArrays';
 import {
   type BuilderDay,
   type BuilderWeek,
@@ -6,7 +7,6 @@ import {
   MAX_TITLE_LENGTH,
   type WeekAddress,
 } from './builderDocument';
-import { insertAt, moveBy } from './immutableArrays';
 import { editDay, editWeek } from './repeatedEdits';
 
 type DayIdentity = Pick<BuilderDay, 'id' | 'title'>;

@@ -1,4 +1,5 @@
 import type { PrescribedExercise } from '../../types/programs';
+import { mapShared, moveBy } from '../immutableArrays';
 import {
   type BuilderWeek,
   type DayAddress,
@@ -11,7 +12,6 @@ import {
   DEFAULT_SET_COUNT,
   type ExerciseTraits,
 } from './defaultSets';
-import { mapShared, moveBy } from './immutableArrays';
 import { editDay, mapExercises } from './repeatedEdits';
 
 type Exercises = PrescribedExercise[];

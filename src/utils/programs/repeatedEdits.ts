@@ -1,6 +1,7 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 
 import type { PrescribedExercise } from '../../types/programs';
+import { mapShared } from '../immutableArrays';
 import {
   type BuilderDay,
   type BuilderWeek,
@@ -10,7 +11,6 @@ import {
   findExercise,
   type WeekAddress,
 } from './builderDocument';
-import { mapShared } from './immutableArrays';
 
 export function isDeepEqual(left: unknown, right: unknown): boolean {
   return replaceEqualDeep(left, right) === left;

@@ -1,4 +1,6 @@
+import { MAX_WEIGHT_KG } from '../../schemas/limits';
 import type { PrescribedExercise, PrescribedSet } from '../../types/programs';
+import { insertAt, mapShared, removeAt } from '../immutableArrays';
 import { roundHalfUp } from '../numbers';
 import {
   type BuilderWeek,
@@ -8,10 +10,7 @@ import {
 } from './builderDocument';
 import { createWarmUpSet } from './defaultSets';
 import { deleteExercise } from './exerciseEdits';
-import { insertAt, mapShared, removeAt } from './immutableArrays';
 import { editExercise, isDeepEqual, mapExercises } from './repeatedEdits';
-
-export const MAX_LOAD_KG = 1000;
 
 export interface SetAddress extends ExerciseAddress {
   setIndex: number;
@@ -68,7 +67,7 @@ function offsetLoad(set: PrescribedSet, offset: number): SetPatch {
     ? {}
     : {
         pct1RM: null,
-        loadKg: clampAndRound(set.loadKg + offset, 0, MAX_LOAD_KG),
+        loadKg: clampAndRound(set.loadKg + offset, 0, MAX_WEIGHT_KG),
       };
 }
 

@@ -7,7 +7,7 @@ import type {
 import { roundHalfUp } from '../numbers';
 import type { WeightUnit } from '../weight';
 
-export type AthleteLoads = {
+type AthleteLoads = {
   tablesByExerciseId: ReadonlyMap<string, LoadTable>;
   emptyBarKg: number;
   pctCap: number;

@@ -1,5 +1,5 @@
+import { insertAt, moveBy, removeAt } from '../immutableArrays';
 import { type BuilderWeek, MAX_WEEK_COUNT } from './builderDocument';
-import { insertAt, moveBy, removeAt } from './immutableArrays';
 
 /** Added weeks repeat the last one. */
 export function setWeekCount(weeks: BuilderWeek[], weekCount: number) {

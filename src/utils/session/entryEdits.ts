@@ -4,7 +4,7 @@ import type {
   SessionEntry,
   SessionExercise,
 } from '../../types/liveSession';
-import { insertAt } from '../programs/immutableArrays';
+import { insertAt } from '../immutableArrays';
 import { createRow, updateEntry } from './rowEdits';
 
 const DEFAULT_SET_COUNT = 3;

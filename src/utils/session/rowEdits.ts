@@ -5,7 +5,7 @@ import type {
   SetRow,
   SetValues,
 } from '../../types/liveSession';
-import { insertAt } from '../programs/immutableArrays';
+import { insertAt } from '../immutableArrays';
 import { getRowValues } from './prefill';
 
 export function createRow(

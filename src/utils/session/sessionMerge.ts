@@ -6,7 +6,7 @@ import type {
   SessionExercise,
   WorkoutSession,
 } from '../../types/liveSession';
-import { insertAt } from '../programs/immutableArrays';
+import { insertAt } from '../immutableArrays';
 import { createEntry, hasLoggedSets, swapEntry } from './entryEdits';
 import { createRow, updateEntry, updateRow } from './rowEdits';
 

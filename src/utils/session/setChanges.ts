@@ -4,7 +4,7 @@ import type {
   QueuedSet,
   SessionExercise,
 } from '../../types/liveSession';
-import { mapShared } from '../programs/immutableArrays';
+import { mapShared } from '../immutableArrays';
 
 type PositionedSet = {
   set: LoggedSet;

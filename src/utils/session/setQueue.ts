@@ -1,6 +1,6 @@
 import type { QueuedSet, SetUploadResult } from '../../types/liveSession';
 
-export const MAX_BATCH_SET_COUNT = 500;
+const MAX_BATCH_SET_COUNT = 500;
 
 /** A newer revision replaces the queued one and keeps its index. */
 export function enqueueSets(

@@ -3,7 +3,7 @@ import { getClientName } from '../../../utils/clientNames';
 
 const SECTIONS = ['attention', 'onTrack', 'invited', 'archived'] as const;
 
-export type RosterSection = (typeof SECTIONS)[number];
+type RosterSection = (typeof SECTIONS)[number];
 
 export type RosterEntry =
   | { type: 'section'; key: RosterSection; count: number }

@@ -33,7 +33,7 @@ export function RegenerationSheet({
     (intakeTargets.kcal !== editor.targets.kcal ||
       intakeTargets.proteinG !== editor.targets.proteinG);
 
-  function generate() {
+  function generateDraft() {
     const variation = isVaried ? lastVariation + 1 : 0;
     setLastVariation(variation);
     const targets =
@@ -55,7 +55,7 @@ export function RegenerationSheet({
           <Button
             label={t('diet.builder.generate')}
             isLoading={editor.isGenerating}
-            onPress={generate}
+            onPress={generateDraft}
           />
           <Button
             label={t('diet.builder.startByHand')}

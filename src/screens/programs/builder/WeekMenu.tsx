@@ -30,7 +30,7 @@ export function WeekMenu({
   const { t } = useTranslation();
   const hasLaterWeeks = weekIndex < weeks.length - 1;
 
-  function move(offset: number) {
+  function moveSelectedWeek(offset: number) {
     editWeeks((current) => moveWeek(current, weekIndex, offset));
     onSelectWeek(weekIndex + offset);
   }
@@ -65,12 +65,12 @@ export function WeekMenu({
         weekIndex > 0 && {
           label: t('programs.week.moveEarlier'),
           icon: 'arrow-back',
-          onPress: () => move(-1),
+          onPress: () => moveSelectedWeek(-1),
         },
         hasLaterWeeks && {
           label: t('programs.week.moveLater'),
           icon: 'arrow-forward',
-          onPress: () => move(1),
+          onPress: () => moveSelectedWeek(1),
         },
         weeks.length > 1 && {
           label: t('programs.week.delete'),

@@ -9,9 +9,9 @@ import {
   SegmentedControl,
   TextLink,
 } from '../../../components/ui';
+import { getMaxWeight } from '../../../schemas/loggedSet';
 import { sizes } from '../../../theme';
 import { formatPercent } from '../../../utils/programs/prescriptionText';
-import { MAX_LOAD_KG } from '../../../utils/programs/setEdits';
 import {
   convertToSetEdit,
   PLATE_STEP_BY_UNIT,
@@ -22,7 +22,7 @@ import {
   getSetLoadWarning,
   type PrescriptionLookup,
 } from '../../../utils/programs/setLoads';
-import { convertFromKg, formatWeight } from '../../../utils/weight';
+import { formatWeight } from '../../../utils/weight';
 import { SetStepper } from './SetStepper';
 
 type LoadFieldsProps = {
@@ -91,7 +91,7 @@ export function LoadFields({
             label={t(`programs.set.loadLabel.${loadType}`, {
               unit: t(`enums.weightUnit.${unit}`),
             })}
-            max={Math.floor(convertFromKg(MAX_LOAD_KG, unit))}
+            max={getMaxWeight(unit)}
             step={PLATE_STEP_BY_UNIT[unit]}
           />
         )}

@@ -49,7 +49,7 @@ export function PastSessionSheet({
   const [workout, setWorkout] = useState<Schemas['PlannedWorkoutItem']>();
   const [isChoosing, setIsChoosing] = useState(false);
 
-  function submit() {
+  function submitSession() {
     const startedAt = parseDate(`${date}T${time}`).toISOString();
     createSession.mutate(
       {
@@ -82,7 +82,7 @@ export function PastSessionSheet({
           <Button
             label={t('session.history.addSets')}
             isLoading={createSession.isPending}
-            onPress={submit}
+            onPress={submitSession}
           />
         </>
       }

@@ -19,7 +19,7 @@ export type Overlay =
   | { type: 'add'; mode: 'single' | 'multiple' }
   | { type: 'finish' | 'discard' };
 
-export type SessionEdit = (session: LiveSession) => LiveSession;
+type SessionEdit = (session: LiveSession) => LiveSession;
 
 export type LiveSessionControls = {
   sessionId: string;

@@ -50,7 +50,7 @@ export function useSetForm(
   });
   const { isDirty } = formState;
 
-  function save({ values, kind, shouldLog }: Submission) {
+  function saveSet({ values, kind, shouldLog }: Submission) {
     if (shouldLog) {
       logSet((session, setId, nowMs) =>
         completeRow(
@@ -67,7 +67,7 @@ export function useSetForm(
     onClose();
   }
 
-  function review(
+  function reviewSubmission(
     { weight, amount, rpe, kind }: SetFormOutput,
     shouldLog: boolean
   ) {
@@ -82,21 +82,24 @@ export function useSetForm(
     };
     const needsConfirmation =
       unchangedKg === null && isImplausibleWeight(entry, weightKg);
-    (needsConfirmation ? setUnconfirmed : save)({ values, kind, shouldLog });
+    (needsConfirmation ? setUnconfirmed : saveSet)({ values, kind, shouldLog });
   }
 
   return {
     control,
     isTimed,
     submit: () =>
-      void handleSubmit((output) => review(output, !row.loggedSet))(),
+      void handleSubmit((output) => reviewSubmission(output, !row.loggedSet))(),
     /** Closing keeps valid changes, without logging the set. */
     close: () =>
       isDirty
-        ? void handleSubmit((output) => review(output, false), onClose)()
+        ? void handleSubmit(
+            (output) => reviewSubmission(output, false),
+            onClose
+          )()
         : onClose(),
     unconfirmedWeightKg: unconfirmed?.values.weightKg,
-    confirmWeight: () => unconfirmed && save(unconfirmed),
+    confirmWeight: () => unconfirmed && saveSet(unconfirmed),
     rejectWeight: () => setUnconfirmed(null),
   };
 }

@@ -27,7 +27,7 @@ export function SessionTextSheet({
   const [draft, setDraft] = useState<string | null>(null);
   const text = draft ?? savedText;
 
-  function save() {
+  function submitText() {
     saveText.mutate(text, {
       onSuccess() {
         sheetProps.onClose();
@@ -43,7 +43,7 @@ export function SessionTextSheet({
         <Button
           label={t('common.save')}
           isLoading={saveText.isPending}
-          onPress={save}
+          onPress={submitText}
         />
       }
     >

@@ -63,12 +63,12 @@ function IosSheet(props: DateTimePickerProps) {
   const [changedValue, setChangedValue] = useState<Date | null>(null);
   const value = changedValue ?? getStartValue(props);
 
-  function confirm() {
+  function confirmValue() {
     setChangedValue(null);
     onConfirm(value);
   }
 
-  function cancel() {
+  function discardValue() {
     setChangedValue(null);
     onCancel();
   }
@@ -77,8 +77,8 @@ function IosSheet(props: DateTimePickerProps) {
     <BottomSheet
       isVisible={isVisible}
       title={title}
-      onClose={cancel}
-      footer={<Button label={t('common.done')} onPress={confirm} />}
+      onClose={discardValue}
+      footer={<Button label={t('common.done')} onPress={confirmValue} />}
     >
       <DateTimePicker
         display="spinner"
