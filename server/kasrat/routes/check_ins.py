@@ -5,6 +5,7 @@ from flask import Blueprint, Response
 
 from kasrat.routes.support.authentication import get_current_user
 from kasrat.routes.support.endpoint import declare_endpoint
+from kasrat.routes.support.request_body import IMAGE_LIMIT
 from kasrat.schemas.check_ins import (
     CheckInCreateRequest,
     CheckInDetailResponse,
@@ -17,7 +18,6 @@ from kasrat.schemas.check_ins import (
     CheckInUpdateRequest,
 )
 from kasrat.services import check_in_photos, check_ins
-from kasrat.services.images import MAX_UPLOAD_BODY_BYTES
 
 blueprint = Blueprint("check_ins", __name__)
 
@@ -59,7 +59,7 @@ def list_check_in_photos(user_id: UUID) -> CheckInPhotoListResponse:
 
 
 @blueprint.post("/checkins/<uuid:check_in_id>/photos")
-@declare_endpoint(status=HTTPStatus.CREATED, max_body_bytes=MAX_UPLOAD_BODY_BYTES)
+@declare_endpoint(status=HTTPStatus.CREATED, file_limit=IMAGE_LIMIT)
 def add_check_in_photo(check_in_id: UUID, form: CheckInPhotoUploadRequest) -> CheckInPhotoResponse:
     return check_in_photos.add_photo(get_current_user(), check_in_id, form)
 

@@ -2,9 +2,9 @@ from uuid import UUID
 
 from flask import Blueprint
 
-from kasrat.domain.limits import MAX_IMPORT_BYTES
 from kasrat.routes.support.authentication import get_current_user
 from kasrat.routes.support.endpoint import declare_endpoint
+from kasrat.routes.support.request_body import IMPORT_LIMIT
 from kasrat.schemas.imports import (
     HistoryImportListResponse,
     ImportPreviewResponse,
@@ -17,13 +17,13 @@ blueprint = Blueprint("imports", __name__)
 
 
 @blueprint.post("/imports/preview")
-@declare_endpoint(max_body_bytes=MAX_IMPORT_BYTES)
+@declare_endpoint(file_limit=IMPORT_LIMIT)
 def preview_import(form: ImportRequest) -> ImportPreviewResponse:
     return import_planning.preview_import(get_current_user(), form)
 
 
 @blueprint.post("/imports")
-@declare_endpoint(max_body_bytes=MAX_IMPORT_BYTES)
+@declare_endpoint(file_limit=IMPORT_LIMIT)
 def import_log(form: ImportRequest) -> ImportResultResponse:
     return imports.import_log(get_current_user(), form)
 

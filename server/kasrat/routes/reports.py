@@ -4,6 +4,7 @@ from flask import Blueprint, Response
 
 from kasrat.routes.support.authentication import get_current_user
 from kasrat.routes.support.endpoint import declare_endpoint
+from kasrat.routes.support.request_body import IMAGE_LIMIT
 from kasrat.schemas.reports import (
     ReportBrandingRequest,
     ReportBrandingResponse,
@@ -13,7 +14,6 @@ from kasrat.schemas.reports import (
     ReportPeriodQuery,
 )
 from kasrat.services import report_settings, reports
-from kasrat.services.images import MAX_UPLOAD_BODY_BYTES
 
 blueprint = Blueprint("reports", __name__)
 
@@ -50,7 +50,7 @@ def save_report_branding(json: ReportBrandingRequest) -> ReportBrandingResponse:
 
 
 @blueprint.put("/me/branding/logo")
-@declare_endpoint(max_body_bytes=MAX_UPLOAD_BODY_BYTES)
+@declare_endpoint(file_limit=IMAGE_LIMIT)
 def save_report_logo(form: ReportLogoUploadRequest) -> ReportBrandingResponse:
     return report_settings.save_logo(get_current_user(), form.file.read())
 

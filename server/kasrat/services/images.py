@@ -6,12 +6,8 @@ from io import BytesIO
 
 from PIL import Image, ImageOps
 
-from kasrat.domain.limits import MEGABYTE
 from kasrat.errors import ApiError
 
-MAX_IMAGE_BYTES = 15 * MEGABYTE
-# The extra megabyte is room for the multipart envelope.
-MAX_UPLOAD_BODY_BYTES = MAX_IMAGE_BYTES + MEGABYTE
 MAX_PIXEL_COUNT = 50_000_000
 ACCEPTED_FORMATS = ("JPEG", "PNG", "WEBP")
 PHOTO_EDGE_PX = 1600
@@ -41,10 +37,7 @@ def process_logo(upload: bytes) -> bytes:
 
 
 def decode_image(upload: bytes, max_edge_px: int) -> Image.Image:
-    """Return upright RGBA pixels that fit in max_edge_px. Limits are checked before decoding."""
-    if len(upload) > MAX_IMAGE_BYTES:
-        message = f"file must be at most {MAX_IMAGE_BYTES} bytes, got {len(upload)}"
-        raise ApiError(HTTPStatus.REQUEST_ENTITY_TOO_LARGE, "image_too_large", message)
+    """Return upright RGBA pixels that fit in max_edge_px. The size is checked before decoding."""
     try:
         image: Image.Image = Image.open(BytesIO(upload), formats=ACCEPTED_FORMATS)
         if image.width * image.height > MAX_PIXEL_COUNT:

@@ -10,7 +10,7 @@ from tests.imports.samples import HEVY_KG, import_file
 from tests.support.check_in_factories import create_check_in, create_photo
 from tests.support.coaching_factories import create_established_client
 from tests.support.diet_factories import create_signed_diet_plan
-from tests.support.exercises import create_custom_exercise
+from tests.support.exercise_factories import create_custom_exercise
 from tests.support.factories import (
     create_client,
     create_intake,

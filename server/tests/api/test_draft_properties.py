@@ -23,7 +23,7 @@ from tests.support.draft_factories import (
     build_reply,
     post_draft,
 )
-from tests.support.exercises import create_custom_exercise
+from tests.support.exercise_factories import create_custom_exercise
 from tests.support.factories import create_client_with_intake, create_intake
 
 CATALOG = {exercise.id: exercise for exercise in load_exercise_catalog()}

@@ -4,7 +4,7 @@ from uuid import uuid4
 import pytest
 
 from kasrat.clock import get_now
-from tests.support.exercises import build_exercise_body, create_custom_exercise
+from tests.support.exercise_factories import build_exercise_body, create_custom_exercise
 from tests.support.factories import create_client, create_lifter
 from tests.support.program_factories import (
     build_program_body,

@@ -5,7 +5,7 @@ import pytest
 from kasrat.domain.enums import ClientStatus, WeightUnit
 from kasrat.schemas.programs import ProgramResponse
 from tests.support.api_client import run_concurrently
-from tests.support.exercises import create_custom_exercise
+from tests.support.exercise_factories import create_custom_exercise
 from tests.support.factories import create_client, create_coach, create_lifter
 from tests.support.program_factories import (
     build_program_body,

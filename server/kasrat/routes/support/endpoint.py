@@ -10,10 +10,10 @@ from flask import Response as FlaskResponse
 from pydantic import BaseModel, ValidationError
 from spectree import Response, SecurityScheme, SpecTree
 from spectree.models import SecureType, SecuritySchemeData
-from werkzeug.exceptions import UnsupportedMediaType
 
 from kasrat.errors import ApiError
 from kasrat.routes.support.authentication import allow_anonymous
+from kasrat.routes.support.request_body import FileLimit, check_json_body, check_upload
 from kasrat.schemas.base import ErrorResponse
 from kasrat.schemas.validation import describe_invalid_fields
 
@@ -63,12 +63,13 @@ def declare_endpoint(
     *,
     status: HTTPStatus | None = None,
     is_public: bool = False,
-    max_body_bytes: int | None = None,
+    file_limit: FileLimit | None = None,
 ) -> Callable[[View], View]:
     """Describe a view by its annotations.
 
     Parameters named `json`, `query` and `form` receive validated models. The view returns a
     response model (200), None (204), or a Flask response such as a file; status overrides the code.
+    A view with a `form` needs file_limit.
     """
 
     def decorate(view: View) -> View:
@@ -93,21 +94,12 @@ def declare_endpoint(
 
         @wraps(validated_view)
         def checked_view(**arguments: object) -> object:
-            request.max_content_length = max_body_bytes
-            check_request_body(annotations)
+            if file_limit:
+                check_upload(file_limit)
+            elif "json" in annotations:
+                check_json_body()
             return validated_view(**arguments)
 
         return allow_anonymous(checked_view) if is_public else checked_view
 
     return decorate
-
-
-def check_request_body(annotations: dict[str, Any]) -> None:
-    """Refuse a body that spectree would skip or would read as empty."""
-    if "form" in annotations and request.mimetype != "multipart/form-data":
-        raise UnsupportedMediaType("Content-Type must be multipart/form-data")
-    if "json" in annotations and (
-        request.get_data() or request.mimetype in api.backend.FORM_MIMETYPE
-    ):
-        # Raises 415 for another Content-Type and 400 for malformed JSON.
-        request.get_json()

@@ -1,5 +1,5 @@
 from tests.access.table import AccessRow, Call, address_athlete, build_shared_row
-from tests.support.exercises import build_exercise_body, create_custom_exercise
+from tests.support.exercise_factories import build_exercise_body, create_custom_exercise
 
 ONE_REP_MAX_RULE = "/users/<uuid:user_id>/one-rep-maxes/<exercise_id>"
 
