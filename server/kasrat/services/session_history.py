@@ -85,7 +85,6 @@ def load_history_page(
         WorkoutSession.prescribed_set_count,
         WorkoutSession.working_set_count,
         WorkoutSession.volume_kg,
-        WorkoutSession.created_at,
         record_count.scalar_subquery().label("record_count"),
         func.array(exercise_names.scalar_subquery()).label("exercise_names"),
         (WorkoutSession.note != "").label("has_note"),
@@ -98,7 +97,7 @@ def load_history_page(
     items = []
     for row in rows:
         item = SessionHistoryItem.model_validate(row)
-        if not access.can_see_private_content(row.created_at):
+        if not access.can_see_private_content(row.started_at):
             item.has_note = item.has_coach_reply = False
         if visible_records is not None:
             item.record_count = len(visible_records[item.id])

@@ -33,7 +33,7 @@ def save_reply(coach: User, session_id: UUID, text: str) -> WorkoutSessionRespon
     session, access = get_writable_session(coach, session_id)
     if access.client is None:
         raise ApiError(HTTPStatus.FORBIDDEN, "coach_only", "only the athlete's coach may reply")
-    if not access.can_see_private_content(session.created_at):
+    if not access.can_see_private_content(session.started_at):
         raise ApiError(HTTPStatus.CONFLICT, "session_before_link", "session precedes linkedAt")
     is_new_text = text != session.coach_reply
     session.coach_reply = text

@@ -82,7 +82,7 @@ def build_session_response(
     ]
     exercise_ids = {entry.exercise_id for entry in prescription} | {s.exercise_id for s in sets}
     is_open = session.status is SessionStatus.IN_PROGRESS
-    can_see_notes = access.can_see_private_content(session.created_at)
+    can_see_notes = access.can_see_private_content(session.started_at)
     can_edit = can_edit_sessions(access)
     return WorkoutSessionResponse(
         id=session.id,

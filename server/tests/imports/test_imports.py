@@ -97,3 +97,11 @@ def test_exported_title_cannot_run_as_a_formula(lifter_api):
     rows = list(csv.DictReader(io.StringIO(lifter_api.get("/me/export.csv").text)))
 
     assert rows[0]["Workout name"] == "'=1+1"
+
+
+def test_coach_does_not_see_an_imported_note_from_before_the_link(api, lifter, lifter_api):
+    client = create_client(user=lifter)
+
+    import_file(lifter_api, samples.HEVY_KG)
+
+    assert [item["note"] for item in list_sessions(api.as_user(client.coach), lifter)] == ["", ""]
