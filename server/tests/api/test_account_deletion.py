@@ -7,6 +7,7 @@ from kasrat.models.base import Base, db
 from kasrat.models.user import User
 from kasrat.services.weekly_summary_job import write_client_summaries
 from tests.imports.samples import HEVY_KG, import_file
+from tests.support.api_client import ApiClient
 from tests.support.check_in_factories import create_check_in, create_photo
 from tests.support.coaching_factories import create_established_client
 from tests.support.diet_factories import create_signed_diet_plan
@@ -177,3 +178,27 @@ def test_only_the_deleted_clients_name_is_replaced(api, other_name, title, expec
     api.as_user(client.user).delete("/me")
 
     assert draft.title == expected_title
+
+
+def test_sign_in_after_deletion_starts_an_empty_account(app, api, gateways, lifter, lifter_api):
+    identifier = {"identifier": lifter.email}
+    profile = {"role": "lifter", "adultConfirmed": True, "displayName": "Meera"}
+    log_session(lifter_api, {})
+    lifter_api.delete("/me")
+    api.post("/auth/request-code", identifier)
+    code = gateways.email.code_by_recipient[identifier["identifier"]]
+
+    token = api.post("/auth/verify", identifier | profile | {"code": code}).json["token"]
+
+    assert ApiClient(app, token).get("/me/export.json").json["workoutSessions"] == []
+
+
+def test_deleted_client_keeps_a_workout_count(api):
+    client = create_client()
+    athlete_api = api.as_user(client.user)
+    log_session(athlete_api, {})
+
+    athlete_api.delete("/me")
+
+    item = api.as_user(client.coach).get(f"/clients/{client.id}").json
+    assert item["anonymizedSessionCount"] == 1

@@ -10,6 +10,7 @@ from kasrat.models.activity_event import ActivityEvent
 from kasrat.models.base import db
 from tests.support.check_in_factories import create_check_in, create_photo, get_photo_path
 from tests.support.factories import (
+    build_intake_body,
     create_client,
     create_intake,
     create_lifter,
@@ -155,3 +156,11 @@ def test_former_coach_gets_no_new_check_in_and_no_photo(api):
     assert [(item["date"], item["photoUrls"]) for item in items] == [("2026-01-11", [])]
     assert api.as_user(client.coach).get(get_photo_path(photo)).status_code == 404
     assert api.as_user(client.coach).get(f"/checkins/{later_check_in.id}").status_code == 404
+
+
+def test_body_fat_follows_a_later_intake(lifter, lifter_api):
+    check_in_id = lifter_api.post("/checkins", BODY | TAPE).json["id"]
+
+    lifter_api.put(f"/users/{lifter.id}/intake", build_intake_body(sex="female", heightCm=165))
+
+    assert lifter_api.get(f"/checkins/{check_in_id}").json["bodyFatPct"] == 29.9

@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 import time_machine
 
+from dev.jobs import run_worker
 from kasrat.clock import get_now
 from kasrat.tasks.health_reviews import recheck_health
 from tests.support.diet_factories import create_signed_diet_plan
@@ -12,6 +13,7 @@ from tests.support.factories import (
     build_intake_body,
     create_client_with_intake,
 )
+from tests.support.polling import wait_until
 from tests.support.program_factories import create_published_program, get_client_target
 
 FLAGGED_ANSWERS = build_health_answers(chest_pain=True)
@@ -162,3 +164,14 @@ def test_former_coach_sees_no_answers(coach_api, client, save_intake, get_review
     save_intake(healthAnswers=FLAGGED_ANSWERS)
 
     assert get_review()["risks"] == []
+
+
+@pytest.mark.usefixtures("squat_program")
+def test_saving_an_intake_makes_a_real_worker_alert_the_coach(api, client, coach_api, database_url):
+    body = build_intake_body(healthAnswers=FLAGGED_ANSWERS)
+
+    api.as_user(client.user).put(f"/users/{client.user_id}/intake", body)
+
+    with run_worker(database_url):
+        wait_until(lambda: coach_api.get("/activity").json["items"])
+    assert coach_api.get("/activity").json["items"][0]["type"] == "health_change"

@@ -2,6 +2,7 @@ from datetime import timedelta
 from functools import partial
 
 import pytest
+import time_machine
 from sqlalchemy import update
 
 from kasrat.clock import get_now
@@ -10,6 +11,7 @@ from kasrat.models.base import db
 from kasrat.models.invite import InviteFailure, InviteStatus
 from tests.support.api_client import run_concurrently
 from tests.support.coaching_factories import (
+    NEW_CLIENT_BODY,
     create_invite,
     create_invited_client,
     create_session_row,
@@ -177,3 +179,12 @@ def test_client_with_an_account_gets_no_invite(api):
     response = api.as_user(client.coach).post(f"/clients/{client.id}/invite")
 
     assert (response.status_code, response.json["code"]) == (409, "client_already_linked")
+
+
+@pytest.mark.parametrize(("offset_seconds", "expected_status"), [(-1, 200), (0, 410)])
+def test_code_expires_after_thirty_days(api, offset_seconds, expected_status):
+    with time_machine.travel(get_now(), tick=False) as clock:
+        code = api.as_user(create_coach()).post("/clients", NEW_CLIENT_BODY).json["inviteCode"]
+        clock.shift(timedelta(days=30, seconds=offset_seconds))
+
+        assert redeem_code(api.as_user(create_lifter()), code).status_code == expected_status

@@ -22,7 +22,8 @@ from tests.support.factories import (
     create_intake,
     create_managed_client,
 )
-from tests.support.planned_workout_factories import create_due_workouts
+from tests.support.planned_workout_factories import create_due_workouts, create_planned_workout
+from tests.support.session_factories import log_session
 from tests.support.sql import count_sql_statements
 
 
@@ -168,3 +169,13 @@ def test_roster_and_home_take_the_same_statement_count_for_3_and_200_clients(api
 
     assert count_statements() == counts_for_3 == [3, 2, 2]
     assert len(coach_api.get("/clients").json["items"]) == 200
+
+
+def test_sets_of_a_substituted_exercise_count(api):
+    client = create_established_client()
+    workout = create_planned_workout(client.user, client)
+
+    substitution = {"exerciseId": "push-up", "weightKg": 0}
+    log_session(api.as_user(client.user), substitution, substitution, programDayRef=workout.id)
+
+    assert get_client_json(api, client)["compliancePercent"] == 66

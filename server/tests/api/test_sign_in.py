@@ -2,8 +2,11 @@ from datetime import timedelta
 
 import pytest
 import time_machine
+from sqlalchemy import Text, cast, select
 
 from kasrat.clock import get_now
+from kasrat.models.auth import SignInCode
+from kasrat.models.base import db
 from tests.support.api_client import ApiClient, run_concurrently
 from tests.support.factories import create_coach, create_lifter
 
@@ -133,3 +136,55 @@ def test_token_in_use_does_not_expire(api):
 
     with time_machine.travel(get_now() + timedelta(days=40)):
         assert user_api.get("/me").status_code == 200
+
+
+def test_new_account_has_the_indian_time_zone_and_no_birth_date(api, send_code):
+    user = verify_code(api, send_code()).json["user"]
+
+    assert (user["timeZone"], user["birthDate"]) == ("Asia/Kolkata", None)
+
+
+def test_only_a_correct_code_reveals_whether_an_account_exists(api):
+    create_lifter(email=EMAIL)
+
+    def list_responses(identifier):
+        responses = [
+            verify_code(api, "000000", identifier, profile={}),
+            api.post("/auth/request-code", {"identifier": identifier}),
+            verify_code(api, "000000", identifier, profile={}),
+        ]
+        return [(response.status_code, response.text) for response in responses]
+
+    assert list_responses(EMAIL) == list_responses("nobody@example.com")
+
+
+def test_code_and_identifier_are_stored_hashed(send_code):
+    code = send_code()
+
+    row_text = db.session.scalar(select(cast(SignInCode.__table__.table_valued(), Text)))
+
+    assert (code in row_text, EMAIL in row_text) == (False, False)
+
+
+def test_fifth_attempt_can_still_sign_in(api, send_code):
+    code = send_code()
+    for _ in range(4):
+        verify_code(api, "000000")
+
+    assert verify_code(api, code).status_code == 200
+
+
+def test_phone_code_is_refused_without_an_sms_gateway(api, gateways):
+    gateways.sms = None
+
+    response = api.post("/auth/request-code", {"identifier": "98765 43210"})
+
+    assert response.json["code"] == "phone_unavailable"
+
+
+def test_new_trainer_gets_a_demo_client(app, api, send_code):
+    token = verify_code(api, send_code(), profile=PROFILE | {"role": "trainer"}).json["token"]
+
+    clients = ApiClient(app, token).get("/clients").json["items"]
+
+    assert [client["isDemo"] for client in clients] == [True]
