@@ -1,13 +1,11 @@
 """Working loads: a fraction of the 1RM, capped and rounded down to plates."""
 
 import math
-from dataclasses import dataclass
 from decimal import Decimal
-from enum import StrEnum, auto
 from fractions import Fraction
 from functools import cache
 
-from kasrat.domain.enums import Equipment, WeightUnit
+from kasrat.domain.enums import WeightUnit
 from kasrat.domain.units import KG_PER_LB, convert_to_kg
 
 DEFAULT_INTENSITY_CAP = Fraction("0.85")
@@ -25,44 +23,21 @@ PLATE_STEP_KG_BY_UNIT = {
 }
 
 
-class LoadWarning(StrEnum):
-    BELOW_EMPTY_BAR = auto()
-    ROUNDS_TO_ZERO = auto()
-
-
-class InvalidIntensityError(ValueError):
-    code = "invalid_pct"
-
-
-@dataclass(frozen=True)
-class WorkingLoad:
-    effective_intensity: Fraction
-    load_kg: Decimal | None
-    warning: LoadWarning | None
-
-
 def calculate_working_load(
     one_rep_max_kg: Fraction | None,
     intensity: Fraction,
     *,
     unit: WeightUnit = WeightUnit.KG,
-    equipment: Equipment = Equipment.BARBELL,
     intensity_cap: Fraction = DEFAULT_INTENSITY_CAP,
-) -> WorkingLoad:
-    """Return one_rep_max_kg * min(intensity, intensity_cap), rounded down to the plates of unit."""
-    if not 0 < intensity <= 1:
-        raise InvalidIntensityError(f"intensity must be in (0, 1], got {intensity}")
-    effective_intensity = min(intensity, intensity_cap)
-    if one_rep_max_kg is None:
-        return WorkingLoad(effective_intensity, load_kg=None, warning=None)
+) -> Decimal | None:
+    """Return one_rep_max_kg * min(intensity, intensity_cap) in kg, rounded down to unit's plates.
 
-    unrounded_kg = one_rep_max_kg * effective_intensity + STORAGE_TOLERANCE_KG_BY_UNIT[unit]
-    load = math.floor(unrounded_kg / PLATE_STEP_KG_BY_UNIT[unit]) * PLATE_STEP_BY_UNIT[unit]
-    if load == 0:
-        return WorkingLoad(effective_intensity, load_kg=None, warning=LoadWarning.ROUNDS_TO_ZERO)
-    is_below_empty_bar = equipment is Equipment.BARBELL and load < EMPTY_BAR_BY_UNIT[unit]
-    warning = LoadWarning.BELOW_EMPTY_BAR if is_below_empty_bar else None
-    return WorkingLoad(effective_intensity, convert_to_kg(load, unit), warning)
+    The result is None without a 1RM, or when it rounds to 0.
+    """
+    if one_rep_max_kg is None:
+        return None
+    load_kg = one_rep_max_kg * min(intensity, intensity_cap) + STORAGE_TOLERANCE_KG_BY_UNIT[unit]
+    return _convert_plate_steps_to_kg(load_kg // PLATE_STEP_KG_BY_UNIT[unit], unit)
 
 
 def list_loads_by_percent(one_rep_max_kg: Fraction, unit: WeightUnit) -> list[Decimal | None]:

@@ -67,7 +67,7 @@ def _fill_loads(
             Fraction(intensity),
             unit=target.settings_user.units,
             intensity_cap=Fraction(content.pct_cap),
-        ).load_kg
+        )
 
     for day in content.days:
         for row in day.exercises:

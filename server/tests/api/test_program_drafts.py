@@ -213,3 +213,11 @@ def test_statement_count_does_not_grow_with_the_program(api, method):
         return count
 
     assert count_statements(large_body) == count_statements(build_program_body(1, 1))
+
+
+def test_load_tables_name_the_empty_bar_of_the_athletes_unit(api):
+    athlete = create_lifter(units=WeightUnit.LB)
+
+    response = api.as_user(athlete).get(f"/users/{athlete.id}/load-tables")
+
+    assert response.json["emptyBarKg"] == 20.412

@@ -33,9 +33,6 @@ class GeneratedDay:
     cuisine: Cuisine
     meals: dict[MealKind, list[GeneratedItem]]
 
-    def list_servings(self) -> list[Serving]:
-        return [item.serving for items in self.meals.values() for item in items]
-
 
 def generate_day(
     dishes: Sequence[Dish],

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from decimal import Decimal
 
 from kasrat.catalog.foods.loader import load_dishes
-from kasrat.domain.diet.foods import NutrientTotals, sum_nutrients
+from kasrat.domain.diet.foods import NutrientTotals, Serving, sum_nutrients
 from kasrat.domain.diet.generator import GeneratedDay, generate_day
 from kasrat.domain.diet.portion_solver import DailyTargets
 from kasrat.domain.diet.preferences import FoodPreferences
@@ -23,6 +23,10 @@ class GridCase:
     targets: DailyTargets
     day: GeneratedDay
     totals: NutrientTotals
+
+
+def list_servings(day: GeneratedDay) -> list[Serving]:
+    return [item.serving for items in day.meals.values() for item in items]
 
 
 def generate_grid() -> list[GridCase]:
@@ -51,9 +55,7 @@ def generate_grid() -> list[GridCase]:
         )
         targets = DailyTargets(energy.kcal, energy.protein_g, energy.floor_kcal)
         day = generate_day(dishes, preferences, targets)
-        cases.append(
-            GridCase(inputs, preferences, targets, day, sum_nutrients(day.list_servings()))
-        )
+        cases.append(GridCase(inputs, preferences, targets, day, sum_nutrients(list_servings(day))))
     return cases
 
 

@@ -17,6 +17,7 @@ from kasrat.domain.diet.portion_solver import DailyTargets
 from kasrat.domain.diet.preferences import FoodPreferences
 from kasrat.domain.diet.swaps import SwapContext, find_swaps
 from kasrat.domain.enums import Allergen, DietType
+from tests.domain.diet.intake_grid import list_servings
 
 TARGETS = DailyTargets(kcal=2200, protein_g=104, floor_kcal=1600)
 FOODS = {dish.food.id: dish.food for dish in load_dishes()}
@@ -33,7 +34,7 @@ def generate(preferences, **options):
 
 
 def list_food_ids(day, meal=None):
-    servings = [item.serving for item in day.meals[meal]] if meal else day.list_servings()
+    servings = [item.serving for item in day.meals[meal]] if meal else list_servings(day)
     return [serving.food.id for serving in servings]
 
 

@@ -73,7 +73,7 @@ def test_quantities_are_whole_pieces_or_halves_within_each_dishs_limit(grid):
     unrealistic_servings = [
         serving
         for case in grid
-        for serving in case.day.list_servings()
+        for serving in intake_grid.list_servings(case.day)
         if serving.qty % (Decimal("0.5") if serving.unit in ("katori", "glass") else 1)
         or serving.qty > dishes[serving.food.id].max_qty
     ]
