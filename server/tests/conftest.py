@@ -10,7 +10,7 @@ from dev.stand_in_gateways import create_stand_in_gateways
 from kasrat.app import create_app
 from kasrat.models.base import Base, db
 from tests.support.api_client import ApiClient
-from tests.support.factories import create_lifter
+from tests.support.factories import create_client, create_lifter
 
 # The catalogs are stored once for the whole run.
 TEST_ROW_CONDITIONS = {"exercises": "NOT vetted", "foods": "owner_id IS NOT NULL"}
@@ -62,6 +62,17 @@ def lifter(app):
 @pytest.fixture
 def lifter_api(api, lifter):
     return api.as_user(lifter)
+
+
+@pytest.fixture
+def client(app):
+    """An active client. A test module overrides it to add an intake or a history."""
+    return create_client()
+
+
+@pytest.fixture
+def coach_api(api, client):
+    return api.as_user(client.coach)
 
 
 def delete_test_rows():

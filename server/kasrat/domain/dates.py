@@ -5,6 +5,7 @@ from zoneinfo import ZoneInfo
 
 DEFAULT_TIME_ZONE = "Asia/Kolkata"
 ADULT_AGE_YEARS = 18
+ONE_WEEK = timedelta(weeks=1)
 # Local dates differ from the UTC date by at most one day.
 TIME_ZONE_MARGIN = timedelta(days=1)
 

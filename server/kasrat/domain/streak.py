@@ -2,11 +2,9 @@
 
 from collections.abc import Iterable
 from dataclasses import dataclass, replace
-from datetime import date, timedelta
+from datetime import date
 
-from kasrat.domain.dates import get_week_start
-
-ONE_WEEK = timedelta(weeks=1)
+from kasrat.domain.dates import ONE_WEEK, get_week_start
 
 
 @dataclass(frozen=True)

@@ -2,10 +2,10 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import date, timedelta
+from datetime import date
 from decimal import Decimal
 
-WEEK = timedelta(days=7)
+from kasrat.domain.dates import ONE_WEEK
 
 
 @dataclass(frozen=True)
@@ -18,8 +18,8 @@ class WeekTotals:
 
 def list_completed_weeks(first_week_start: date, today: date) -> list[date]:
     """Return the Monday of each week from first_week_start whose Sunday is before today."""
-    week_count = (today - first_week_start) // WEEK
-    return [first_week_start + index * WEEK for index in range(week_count)]
+    week_count = (today - first_week_start) // ONE_WEEK
+    return [first_week_start + index * ONE_WEEK for index in range(week_count)]
 
 
 def calculate_weight_change(
@@ -30,7 +30,9 @@ def calculate_weight_change(
     weights_kg is sorted by date. Without an earlier weight, the week's first is the baseline.
     """
     earlier_weights = [weight for day, weight in weights_kg if day < week_start]
-    week_weights = [weight for day, weight in weights_kg if week_start <= day < week_start + WEEK]
+    week_weights = [
+        weight for day, weight in weights_kg if week_start <= day < week_start + ONE_WEEK
+    ]
     compared_weights = earlier_weights[-1:] + week_weights
     if len(compared_weights) < 2:
         return None

@@ -71,8 +71,8 @@ class Program(Entity):
     @property
     def is_live(self) -> bool:
         """Whether the program is active or yet to start. `IS_LIVE_PROGRAM` is the same in SQL."""
-        is_handing_over = self.active_until is not None and self.active_until > get_now()
-        return self.status is ProgramStatus.PUBLISHED or is_handing_over
+        is_active_until_replaced = self.active_until is not None and self.active_until > get_now()
+        return self.status is ProgramStatus.PUBLISHED or is_active_until_replaced
 
 
 IS_LIVE_PROGRAM = (Program.status == ProgramStatus.PUBLISHED) | (

@@ -12,7 +12,7 @@ from kasrat.schemas.foods import (
     FoodResponse,
     FoodUpdateRequest,
 )
-from kasrat.services.diet import food_search, food_storage
+from kasrat.services.diet import custom_foods, food_search
 
 blueprint = Blueprint("foods", __name__)
 
@@ -26,16 +26,16 @@ def list_foods(query: FoodListQuery) -> FoodListResponse:
 @blueprint.post("/foods")
 @declare_endpoint(status=HTTPStatus.CREATED)
 def create_custom_food(json: FoodCreateRequest) -> FoodResponse:
-    return food_storage.create_custom_food(get_current_user(), json)
+    return custom_foods.create_custom_food(get_current_user(), json)
 
 
 @blueprint.put("/foods/<uuid:food_id>")
 @declare_endpoint()
 def update_custom_food(food_id: UUID, json: FoodUpdateRequest) -> FoodResponse:
-    return food_storage.update_custom_food(get_current_user(), food_id, json)
+    return custom_foods.update_custom_food(get_current_user(), food_id, json)
 
 
 @blueprint.delete("/foods/<uuid:food_id>")
 @declare_endpoint()
 def delete_custom_food(food_id: UUID) -> None:
-    food_storage.delete_custom_food(get_current_user(), food_id)
+    custom_foods.delete_custom_food(get_current_user(), food_id)

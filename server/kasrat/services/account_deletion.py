@@ -28,14 +28,14 @@ def delete_account(user: User) -> None:
     records_of_user = db.session.scalars(select(Client).filter_by(user_id=user.id)).all()
     for client in records_of_user:
         anonymize_client(client, user)
-    released_clients = release_clients(user)
+    unlinked_clients = unlink_clients(user)
     delete_codes([identifier for identifier in (user.phone, user.email) if identifier])
     socket_ids = delete_tokens(AuthToken.user_id == user.id)
     db.session.execute(delete(User).filter_by(id=user.id))
     delete_orphaned_exercises()
     db.session.commit()
     close_sockets(socket_ids)
-    for client in [*records_of_user, *released_clients]:
+    for client in [*records_of_user, *unlinked_clients]:
         emit_link_change(client)
 
 
@@ -68,7 +68,7 @@ def delete_client_rows(client_id: UUID) -> None:
                 db.session.execute(delete(table).where(foreign_key.parent == client_id))
 
 
-def release_clients(coach: User) -> list[Client]:
+def unlink_clients(coach: User) -> list[Client]:
     """Make the coach's clients lifters who keep their published plans. Return the active ones."""
     clients = db.session.scalars(select(Client).filter_by(coach_id=coach.id)).all()
     active_clients = [client for client in clients if client.status is ClientStatus.ACTIVE]

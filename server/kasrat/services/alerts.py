@@ -55,7 +55,7 @@ def is_alert_hour(time_zone: str) -> bool:
 
 def raise_client_alerts(clients: list[Client]) -> None:
     alerts = find_alerts(clients)
-    release_cleared_keys(clients, alerts)
+    reset_resolved_alert_keys(clients, alerts)
     new_alerts = [
         (client, alert)
         for client, alert in alerts
@@ -96,7 +96,7 @@ def find_alerts(clients: list[Client]) -> list[tuple[Client, Alert]]:
     return [(client, alert) for client, alert in candidates if alert]
 
 
-def release_cleared_keys(clients: list[Client], alerts: list[tuple[Client, Alert]]) -> None:
+def reset_resolved_alert_keys(clients: list[Client], alerts: list[tuple[Client, Alert]]) -> None:
     """Free the key of each compliance alert that no longer applies, so it can be raised again."""
     db.session.execute(
         update(ActivityEvent)

@@ -7,7 +7,7 @@ from sqlalchemy.dialects.postgresql import insert
 from kasrat.catalog.exercise_catalog import load_exercise_catalog
 from kasrat.models.base import db
 from kasrat.models.exercise import Exercise
-from kasrat.services.diet.food_storage import store_food_catalog
+from kasrat.services.diet.food_catalog import store_food_catalog
 
 
 def store_catalogs() -> None:

@@ -39,7 +39,7 @@ from kasrat.services.activity import record_activity
 from kasrat.services.diet.plan_reads import list_signed_plan_conflicts
 from kasrat.services.health_screen import clear_withdrawn_risks, get_required_intake
 from kasrat.services.live_updates import emit_athlete_change, emit_change
-from kasrat.services.program_handover import list_live_programs
+from kasrat.services.program_replacement import list_live_programs
 from kasrat.services.push import send_push
 
 

@@ -46,7 +46,7 @@ class ImportPlan:
 
 
 def preview_import(user: User, request: ImportRequest) -> ImportPreviewResponse:
-    return describe_plan(user, plan_import(user, parse_upload(user, request), request))
+    return build_preview_response(user, plan_import(user, parse_upload(user, request), request))
 
 
 def parse_upload(user: User, request: ImportRequest) -> ParsedLog:
@@ -122,7 +122,7 @@ def match_exercises(
     return matches
 
 
-def describe_plan(user: User, plan: ImportPlan) -> ImportPreviewResponse:
+def build_preview_response(user: User, plan: ImportPlan) -> ImportPreviewResponse:
     dates = [get_local_date(workout.started_at, user.time_zone) for workout in plan.new_workouts]
     exercises = [
         ExerciseMatchResponse(

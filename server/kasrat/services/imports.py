@@ -27,7 +27,12 @@ from kasrat.schemas.imports import (
 )
 from kasrat.schemas.prescription import PrescribedExercise
 from kasrat.services.bulk_sessions import BulkEntry, BulkSession, insert_sessions
-from kasrat.services.import_planning import ImportPlan, describe_plan, parse_upload, plan_import
+from kasrat.services.import_planning import (
+    ImportPlan,
+    build_preview_response,
+    parse_upload,
+    plan_import,
+)
 from kasrat.services.session_activity import emit_history_change, rewrite_session_activity
 from kasrat.services.session_completion import delete_sessions
 from kasrat.services.session_totals import lock_athletes
@@ -37,7 +42,7 @@ def import_log(user: User, request: ImportRequest) -> ImportResultResponse:
     log = parse_upload(user, request)
     lock_athletes([user.id])
     plan = plan_import(user, log, request)
-    preview = describe_plan(user, plan)
+    preview = build_preview_response(user, plan)
     if preview.is_unit_required:
         raise ApiError(
             HTTPStatus.UNPROCESSABLE_ENTITY,

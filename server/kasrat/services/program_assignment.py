@@ -1,4 +1,4 @@
-"""Hands the programs that were built for an invited or managed client to their account."""
+"""Assigns the programs that were built for an invited or managed client to their account."""
 
 from sqlalchemy import select, update
 from sqlalchemy.orm import undefer
@@ -9,7 +9,7 @@ from kasrat.models.base import db
 from kasrat.models.client import Client
 from kasrat.models.program import PlannedWorkout, Program
 from kasrat.models.user import User
-from kasrat.services.program_handover import list_live_programs, replace_programs
+from kasrat.services.program_replacement import list_live_programs, replace_programs
 
 
 def assign_client_programs(client: Client, athlete: User) -> None:

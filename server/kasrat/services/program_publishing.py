@@ -32,7 +32,7 @@ from kasrat.services.program_drafts import (
     require_draft,
     require_live_program,
 )
-from kasrat.services.program_handover import (
+from kasrat.services.program_replacement import (
     continue_program,
     end_program,
     list_live_programs,

@@ -6,8 +6,8 @@ from uuid import UUID
 from sqlalchemy import Date, DateTime, Integer, bindparam, cast, func, select, true, update
 from sqlalchemy.dialects.postgresql import ARRAY, aggregate_order_by
 
-from kasrat.domain.dates import get_week_start
-from kasrat.domain.streak import ONE_WEEK, TrainingWeek, count_prior_streaks
+from kasrat.domain.dates import ONE_WEEK, get_week_start
+from kasrat.domain.streak import TrainingWeek, count_prior_streaks
 from kasrat.models.base import db
 from kasrat.models.intake import Intake
 from kasrat.models.program import PlannedWorkout

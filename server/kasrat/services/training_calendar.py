@@ -9,9 +9,8 @@ from sqlalchemy import func, select
 from kasrat.access.athletes import AthleteAccess, get_athlete_history_access
 from kasrat.access.sessions import build_history_filter
 from kasrat.clock import get_now
-from kasrat.domain.dates import get_local_date, get_week_start
+from kasrat.domain.dates import ONE_WEEK, get_local_date, get_week_start
 from kasrat.domain.streak import TrainingWeek, calculate_streak
-from kasrat.domain.weekly_summary import WEEK
 from kasrat.models.base import db
 from kasrat.models.user import User
 from kasrat.models.workout_session import WorkoutSession
@@ -27,15 +26,15 @@ from kasrat.services.streaks import TRAINING_WEEKS, get_streak, list_training_we
 def get_training_calendar(
     viewer: User, user_id: UUID, month: date | None
 ) -> TrainingCalendarResponse:
-    """For a former coach, the calendar stands still on the date on which the link ended."""
+    """For a former coach, `today` is the date on which the link ended."""
     access = get_athlete_history_access(viewer, user_id)
     today = get_local_date(access.visible_until or get_now(), access.athlete.time_zone)
     first_day = (month or today).replace(day=1)
     last_day = first_day.replace(day=calendar.monthrange(first_day.year, first_day.month)[1])
     first_week_start = get_week_start(first_day)
     week_starts = [
-        first_week_start + index * WEEK
-        for index in range((last_day - first_week_start) // WEEK + 1)
+        first_week_start + index * ONE_WEEK
+        for index in range((last_day - first_week_start) // ONE_WEEK + 1)
     ]
 
     sessions = select_session_counts(user_id, first_day, last_day, access.visible_until)

@@ -13,10 +13,9 @@ from sqlalchemy.exc import IntegrityError
 
 from kasrat.clock import get_now
 from kasrat.domain.activity import ActivityType
-from kasrat.domain.dates import get_local_date, get_week_start
+from kasrat.domain.dates import ONE_WEEK, get_local_date, get_week_start
 from kasrat.domain.enums import ClientStatus
 from kasrat.domain.weekly_summary import (
-    WEEK,
     WeekTotals,
     calculate_weight_change,
     describe_week,
@@ -81,7 +80,7 @@ def write_client_summaries(client_id: UUID, revised_week_count: int | None, now:
 
 
 def build_summaries(client: Client, athlete: User, weeks: list[date]) -> list[WeeklySummary]:
-    start_date, end_date = weeks[0], weeks[-1] + WEEK - timedelta(days=1)
+    start_date, end_date = weeks[0], weeks[-1] + ONE_WEEK - timedelta(days=1)
     sessions_by_week = defaultdict(list)
     for session in select_session_counts(athlete.id, start_date, end_date):
         sessions_by_week[get_week_start(session.local_date)].append(session)
@@ -156,6 +155,6 @@ def record_summary_activity(client: Client, summary: WeeklySummary, time_zone: s
             "setsDone": summary.sets_done,
             "setsPrescribed": summary.sets_prescribed,
         },
-        at=datetime.combine(summary.week_start + WEEK, time.min, ZoneInfo(time_zone)),
+        at=datetime.combine(summary.week_start + ONE_WEEK, time.min, ZoneInfo(time_zone)),
         deduplication_key=f"weekly_summary:{summary.week_start}",
     )

@@ -1,7 +1,9 @@
 """The row type of the access table. Each module of `rows` defines `ROWS`."""
 
+import re
 from collections.abc import Callable
 from dataclasses import dataclass, field
+from functools import partial
 from typing import Any
 
 from kasrat.models.client import Client
@@ -32,6 +34,15 @@ class AccessRow:
     other_coach_status: int = 404
     other_athlete_status: int = 404
     anonymous_status: int = 401
+
+    def send_call(self, caller_api, call):
+        path = re.sub(r"<(?:[^:>]+:)?(\w+)>", lambda match: str(call.path[match[1]]), self.rule)
+        return caller_api.request(self.method, path, call.json, **call.options)
+
+
+build_coach_row = partial(AccessRow, owner="coach")
+# For a route that names no one's resource, and that only a trainer may call.
+build_trainer_row = partial(build_coach_row, other_coach_status=200, other_athlete_status=403)
 
 
 def build_shared_row(method, rule, arrange=AccessRow.arrange, status=200, is_public=False):

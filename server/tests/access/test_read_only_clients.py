@@ -1,6 +1,5 @@
 """Runs each write of the access table as the coach of a read-only client."""
 
-import re
 from datetime import timedelta
 
 import pytest
@@ -53,9 +52,8 @@ def test_coach_write_is_refused(api, row):
     if client.user:
         client.user.email = None
     make_read_only(client)
-    path = re.sub(r"<(?:[^:>]+:)?(\w+)>", lambda match: str(call.path[match[1]]), row.rule)
 
-    response = api.as_user(client.coach).request(row.method, path, call.json, **call.options)
+    response = row.send_call(api.as_user(client.coach), call)
 
     # A resource of the athlete alone is hidden from every coach.
     expected_codes = {"client_read_only"} | ({"not_found"} if row.owner == "user" else set())

@@ -1,5 +1,3 @@
-import re
-
 import pytest
 
 from kasrat.app import import_modules
@@ -30,8 +28,7 @@ def test_route_returns_the_status_for_its_caller(api, row, caller):
         "other_coach": lambda: api.as_user(create_coach()),
         "other_athlete": lambda: api.as_user(create_lifter()),
     }[caller]
-    path = re.sub(r"<(?:[^:>]+:)?(\w+)>", lambda match: str(call.path[match[1]]), row.rule)
 
-    response = create_caller_api().request(row.method, path, call.json, **call.options)
+    response = row.send_call(create_caller_api(), call)
 
     assert response.status_code == getattr(row, f"{caller}_status"), response.data[:300]

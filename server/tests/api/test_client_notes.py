@@ -5,16 +5,6 @@ import pytest
 from tests.support.factories import create_client
 
 
-@pytest.fixture
-def client(app):
-    return create_client()
-
-
-@pytest.fixture
-def coach_api(api, client):
-    return api.as_user(client.coach)
-
-
 def add_note(coach_api, client, text, **fields):
     return coach_api.post(f"/clients/{client.id}/notes", {"text": text} | fields)
 

@@ -19,7 +19,7 @@ def list_session_ids(user_api, user):
 
 
 @pytest.fixture
-def switch(api, lifter, lifter_api):
+def coach_switch(api, lifter, lifter_api):
     """A lifter with history who joined coach A, trained, joined coach B and trained again."""
     create_intake(lifter)
     solo_session = log_past_session(lifter_api, lifter, {"weightKg": 50})
@@ -37,31 +37,31 @@ def switch(api, lifter, lifter_api):
     )
 
 
-def test_lifter_who_switches_coach_loses_nothing(switch, lifter, lifter_api):
-    assert list_session_ids(lifter_api, lifter) == switch.session_ids
-    assert lifter_api.get(f"/programs/{switch.program.id}").json["status"] == "published"
+def test_lifter_who_switches_coach_loses_nothing(coach_switch, lifter, lifter_api):
+    assert list_session_ids(lifter_api, lifter) == coach_switch.session_ids
+    assert lifter_api.get(f"/programs/{coach_switch.program.id}").json["status"] == "published"
     assert lifter_api.get(f"/users/{lifter.id}/intake").status_code == 200
     assert lifter_api.get("/me/coach").json["coach"]["name"] == "Coach B"
 
 
-def test_new_coach_sees_the_whole_history(switch, lifter):
-    assert list_session_ids(switch.api_b, lifter) == switch.session_ids
+def test_new_coach_sees_the_whole_history(coach_switch, lifter):
+    assert list_session_ids(coach_switch.api_b, lifter) == coach_switch.session_ids
 
 
-def test_former_coach_sees_nothing_logged_after_the_switch(switch, lifter):
-    later_session_id, *earlier_session_ids = switch.session_ids
+def test_former_coach_sees_nothing_logged_after_the_switch(coach_switch, lifter):
+    later_session_id, *earlier_session_ids = coach_switch.session_ids
 
-    event_types = [event["type"] for event in switch.api_a.get("/activity").json["items"]]
+    event_types = [event["type"] for event in coach_switch.api_a.get("/activity").json["items"]]
 
-    assert list_session_ids(switch.api_a, lifter) == earlier_session_ids
-    assert switch.api_a.get(f"/sessions/{later_session_id}").status_code == 404
+    assert list_session_ids(coach_switch.api_a, lifter) == earlier_session_ids
+    assert coach_switch.api_a.get(f"/sessions/{later_session_id}").status_code == 404
     assert event_types == ["left", "workout", "joined"]
 
 
-def test_former_coach_reads_no_current_data(switch, lifter):
+def test_former_coach_reads_no_current_data(coach_switch, lifter):
     paths = ["intake", "today", "last-values", "one-rep-maxes"]
 
-    statuses = [switch.api_a.get(f"/users/{lifter.id}/{path}").status_code for path in paths]
+    statuses = [coach_switch.api_a.get(f"/users/{lifter.id}/{path}").status_code for path in paths]
 
     assert statuses == [404] * 4
 

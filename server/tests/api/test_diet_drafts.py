@@ -16,11 +16,11 @@ from tests.support.factories import (
 )
 
 
-def generate(api, client, **fields):
+def generate_draft(api, client, **fields):
     return api.as_user(client.coach).post("/diet/generate", {"clientId": str(client.id)} | fields)
 
 
-def save(api, client, *items, **fields):
+def save_draft(api, client, *items, **fields):
     body = build_draft_body(*items, **fields)
     return api.as_user(client.coach).put(f"/clients/{client.id}/diet/draft", body)
 
@@ -32,14 +32,16 @@ def get_diet(api, client):
 def test_generating_twice_gives_identical_meals(api):
     client = create_client_with_intake(allergens=["peanut"])
 
-    first, second = generate(api, client), generate(api, client)
+    first, second = generate_draft(api, client), generate_draft(api, client)
 
     assert (first.status_code, first.json["status"]) == (201, "draft")
     assert first.json["meals"] == second.json["meals"]
 
 
 def test_a_draft_follows_the_coachs_targets(api):
-    plan = generate(api, create_client_with_intake(), targets={"kcal": 1700, "proteinG": 80}).json
+    plan = generate_draft(
+        api, create_client_with_intake(), targets={"kcal": 1700, "proteinG": 80}
+    ).json
 
     assert 1615 <= plan["totals"]["kcal"] <= 1785
 
@@ -54,7 +56,7 @@ def test_a_draft_follows_the_coachs_targets(api):
 def test_a_client_at_risk_gets_409_with_a_referral_and_no_draft(api, intake_fields, expected_code):
     client = create_client_with_intake(**intake_fields)
 
-    response = generate(api, client)
+    response = generate_draft(api, client)
 
     assert (response.status_code, response.json["code"]) == (409, expected_code)
     assert "refer the client" in response.json["message"]
@@ -62,10 +64,10 @@ def test_a_client_at_risk_gets_409_with_a_referral_and_no_draft(api, intake_fiel
 
 
 def test_generation_needs_an_intake(api):
-    assert generate(api, create_client()).json["code"] == "intake_missing"
+    assert generate_draft(api, create_client()).json["code"] == "intake_missing"
 
 
-@pytest.mark.parametrize("write", [generate, save])
+@pytest.mark.parametrize("write", [generate_draft, save_draft])
 def test_a_target_below_the_floor_is_refused(api, write):
     response = write(api, create_client_with_intake(), targets={"kcal": 1300, "proteinG": 80})
 
@@ -75,7 +77,7 @@ def test_a_target_below_the_floor_is_refused(api, write):
 def test_two_roti_of_40_g_at_300_kcal_are_240_kcal_after_saving(api):
     client = create_client_with_intake()
 
-    save(api, client, (create_food(client.coach).id, "roti", 2))
+    save_draft(api, client, (create_food(client.coach).id, "roti", 2))
 
     assert get_diet(api, client)["draft"]["totals"] == {"kcal": 240, "proteinG": 8}
 
@@ -84,24 +86,26 @@ def test_two_roti_of_40_g_at_300_kcal_are_240_kcal_after_saving(api):
 def test_a_manual_row_must_pass_the_filters(api, food_id):
     client = create_client_with_intake(allergens=["peanut"], excludedFoodIds=["rajma"])
 
-    assert save(api, client, (food_id, "katori", 1)).json["code"] == "food_conflict"
+    assert save_draft(api, client, (food_id, "katori", 1)).json["code"] == "food_conflict"
 
 
 def test_a_swap_must_pass_the_filters(api):
     swap = {"foodId": "chicken-curry", "unit": "katori", "qty": 1}
     meal = {"name": "Lunch", "items": [swap | {"foodId": "chole", "swaps": [swap]}]}
 
-    assert save(api, create_client_with_intake(), meals=[meal]).json["code"] == "food_conflict"
+    assert (
+        save_draft(api, create_client_with_intake(), meals=[meal]).json["code"] == "food_conflict"
+    )
 
 
 def test_a_row_cannot_use_another_coachs_food(api):
     food = create_food(create_coach())
 
-    assert save(api, create_client_with_intake(), (food.id, "roti", 2)).status_code == 404
+    assert save_draft(api, create_client_with_intake(), (food.id, "roti", 2)).status_code == 404
 
 
 def test_a_row_needs_one_of_its_foods_units(api):
-    response = save(api, create_client_with_intake(), ("roti", "glass", 1))
+    response = save_draft(api, create_client_with_intake(), ("roti", "glass", 1))
 
     assert response.json["code"] == "unknown_portion"
 
@@ -109,9 +113,9 @@ def test_a_row_needs_one_of_its_foods_units(api):
 def test_a_stale_save_is_refused(api):
     client = create_client_with_intake()
     version = create_diet_draft(client).version
-    save(api, client, ("roti", "roti", 2), baseVersion=version)
+    save_draft(api, client, ("roti", "roti", 2), baseVersion=version)
 
-    response = save(api, client, ("rice", "katori", 1), baseVersion=version)
+    response = save_draft(api, client, ("rice", "katori", 1), baseVersion=version)
 
     assert (response.status_code, response.json["code"]) == (409, "stale_diet_plan")
 

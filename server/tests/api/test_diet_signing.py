@@ -25,14 +25,14 @@ FULL_DAY_ITEMS = [("roti", "roti", 10), ("poha", "katori", 5)]
 FLAGGED_ANSWERS = build_health_answers(heart=True)
 
 
-def sign(api, client, plan_id, version=1):
+def sign_plan(api, client, plan_id, version=1):
     return api.as_user(client.coach).post(f"/diet-plans/{plan_id}/sign", {"version": version})
 
 
 def save_and_sign(api, client, *items, **fields):
     body = build_draft_body(*items, **fields)
     draft = api.as_user(client.coach).put(f"/clients/{client.id}/diet/draft", body).json
-    return sign(api, client, draft["id"], draft["version"])
+    return sign_plan(api, client, draft["id"], draft["version"])
 
 
 def list_plans(api, athlete):
@@ -49,7 +49,7 @@ def test_the_client_sees_no_draft(api):
 def test_the_client_sees_a_signed_plan_with_the_coachs_name(api):
     client = create_client_with_intake()
 
-    sign(api, client, create_diet_draft(client).id)
+    sign_plan(api, client, create_diet_draft(client).id)
 
     [plan] = list_plans(api, client.user)
     assert (plan["status"], plan["coachName"]) == ("signed", "Arjun Rao")
@@ -59,7 +59,7 @@ def test_signing_twice_sends_one_push(api, gateways):
     client = create_client_with_intake()
     draft = create_diet_draft(client)
 
-    statuses = [sign(api, client, draft.id).status_code for _ in range(2)]
+    statuses = [sign_plan(api, client, draft.id).status_code for _ in range(2)]
 
     assert statuses == [200, 200]
     assert [push.user_id for push in gateways.push.sent_pushes] == [client.user_id]
@@ -70,7 +70,7 @@ def test_signing_refuses_a_draft_that_changed_after_review(api):
     reviewed_draft = create_diet_draft(client)
     create_diet_draft(client)
 
-    assert sign(api, client, reviewed_draft.id).json["code"] == "stale_diet_plan"
+    assert sign_plan(api, client, reviewed_draft.id).json["code"] == "stale_diet_plan"
 
 
 def test_signing_rechecks_the_filters(api):
@@ -78,7 +78,7 @@ def test_signing_rechecks_the_filters(api):
     draft = create_diet_draft(client)
     create_intake(client.user, allergens=["gluten"])
 
-    assert sign(api, client, draft.id).json["code"] == "food_conflict"
+    assert sign_plan(api, client, draft.id).json["code"] == "food_conflict"
 
 
 def test_signing_rechecks_the_floor(api):
@@ -96,7 +96,7 @@ def test_signing_a_generated_plan_rechecks_the_health_flag(api):
     draft = create_diet_draft(client)
     create_intake(client.user, healthAnswers=FLAGGED_ANSWERS)
 
-    assert sign(api, client, draft.id).json["code"] == "health_flagged"
+    assert sign_plan(api, client, draft.id).json["code"] == "health_flagged"
 
 
 def test_a_revision_of_a_generated_plan_also_rechecks_the_health_flag(api):

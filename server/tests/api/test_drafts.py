@@ -45,11 +45,6 @@ def client(model):
     return create_client_with_intake()
 
 
-@pytest.fixture
-def coach_api(api, client):
-    return api.as_user(client.coach)
-
-
 def count_programs():
     return db.session.scalar(select(func.count()).select_from(Program))
 

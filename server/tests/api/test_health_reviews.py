@@ -25,11 +25,6 @@ def client(app):
 
 
 @pytest.fixture
-def coach_api(api, client):
-    return api.as_user(client.coach)
-
-
-@pytest.fixture
 def save_intake(api, client):
     """Saves the intake as the client, then runs the job that the save enqueues."""
 
@@ -46,7 +41,7 @@ def get_review(coach_api, client):
 
 
 @pytest.fixture
-def acknowledge(coach_api, client):
+def acknowledge_review(coach_api, client):
     path = f"/clients/{client.id}/health-review/acknowledge"
     return lambda review: coach_api.post(path, {"intakeUpdatedAt": review["intakeUpdatedAt"]})
 
@@ -57,13 +52,13 @@ def squat_program(client):
 
 
 def test_withdrawn_yes_blocks_drafts_until_acknowledged(
-    coach_api, client, save_intake, get_review, acknowledge
+    coach_api, client, save_intake, get_review, acknowledge_review
 ):
     save_intake(healthAnswers=FLAGGED_ANSWERS)
     save_intake()
 
     status_before = post_draft(coach_api, client).status_code
-    acknowledge(get_review())
+    acknowledge_review(get_review())
 
     assert (status_before, post_draft(coach_api, client).status_code) == (409, 201)
 
@@ -77,23 +72,23 @@ def test_review_lists_a_withdrawn_yes(save_intake, get_review):
 
 
 def test_acknowledgement_keeps_a_current_yes(
-    coach_api, client, save_intake, get_review, acknowledge
+    coach_api, client, save_intake, get_review, acknowledge_review
 ):
     save_intake(healthAnswers=build_health_answers(chest_pain=True, heart=True))
     save_intake(healthAnswers=FLAGGED_ANSWERS)
 
-    review = acknowledge(get_review()).json
+    review = acknowledge_review(get_review()).json
 
     assert [risk["questionId"] for risk in review["risks"]] == ["chest_pain"]
     assert post_draft(coach_api, client).json["code"] == "health_flagged"
 
 
-def test_acknowledgement_of_an_older_intake_is_refused(save_intake, get_review, acknowledge):
+def test_acknowledgement_of_an_older_intake_is_refused(save_intake, get_review, acknowledge_review):
     save_intake(healthAnswers=FLAGGED_ANSWERS)
     review = get_review()
     save_intake()
 
-    assert acknowledge(review).json["code"] == "intake_changed"
+    assert acknowledge_review(review).json["code"] == "intake_changed"
 
 
 @pytest.mark.usefixtures("squat_program")
@@ -138,10 +133,10 @@ def test_change_without_a_conflict_alerts_no_one(save_intake, get_review, gatewa
 
 
 @pytest.mark.usefixtures("squat_program")
-def test_acknowledgement_ends_a_conflict(save_intake, get_review, acknowledge):
+def test_acknowledgement_ends_a_conflict(save_intake, get_review, acknowledge_review):
     save_intake(injuryAreas=["knee"], healthAnswers=FLAGGED_ANSWERS)
 
-    assert acknowledge(get_review()).json["changes"] is None
+    assert acknowledge_review(get_review()).json["changes"] is None
 
 
 def test_injury_known_at_publication_is_no_change(client, save_intake, get_review):

@@ -32,11 +32,6 @@ def client(app):
     return create_managed_client(linked_at=get_past_instant(30))
 
 
-@pytest.fixture
-def coach_api(api, client):
-    return api.as_user(client.coach)
-
-
 def join_as_client(lifter_api, client):
     response = lifter_api.post("/invites/redeem", {"code": create_invite(client).code})
     assert response.status_code == 200, response.json

@@ -57,7 +57,7 @@ def start_workout(workout):
     return save_row(session)
 
 
-def publish(api, user, program_id, **body):
+def publish_program(api, user, program_id, **body):
     return api.as_user(user).post(f"/programs/{program_id}/publish", body)
 
 
@@ -72,7 +72,7 @@ def test_publish_gives_each_day_a_due_date(api):
     client = create_client()
     draft = create_draft(get_client_target(client))
 
-    publish(api, client.coach, draft.id, startDate="2031-01-06", weekdays=[4, 1])
+    publish_program(api, client.coach, draft.id, startDate="2031-01-06", weekdays=[4, 1])
 
     workouts = api.as_user(client.user).get(f"/programs/{draft.id}/workouts").json["items"]
     assert [(workout["week"], workout["dayId"], workout["dueDate"]) for workout in workouts] == [
@@ -96,7 +96,7 @@ def test_loads_are_fixed_at_publish(api):
     client = create_client()
     draft = create_draft(get_client_target(client))
     tested_max = create_tested_max(client.user, 100)
-    publish(api, client.coach, draft.id)
+    publish_program(api, client.coach, draft.id)
 
     tested_max.kg = 140
 
@@ -108,7 +108,7 @@ def test_repeated_publish_notifies_the_client_once(api, gateways):
     client = create_client()
     draft = create_draft(get_client_target(client))
 
-    statuses = [publish(api, client.coach, draft.id).status_code for _ in range(2)]
+    statuses = [publish_program(api, client.coach, draft.id).status_code for _ in range(2)]
 
     assert statuses == [200, 200]
     assert [(push.user_id, push.title) for push in gateways.push.sent_pushes] == [
@@ -120,7 +120,7 @@ def test_client_never_sees_the_rationale(api):
     client = create_client()
     create_intake(client.user)
     draft = create_draft(get_client_target(client), source=ProgramSource.AI, rationale="Weak knee")
-    publish(api, client.coach, draft.id)
+    publish_program(api, client.coach, draft.id)
 
     response = api.as_user(client.user).get(f"/programs/{draft.id}")
 
@@ -135,7 +135,7 @@ def test_health_flag_blocks_only_generated_programs(api, source, expected_status
     draft = create_draft(get_client_target(client), source=source)
     create_intake(client.user, healthAnswers=build_health_answers(chest_pain=True))
 
-    assert publish(api, client.coach, draft.id).status_code == expected_status
+    assert publish_program(api, client.coach, draft.id).status_code == expected_status
 
 
 @pytest.mark.parametrize(
@@ -150,7 +150,7 @@ def test_publish_refusals(api, program_body, publish_body, expected_code):
     lifter = create_lifter()
     draft = create_draft(get_personal_target(lifter), program_body)
 
-    assert publish(api, lifter, draft.id, **publish_body).json["code"] == expected_code
+    assert publish_program(api, lifter, draft.id, **publish_body).json["code"] == expected_code
 
 
 def test_concurrent_publishes_leave_one_active_program(api):
@@ -174,7 +174,7 @@ def test_client_sees_the_published_content_until_the_revision_is_published(api):
     revision_id = save_revision(api, client.coach, program, build_program_body() | {"title": "New"})
     title_before_publish = get_program().json["title"]
 
-    publish(api, client.coach, revision_id)
+    publish_program(api, client.coach, revision_id)
 
     assert (title_before_publish, get_program().json["title"]) == ("Strength base", "New")
 
@@ -188,7 +188,7 @@ def test_revision_replaces_only_workouts_that_are_neither_past_nor_started(api):
     start_workout(list_workouts(client.user)[2])
     revision_id = save_revision(api, client.coach, program, build_body(loadKg=60))
 
-    publish(api, client.coach, revision_id)
+    publish_program(api, client.coach, revision_id)
 
     assert list_workout_loads(client.user) == [50, 60, 50, 60]
 
@@ -199,7 +199,7 @@ def test_revision_with_a_later_start_date_runs_the_program_again(api):
     program = create_published_program(get_client_target(client), body, start_date=get_date(-9))
     revision_id = save_revision(api, client.coach, program, body)
 
-    publish(api, client.coach, revision_id, startDate=str(get_date(0)))
+    publish_program(api, client.coach, revision_id, startDate=str(get_date(0)))
 
     due_dates = [workout.due_date for workout in list_workouts(client.user)]
     assert due_dates == [get_date(-9), get_date(-8), get_date(0), get_date(1)]
@@ -244,7 +244,7 @@ def test_client_cannot_replace_the_current_coachs_program(api):
     create_published_program(get_client_target(client))
     own_draft = create_draft(get_personal_target(client.user))
 
-    assert publish(api, client.user, own_draft.id).json["code"] == "coach_program_active"
+    assert publish_program(api, client.user, own_draft.id).json["code"] == "coach_program_active"
 
 
 @pytest.mark.parametrize(
@@ -273,7 +273,7 @@ def test_athlete_keeps_the_program_after_the_coach_is_deleted(api):
 def test_program_of_an_invited_client_replaces_their_own_on_assignment(api):
     client = create_client(user=None, status=ClientStatus.INVITED)
     draft = create_draft(get_client_target(client))
-    publish(api, client.coach, draft.id)
+    publish_program(api, client.coach, draft.id)
     lifter = create_lifter()
     own_program = create_published_program(get_personal_target(lifter))
 
@@ -294,14 +294,14 @@ def test_copy_of_a_generated_program_is_blocked_by_the_health_flag(api, is_via_t
 
     copy = coach_api.post(f"/programs/{program_id}/copy", {"clientId": client.id}).json
 
-    assert publish(api, client.coach, copy["id"]).json["code"] == "health_flagged"
+    assert publish_program(api, client.coach, copy["id"]).json["code"] == "health_flagged"
 
 
 def test_generated_program_needs_the_intake_of_an_invited_client(api):
     client = create_invited_client()
     draft = create_draft(get_client_target(client), source=ProgramSource.AI)
 
-    assert publish(api, client.coach, draft.id).json["code"] == "intake_missing"
+    assert publish_program(api, client.coach, draft.id).json["code"] == "intake_missing"
 
 
 def test_copy_for_another_client_has_no_rationale(api):

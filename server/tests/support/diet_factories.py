@@ -1,7 +1,7 @@
 from kasrat.schemas.diet import DietGenerateRequest
 from kasrat.schemas.foods import FoodCreateRequest
+from kasrat.services.diet.custom_foods import create_custom_food
 from kasrat.services.diet.drafts import sign_plan
-from kasrat.services.diet.food_storage import create_custom_food
 from kasrat.services.diet.suggestions import generate_draft
 
 

@@ -5,8 +5,8 @@ from kasrat.domain.diet.foods import FoodRole, PortionUnit
 from kasrat.domain.enums import Allergen, DietType
 from kasrat.schemas.diet import DietGenerateRequest
 from kasrat.schemas.foods import FoodCreateRequest, FoodPortion
+from kasrat.services.diet.custom_foods import create_custom_food
 from kasrat.services.diet.drafts import sign_plan
-from kasrat.services.diet.food_storage import create_custom_food
 from kasrat.services.diet.suggestions import generate_draft
 from kasrat.services.health_screen import get_required_intake
 

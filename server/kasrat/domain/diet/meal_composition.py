@@ -6,12 +6,12 @@ from kasrat.domain.diet.dish_selection import DishSelector, ProteinEmphasis
 from kasrat.domain.diet.foods import Cuisine, Dish, FoodRole, MealKind
 from kasrat.domain.enums import Allergen
 
-# The reluctance to add an optional dish, in the cost units of the portion solver.
-EXPECTED = -3.5
-CUSTOMARY = -1.5
-LIKELY = 0.2
-EXTRA = 1.2
-LAST_RESORT = 4.0
+# The portion solver's cost of including an optional dish. A negative cost favors the dish.
+EXPECTED_DISH_COST = -3.5
+CUSTOMARY_DISH_COST = -1.5
+LIKELY_DISH_COST = 0.2
+EXTRA_DISH_COST = 1.2
+FALLBACK_DISH_COST = 4.0
 
 RICE_CUISINES = frozenset({Cuisine.SOUTH, Cuisine.EAST})
 SEAFOOD_ALLERGENS = frozenset({Allergen.FISH, Allergen.SHELLFISH})
@@ -51,7 +51,7 @@ def compose_day(selector: DishSelector) -> list[MealSlot]:
 def _discount_if_confirmed(selector: DishSelector, dish: Dish, cost: float | None) -> float | None:
     if cost is None or dish.food.id not in selector.menu.confirmed_ids:
         return cost
-    return min(cost, LIKELY) - 1
+    return min(cost, LIKELY_DISH_COST) - 1
 
 
 def _compose_with_sides(selector: DishSelector, main: Dish | None) -> list[Course]:
@@ -63,7 +63,7 @@ def _compose_with_sides(selector: DishSelector, main: Dish | None) -> list[Cours
     return [
         (main, None),
         (selector.select(required_sides[:1]), None),
-        (selector.select(optional_sides[:1]), EXPECTED),
+        (selector.select(optional_sides[:1]), EXPECTED_DISH_COST),
     ]
 
 
@@ -72,20 +72,22 @@ def _compose_breakfast(selector: DishSelector, main: Dish | None) -> list[Course
     if not main or Allergen.EGG not in main.food.allergens:
         protein_side = selector.select_by_role(FoodRole.PROTEIN_SIDE)
         is_egg = protein_side is not None and Allergen.EGG in protein_side.food.allergens
-        courses.append((protein_side, (LIKELY if is_egg else 2 * EXTRA) if main else None))
+        courses.append(
+            (protein_side, (LIKELY_DISH_COST if is_egg else 2 * EXTRA_DISH_COST) if main else None)
+        )
     is_porridge = main is not None and not MILK_INGREDIENT_IDS.isdisjoint(main.key_ingredient_ids)
     if not is_porridge:
-        courses.append((selector.select_by_role(FoodRole.MILK), LIKELY))
+        courses.append((selector.select_by_role(FoodRole.MILK), LIKELY_DISH_COST))
     return courses
 
 
 def _compose_morning_snack(selector: DishSelector) -> list[Course]:
     courses: list[Course] = [
-        (selector.select_by_role(FoodRole.FRUIT), EXPECTED),
-        (selector.select_by_role(FoodRole.NUTS), LIKELY),
+        (selector.select_by_role(FoodRole.FRUIT), EXPECTED_DISH_COST),
+        (selector.select_by_role(FoodRole.NUTS), LIKELY_DISH_COST),
     ]
     if selector.emphasis is ProteinEmphasis.MAXIMUM or selector.list_confirmed(FoodRole.SUPPLEMENT):
-        courses.append((selector.select_by_role(FoodRole.SUPPLEMENT), LAST_RESORT))
+        courses.append((selector.select_by_role(FoodRole.SUPPLEMENT), FALLBACK_DISH_COST))
     return courses
 
 
@@ -93,12 +95,12 @@ def _compose_evening_snack(selector: DishSelector) -> list[Course]:
     is_protein_first = selector.emphasis is not ProteinEmphasis.NORMAL
     has_confirmed_snack = bool(selector.list_confirmed(FoodRole.SNACK))
     courses: list[Course] = [
-        (selector.select_by_role(FoodRole.DRINK), CUSTOMARY),
+        (selector.select_by_role(FoodRole.DRINK), CUSTOMARY_DISH_COST),
         (selector.select_by_role(FoodRole.SNACK), None),
     ]
     if is_protein_first and has_confirmed_snack:
-        courses.append((selector.select_by_role(FoodRole.PROTEIN_SIDE), EXTRA))
-    courses.append((selector.select_by_role(FoodRole.FRUIT), EXTRA))
+        courses.append((selector.select_by_role(FoodRole.PROTEIN_SIDE), EXTRA_DISH_COST))
+    courses.append((selector.select_by_role(FoodRole.FRUIT), EXTRA_DISH_COST))
     return courses
 
 
@@ -108,8 +110,8 @@ def _compose_dinner(selector: DishSelector) -> list[Course]:
         return _compose_thali(selector, MealKind.DINNER)
     return [
         *_compose_with_sides(selector, one_pot),
-        (selector.select_protein(FoodRole.RICE), LIKELY),
-        (selector.select_by_role(FoodRole.SALAD), CUSTOMARY),
+        (selector.select_protein(FoodRole.RICE), LIKELY_DISH_COST),
+        (selector.select_by_role(FoodRole.SALAD), CUSTOMARY_DISH_COST),
     ]
 
 
@@ -134,18 +136,28 @@ def _compose_thali(selector: DishSelector, meal: MealKind, dal: Dish | None = No
     dal = dal or selector.select_by_role(FoodRole.DAL, staple_role)
     courses: list[Course] = [(selector.select_by_role(staple_role), None)]
     if second_staple_role is FoodRole.RICE:
-        courses.append((selector.select_by_role(second_staple_role), LIKELY if is_lunch else EXTRA))
+        courses.append(
+            (
+                selector.select_by_role(second_staple_role),
+                LIKELY_DISH_COST if is_lunch else EXTRA_DISH_COST,
+            )
+        )
     courses += [
-        (dal, None if is_lunch or not protein else EXTRA),
-        (protein, LIKELY if is_lunch else None),
+        (dal, None if is_lunch or not protein else EXTRA_DISH_COST),
+        (protein, LIKELY_DISH_COST if is_lunch else None),
         (selector.select_by_role(FoodRole.VEGETABLE, staple_role), None),
     ]
     # Many homes do not serve curd with fish.
     if is_lunch and (not protein or SEAFOOD_ALLERGENS.isdisjoint(protein.food.allergens)):
         curd = selector.select_by_role(FoodRole.CURD)
         is_customary = curd is not None and not curd.is_dairy_substitute
-        courses.append((curd, CUSTOMARY if is_customary else LAST_RESORT))
-    courses.append((selector.select_by_role(FoodRole.SALAD), CUSTOMARY if is_lunch else LIKELY))
+        courses.append((curd, CUSTOMARY_DISH_COST if is_customary else FALLBACK_DISH_COST))
+    courses.append(
+        (
+            selector.select_by_role(FoodRole.SALAD),
+            CUSTOMARY_DISH_COST if is_lunch else LIKELY_DISH_COST,
+        )
+    )
     if is_lunch:
-        courses.append((selector.select_by_role(FoodRole.FAT), LAST_RESORT))
+        courses.append((selector.select_by_role(FoodRole.FAT), FALLBACK_DISH_COST))
     return courses

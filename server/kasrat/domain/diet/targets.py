@@ -4,10 +4,10 @@ import math
 from dataclasses import dataclass
 from decimal import Decimal
 
+from kasrat.domain.dates import ADULT_AGE_YEARS
 from kasrat.domain.enums import Goal, Sex
 from kasrat.domain.units import round_half_up
 
-MIN_AGE_YEARS = 18
 MIN_FAT_LOSS_BMI = Decimal("18.5")
 PROTEIN_G_PER_KG = Decimal("1.6")
 FEMALE_FLOOR_KCAL = 1200
@@ -56,8 +56,8 @@ def calculate_bmr(inputs: TargetInputs) -> Decimal:
 
 
 def calculate_energy_targets(inputs: TargetInputs) -> EnergyTargets:
-    if inputs.age_years < MIN_AGE_YEARS:
-        raise ValueError(f"age_years must be at least {MIN_AGE_YEARS}, got {inputs.age_years}")
+    if inputs.age_years < ADULT_AGE_YEARS:
+        raise ValueError(f"age_years must be at least {ADULT_AGE_YEARS}, got {inputs.age_years}")
     bmr = calculate_bmr(inputs)
     activity_factor = ACTIVITY_FACTORS_BY_DAYS_PER_WEEK[inputs.days_per_week]
     adjustment_percent = GOAL_ADJUSTMENT_PERCENTS[inputs.goal]

@@ -1,7 +1,13 @@
 from functools import partial
 
 from kasrat.models.client_note import ClientNote
-from tests.access.table import AccessRow, Call, address_client, build_shared_row
+from tests.access.table import (
+    Call,
+    address_client,
+    build_coach_row,
+    build_shared_row,
+    build_trainer_row,
+)
 from tests.support.coaching_factories import (
     ATTESTATION_BODY,
     NEW_CLIENT_BODY,
@@ -13,11 +19,6 @@ from tests.support.factories import create_managed_client, save_row
 CLIENT = "/clients/<uuid:client_id>"
 NOTE = f"{CLIENT}/notes/<uuid:note_id>"
 NOTE_BODY = {"text": "Prefers mornings"}
-
-build_coach_row = partial(AccessRow, owner="coach")
-build_trainer_row = partial(
-    AccessRow, owner="coach", other_coach_status=200, other_athlete_status=403
-)
 
 
 def send_to_client(body):

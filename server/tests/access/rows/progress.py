@@ -1,6 +1,6 @@
 from functools import partial
 
-from tests.access.table import AccessRow, Call, address_athlete, address_client
+from tests.access.table import AccessRow, Call, address_athlete, address_client, build_trainer_row
 from tests.support.check_in_factories import create_check_in, create_photo
 from tests.support.images import build_image, build_upload
 
@@ -8,10 +8,6 @@ USER = "/users/<uuid:user_id>"
 CHECK_IN = "/checkins/<uuid:check_in_id>"
 PHOTO = f"{CHECK_IN}/photos/<uuid:photo_id>"
 CHECK_IN_BODY = {"date": "2026-01-11", "weightKg": 63.2}
-
-build_branding_row = partial(
-    AccessRow, owner="coach", other_coach_status=200, other_athlete_status=403
-)
 
 
 def arrange_check_in(client, json=None, **options):
@@ -69,12 +65,12 @@ ROWS = [
         lambda client: Call(address_client(client).path, {"text": "Well done"}),
         owner="coach",
     ),
-    build_branding_row("GET", "/me/branding"),
-    build_branding_row(
+    build_trainer_row("GET", "/me/branding"),
+    build_trainer_row(
         "PUT", "/me/branding", lambda _: Call(json={"businessName": "Akhara", "color": "#0F766E"})
     ),
-    build_branding_row(
+    build_trainer_row(
         "PUT", "/me/branding/logo", lambda _: Call(options={"data": build_upload(build_image())})
     ),
-    build_branding_row("DELETE", "/me/branding/logo"),
+    build_trainer_row("DELETE", "/me/branding/logo"),
 ]

@@ -1,16 +1,13 @@
 from uuid import uuid4
 
-from tests.access.table import AccessRow, Call, build_shared_row
-
-TRAINER_ONLY = {"owner": "coach", "other_coach_status": 200, "other_athlete_status": 403}
+from tests.access.table import Call, build_shared_row, build_trainer_row
 
 ROWS = [
-    AccessRow("GET", "/me/tier", **TRAINER_ONLY),
-    AccessRow(
+    build_trainer_row("GET", "/me/tier"),
+    build_trainer_row(
         "POST",
         "/me/tier/receipts",
         lambda _: Call(json={"receipt": f"stand-in:monthly:{uuid4()}"}),
-        **TRAINER_ONLY,
     ),
     build_shared_row(
         "POST",

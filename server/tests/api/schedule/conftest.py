@@ -1,24 +1,12 @@
 import pytest
 import time_machine
 
-from tests.support.factories import create_client
-
 
 @pytest.fixture(autouse=True)
 def fixed_clock():
     """Monday 11 January 2027, 06:42 in India."""
     with time_machine.travel("2027-01-11T01:12:00Z", tick=False):
         yield
-
-
-@pytest.fixture
-def client(app):
-    return create_client()
-
-
-@pytest.fixture
-def coach_api(api, client):
-    return api.as_user(client.coach)
 
 
 @pytest.fixture

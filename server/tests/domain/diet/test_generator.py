@@ -29,7 +29,7 @@ def create_preferences(diet_type=DietType.VEG, allergens=(), confirmed=(), exclu
     )
 
 
-def generate(preferences, **options):
+def generate_test_day(preferences, **options):
     return generate_day(load_dishes(), preferences, TARGETS, **options)
 
 
@@ -47,23 +47,25 @@ def list_swaps(food_id, unit, qty, preferences=None, side_ids=()):
 def test_confirmed_foods_are_preferred():
     confirmed = {"jowar-roti", "lobia-curry", "tinda-masala", "gobi-paratha", "pear"}
 
-    day = generate(create_preferences(confirmed=confirmed))
+    day = generate_test_day(create_preferences(confirmed=confirmed))
 
     assert confirmed <= set(list_food_ids(day))
 
 
 def test_a_confirmed_food_with_an_allergen_is_left_out():
-    day = generate(create_preferences(allergens=[Allergen.PEANUT], confirmed=["poha"]))
+    day = generate_test_day(create_preferences(allergens=[Allergen.PEANUT], confirmed=["poha"]))
 
     assert "poha" not in list_food_ids(day)
 
 
 def test_a_confirmed_fried_snack_is_left_out():
-    assert "samosa" not in list_food_ids(generate(create_preferences(confirmed=["samosa"])))
+    assert "samosa" not in list_food_ids(
+        generate_test_day(create_preferences(confirmed=["samosa"]))
+    )
 
 
 def test_a_jain_client_gets_the_jain_variant_of_a_confirmed_dish():
-    day = generate(create_preferences(DietType.JAIN, confirmed=["rajma"]))
+    day = generate_test_day(create_preferences(DietType.JAIN, confirmed=["rajma"]))
 
     assert "rajma-jain" in list_food_ids(day)
 
@@ -73,17 +75,19 @@ def test_excluding_a_dish_excludes_its_jain_variant():
 
 
 def test_confirmed_foods_decide_the_cuisine():
-    assert generate(create_preferences(confirmed=["idli", "roti"])).cuisine is Cuisine.SOUTH
+    assert (
+        generate_test_day(create_preferences(confirmed=["idli", "roti"])).cuisine is Cuisine.SOUTH
+    )
 
 
 def test_idli_comes_with_sambar_and_chutney():
-    day = generate(create_preferences(confirmed=["idli"]))
+    day = generate_test_day(create_preferences(confirmed=["idli"]))
 
     assert list_food_ids(day, MealKind.BREAKFAST)[:3] == ["idli", "sambar", "coconut-chutney"]
 
 
 def test_another_variation_gives_other_dishes():
-    days = [generate(create_preferences(), variation=variation) for variation in (0, 1)]
+    days = [generate_test_day(create_preferences(), variation=variation) for variation in (0, 1)]
 
     assert list_food_ids(days[0]) != list_food_ids(days[1])
 
@@ -92,7 +96,7 @@ def test_generation_fails_when_the_allowed_foods_cannot_reach_the_floor():
     preferences = create_preferences(excluded=FOODS.keys() - {"banana", "roti"})
 
     with pytest.raises(FloorUnreachableError, match="floor_kcal=1600"):
-        generate(preferences)
+        generate_test_day(preferences)
 
 
 def test_swaps_have_the_same_role_and_similar_energy_and_protein():

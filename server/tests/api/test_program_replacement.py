@@ -33,11 +33,6 @@ def client(lifter):
     return create_client(user=lifter)
 
 
-@pytest.fixture
-def coach_api(api, client):
-    return api.as_user(client.coach)
-
-
 def create_current_program(target):
     """Two weeks of Thursdays and Saturdays, from today."""
     return create_published_program(target, None, get_today(DEFAULT_TIME_ZONE), [4, 6])
@@ -136,7 +131,9 @@ def test_revision_of_the_current_program_stops_at_the_next_one(
 
 
 @pytest.mark.usefixtures("next_program")
-def test_revision_cannot_be_published_after_the_handover(clock, coach_api, current_program):
+def test_revision_cannot_be_published_after_the_next_program_starts(
+    clock, coach_api, current_program
+):
     revision_id = coach_api.post(f"/programs/{current_program.id}/revise").json["id"]
     clock.move_to(MONDAY_MIDNIGHT)
 
@@ -149,7 +146,7 @@ def test_revision_cannot_be_published_after_the_handover(clock, coach_api, curre
     ("start_date", "expected"),
     [("2027-01-22", ["2027-01-14", "2027-01-16", "2027-01-21"]), ("2027-01-14", [])],
 )
-def test_moving_the_next_program_moves_the_handover(
+def test_moving_the_next_program_moves_the_end_of_the_current_one(
     coach_api, next_program, list_due_dates, start_date, expected
 ):
     publish_revision(coach_api, next_program, startDate=start_date)

@@ -29,7 +29,7 @@ def list_live_programs(*conditions: ColumnElement[bool]) -> Sequence[Program]:
 
 
 def replace_programs(programs: Iterable[Program], start_date: date, time_zone: str) -> None:
-    """Make way for a program that starts on start_date. A running program continues until then."""
+    """End programs for one that starts on start_date. A running program continues until then."""
     today = get_today(time_zone)
     for program in programs:
         is_running = (
