@@ -66,13 +66,17 @@ def test_former_coach_reads_no_current_data(coach_switch, lifter):
     assert statuses == [404] * 4
 
 
-def test_disconnecting_archives_the_client_and_makes_the_athlete_a_lifter(api):
-    client = create_client()
-
+def test_disconnecting_makes_the_athlete_a_lifter(api, client):
     response = api.as_user(client.user).delete("/me/coach")
 
     assert (response.json["coach"], response.json["user"]["role"]) == (None, "lifter")
-    assert api.as_user(client.coach).get(f"/clients/{client.id}").json["hasLeft"] is True
+
+
+def test_disconnecting_archives_the_client(api, client, coach_api):
+    api.as_user(client.user).delete("/me/coach")
+
+    item = coach_api.get(f"/clients/{client.id}").json
+    assert (item["status"], item["hasLeft"]) == ("archived", True)
 
 
 def test_coach_cannot_restore_a_link_that_the_athlete_ended(api):

@@ -129,16 +129,25 @@ def test_concurrent_first_saves_create_one_draft(api):
     assert sorted(response.status_code for response in responses) == [200, 409, 409, 409]
 
 
-def test_the_swap_list_applies_the_filters_and_includes_custom_foods(api):
-    client = create_client_with_intake(excludedFoodIds=["rice"])
-    custom_food = create_food(client.coach)
+def list_roti_swap_ids(api, client):
     query = {"foodId": "roti", "unit": "roti", "qty": 2}
-
     response = api.as_user(client.coach).get(f"/clients/{client.id}/diet/swaps", query_string=query)
+    return {swap["food"]["id"] for swap in response.json["items"]}
 
-    food_ids = {swap["food"]["id"] for swap in response.json["items"]}
-    assert custom_food.id in food_ids
-    assert "rice" not in food_ids
+
+@pytest.mark.parametrize(("excluded_ids", "is_offered"), [([], True), (["jowar-roti"], False)])
+def test_the_swap_list_applies_the_filters(api, excluded_ids, is_offered):
+    client = create_client_with_intake(
+        confirmedFoodIds=["jowar-roti"], excludedFoodIds=excluded_ids
+    )
+
+    assert ("jowar-roti" in list_roti_swap_ids(api, client)) is is_offered
+
+
+def test_the_swap_list_includes_custom_foods(api):
+    client = create_client_with_intake()
+
+    assert create_food(client.coach).id in list_roti_swap_ids(api, client)
 
 
 def test_a_former_coach_sees_no_current_intake(api):

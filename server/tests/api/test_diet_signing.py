@@ -1,10 +1,9 @@
 import pytest
-from sqlalchemy import delete, select
+from sqlalchemy import select
 
 from kasrat.models.base import db
 from kasrat.models.diet_plan import DietPlan
 from kasrat.models.food import Food
-from kasrat.models.user import User
 from kasrat.services.catalogs import store_catalogs
 from kasrat.services.diet.plan_reads import list_signed_plan_conflicts
 from tests.support.diet_factories import (
@@ -165,17 +164,24 @@ def test_a_new_allergy_marks_the_food_in_the_signed_plan(api):
     ]
 
 
-def test_deleting_the_coach_keeps_the_signed_plan_and_removes_the_draft(api):
+def test_deleting_the_coach_keeps_the_signed_plans_custom_foods(api):
     client = create_client_with_intake()
     athlete = client.user
     save_and_sign(api, client, (create_food(client.coach).id, "roti", 15))
-    create_diet_draft(client)
 
-    db.session.execute(delete(User).filter_by(id=client.coach_id))
+    api.as_user(client.coach).delete("/me")
 
     [plan] = list_plans(api, athlete)
     assert (plan["coachName"], plan["foods"][0]["name"]) == (None, "Nani's roti")
-    assert db.session.scalars(select(DietPlan.status)).all() == ["signed"]
+
+
+def test_deleting_the_coach_removes_the_draft(api):
+    client = create_client_with_intake()
+    create_diet_draft(client)
+
+    api.as_user(client.coach).delete("/me")
+
+    assert db.session.scalars(select(DietPlan.id)).all() == []
 
 
 @pytest.mark.parametrize(

@@ -175,16 +175,27 @@ def test_request_that_lost_its_worker_counts_as_failed(coach_api, client):
 
     with time_machine.travel(get_now() + timedelta(seconds=51)):
         assert get_status(coach_api, client)["notice"]["status"] == "failed"
+
+
+def test_request_that_lost_its_worker_blocks_no_other(coach_api, client):
+    create_request(client)
+
+    with time_machine.travel(get_now() + timedelta(seconds=51)):
         assert post_draft(coach_api, client).status_code == 201
 
 
-def test_quota_is_30_requests_in_24_hours(coach_api, client):
-    for _ in range(30):
+@pytest.mark.parametrize(
+    ("request_count", "elapsed_hours", "expected_code"),
+    [(29, 0, None), (30, 0, "draft_quota_reached"), (30, 24, None)],
+)
+def test_quota_is_30_requests_in_24_hours(
+    coach_api, client, request_count, elapsed_hours, expected_code
+):
+    for _ in range(request_count):
         create_request(client, DraftRequestStatus.FAILED)
 
-    assert get_refusal(post_draft(coach_api, client)) == (429, "draft_quota_reached")
-    with time_machine.travel(get_now() + timedelta(hours=24)):
-        assert post_draft(coach_api, client).status_code == 201
+    with time_machine.travel(get_now() + timedelta(hours=elapsed_hours)):
+        assert post_draft(coach_api, client).json.get("code") == expected_code
 
 
 def test_notice_names_the_draft_until_it_is_dismissed(coach_api, client):

@@ -100,16 +100,30 @@ def test_coach_can_name_a_clients_exercise_only_once_it_is_logged(api):
     assert (item_before, find_item(coach_api, exercise)["isSelectable"]) == (None, False)
 
 
-def test_renaming_and_deleting_keep_the_history(lifter, lifter_api):
+def test_renaming_changes_the_name_in_past_sessions(lifter, lifter_api):
+    exercise = create_custom_exercise(lifter)
+    session_id = log_session(lifter_api, {"exerciseId": exercise.id})["id"]
+
+    lifter_api.put(f"/exercises/{exercise.id}", build_exercise_body(name="Bag throw"))
+
+    assert lifter_api.get(f"/sessions/{session_id}").json["exercises"][0]["name"] == "Bag throw"
+
+
+def test_deleted_exercise_cannot_be_picked(lifter, lifter_api):
+    exercise = create_custom_exercise(lifter)
+
+    lifter_api.delete(f"/exercises/{exercise.id}")
+
+    assert find_item(lifter_api, exercise)["isSelectable"] is False
+
+
+def test_deleted_exercise_keeps_its_log(lifter, lifter_api):
     exercise = create_custom_exercise(lifter)
     log_session(lifter_api, {"exerciseId": exercise.id, "weightKg": 30})
 
-    lifter_api.put(f"/exercises/{exercise.id}", build_exercise_body(name="Bag throw"))
     lifter_api.delete(f"/exercises/{exercise.id}")
 
-    item = find_item(lifter_api, exercise)
     log = lifter_api.get(f"/users/{lifter.id}/exercises/{exercise.id}/log").json
-    assert (item["name"], item["isSelectable"]) == ("Bag throw", False)
     assert log["items"][0]["sets"][0]["weightKg"] == 30
 
 

@@ -139,7 +139,12 @@ def test_preview_shows_the_history_and_the_coach_that_would_be_replaced(api):
         "workoutCount": 1,
         "checkInCount": 0,
     }
-    assert current.status == "active"
+
+
+def test_preview_keeps_the_current_link(api, client):
+    api.as_user(client.user).post("/invites/preview", {"code": create_invite().code})
+
+    assert client.status == "active"
 
 
 @pytest.mark.parametrize(

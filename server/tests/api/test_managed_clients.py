@@ -83,6 +83,13 @@ def test_history_moves_to_the_account_that_joins(client, coach_api, lifter, lift
     assert len(list_sessions(lifter_api, lifter)) == 1
     assert lifter_api.get(f"/users/{lifter.id}/intake").json["goal"] == "fat_loss"
     assert lifter_api.get(f"/programs/{program.id}").json["status"] == "published"
+
+
+def test_joining_deletes_the_managed_user(client, lifter_api):
+    managed_user_id = client.user_id
+
+    join_as_client(lifter_api, client)
+
     assert db.session.scalar(select(User.id).where(User.id == managed_user_id)) is None
 
 

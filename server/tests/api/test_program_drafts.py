@@ -154,17 +154,22 @@ def test_draft_of_an_archived_client_is_read_only(api):
     assert coach_api.get(path).json["canEdit"] is False
 
 
-def test_template_drops_computed_loads(api):
-    client = create_client()
+def test_template_drops_computed_loads(client, coach_api):
     create_tested_max(client.user, 100)
     draft = create_draft(get_client_target(client))
-    coach_api = api.as_user(client.coach)
 
     template = coach_api.post(f"/programs/{draft.id}/copy", {"isTemplate": True}).json
 
     assert get_first_set(template)["loadKg"] is None
-    listed_templates = coach_api.get("/programs?scope=templates").json["items"]
-    assert [item["id"] for item in listed_templates] == [template["id"]]
+
+
+def test_template_list_holds_only_templates(client, coach_api):
+    draft = create_draft(get_client_target(client))
+
+    template = coach_api.post(f"/programs/{draft.id}/copy", {"isTemplate": True}).json
+
+    items = coach_api.get("/programs?scope=templates").json["items"]
+    assert [item["id"] for item in items] == [template["id"]]
 
 
 def test_copy_recomputes_loads_for_the_other_client(api):

@@ -124,7 +124,13 @@ def test_client_never_sees_the_rationale(api):
 
     response = api.as_user(client.user).get(f"/programs/{draft.id}")
 
-    assert (response.json["rationale"], response.json["canEdit"]) == (None, False)
+    assert response.json["rationale"] is None
+
+
+def test_client_cannot_edit_the_coachs_program(api, client):
+    program = create_published_program(get_client_target(client))
+
+    assert api.as_user(client.user).get(f"/programs/{program.id}").json["canEdit"] is False
 
 
 @pytest.mark.parametrize(

@@ -120,16 +120,16 @@ def test_both_jobs_are_scheduled():
     assert {"write_weekly_summaries", "revise_weekly_summaries"} <= BEAT_SCHEDULE.keys()
 
 
-def test_real_worker_writes_summaries_and_a_second_run_adds_none(app, database_url):
-    linked_at = get_now() - timedelta(weeks=3)
-    client_id = create_client(linked_at=linked_at).id
+def test_real_worker_writes_summaries(app, database_url):
+    create_client(linked_at=get_now() - timedelta(weeks=3))
 
     with run_worker(database_url):
         enqueue_job("write_weekly_summaries")
         wait_until(lambda: count_rows(WeeklySummary) == 3)
-        # This client's summaries show when the second run has happened.
-        later_client_id = create_client(linked_at=linked_at).id
-        enqueue_job("write_weekly_summaries")
-        wait_until(lambda: count_rows(WeeklySummary, WeeklySummary.client_id == later_client_id))
 
-    assert count_rows(WeeklySummary, WeeklySummary.client_id == client_id) == 3
+
+def test_repeated_run_adds_no_summary(client):
+    for _ in range(2):
+        write_all_summaries(4, WEEK_END)
+
+    assert count_rows(WeeklySummary) == 1

@@ -57,15 +57,26 @@ def test_good_reply_becomes_a_draft_with_loads(request_draft):
     assert get_first_set(program)["loadKg"] == 65
 
 
-def test_request_uses_the_settings_and_a_strict_schema(request_draft, server):
+def test_request_uses_the_settings(request_draft, server):
     request_draft()
 
     (request,) = server.requests
-    body = json.loads(request["text"])
     assert request["path"] == "/v1/chat/completions"
     assert request["headers"]["Authorization"] == "Bearer key-1"
-    assert body["model"] == "coach-1"
+    assert json.loads(request["text"])["model"] == "coach-1"
+
+
+def test_request_has_a_strict_schema(request_draft, server):
+    request_draft()
+
+    body = json.loads(server.requests[0]["text"])
     assert body["response_format"]["json_schema"]["strict"] is True
+
+
+def test_prompt_states_the_volume_target(request_draft, server):
+    request_draft()
+
+    body = json.loads(server.requests[0]["text"])
     assert "10 to 16 working sets" in body["messages"][0]["content"]
 
 
