@@ -98,6 +98,18 @@ def test_larger_json_body_is_refused(lifter_api):
     assert get_refusal(response) == (413, "too_large", "request body must be at most 2097152 bytes")
 
 
+def test_larger_chunked_json_body_is_refused(lifter_api):
+    response = lifter_api.patch(
+        "/me",
+        data="{}".ljust(3 * MEGABYTE),
+        content_type="application/json",
+        headers={"Transfer-Encoding": "chunked"},
+        environ_overrides={"wsgi.input_terminated": True},
+    )
+
+    assert response.status_code == 413
+
+
 def test_batch_of_500_sets_is_stored(lifter_api):
     session_id = start_session(lifter_api)["id"]
 

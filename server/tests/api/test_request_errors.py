@@ -18,8 +18,9 @@ def test_form_sent_to_a_json_route_is_refused(lifter_api):
     assert lifter_api.patch("/me", data={"units": "lb"}).status_code == 415
 
 
-def test_malformed_json_is_refused(lifter_api):
-    assert lifter_api.patch("/me", data="{", content_type="application/json").status_code == 400
+@pytest.mark.parametrize("body", ["{", "[" * 100_000], ids=["truncated", "deeply nested"])
+def test_malformed_json_is_refused(lifter_api, body):
+    assert lifter_api.patch("/me", data=body, content_type="application/json").status_code == 400
 
 
 @pytest.mark.parametrize("name", ["a" * 101, "   ", "a\x00b", "\ud800"], ids=ascii)

@@ -136,3 +136,9 @@ def test_weight_cell_that_contradicts_the_unit_column_is_skipped():
     [skipped_row] = parse_content(samples.FITNOTES.replace("135.0", "135 kg")).skipped_rows
 
     assert (skipped_row.line_number, skipped_row.column_name) == (4, "Weight Unit")
+
+
+@pytest.mark.parametrize(("line", "line_count"), [("x\n", 100_000), ("\n", 1_200_000)])
+def test_file_with_too_many_rows_is_refused(line, line_count):
+    with pytest.raises(LogFileError, match="at most 100000 rows"):
+        parse_content(CLEAN_FILE + line * line_count)

@@ -3,6 +3,7 @@
 import unicodedata
 from dataclasses import dataclass, field
 from datetime import datetime, timedelta
+from itertools import islice
 
 from kasrat.domain.enums import WeightUnit
 from kasrat.domain.limits import (
@@ -25,6 +26,9 @@ from kasrat.domain.log_files.parsed_log import (
 from kasrat.domain.log_files.table import Row, read_rows
 from kasrat.domain.log_files.timestamps import DateOrder, TimestampParser, find_date_order
 from kasrat.domain.units import convert_to_kg
+
+# Empty lines also take time to read. A spreadsheet saves at most 1,048,576 rows.
+MAX_LINE_COUNT = 1_200_000
 
 
 def parse_log(
@@ -50,15 +54,17 @@ def parse_log(
 
 
 def list_start_texts(content: bytes) -> list[str]:
-    texts = []
-    for row in read_rows(content):
-        texts.append(row.get_text(Column.START))
-        if len(texts) > MAX_IMPORT_ROW_COUNT:
-            raise LogFileError(
-                "import_too_many_rows",
-                f"the file must have at most {MAX_IMPORT_ROW_COUNT} rows",
-                {"maxRowCount": str(MAX_IMPORT_ROW_COUNT)},
-            )
+    size_error = LogFileError(
+        "import_too_many_rows",
+        f"the file must have at most {MAX_IMPORT_ROW_COUNT} rows in {MAX_LINE_COUNT} lines",
+        {"maxRowCount": str(MAX_IMPORT_ROW_COUNT)},
+    )
+    if max(content.count(b"\n"), content.count(b"\r")) > MAX_LINE_COUNT:
+        raise size_error
+    rows = islice(read_rows(content), MAX_IMPORT_ROW_COUNT + 1)
+    texts = [row.get_text(Column.START) for row in rows]
+    if len(texts) > MAX_IMPORT_ROW_COUNT:
+        raise size_error
     return texts
 
 

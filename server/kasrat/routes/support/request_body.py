@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from http import HTTPStatus
 
 from flask import request
-from werkzeug.exceptions import RequestEntityTooLarge, UnsupportedMediaType
+from werkzeug.exceptions import BadRequest, RequestEntityTooLarge, UnsupportedMediaType
 
 from kasrat.domain.limits import MAX_IMAGE_BYTES, MAX_IMPORT_BYTES, MEGABYTE
 from kasrat.errors import ApiError
@@ -25,10 +25,17 @@ IMPORT_LIMIT = FileLimit(MAX_IMPORT_BYTES, "too_large")
 
 
 def check_json_body() -> None:
-    """Refuse a body that spectree would skip or would read as empty."""
-    if request.get_data() or request.mimetype in FORM_MIMETYPES:
-        # Raises 415 for another Content-Type and 400 for malformed JSON.
-        request.get_json()
+    """Refuse a body that spectree would skip, or would read as empty or truncated."""
+    body = request.get_data()
+    # Werkzeug cuts a chunked body off at the limit without an error.
+    if request.content_length is None and len(body) == request.max_content_length:
+        raise RequestEntityTooLarge
+    if body or request.mimetype in FORM_MIMETYPES:
+        try:
+            # Raises 415 for another Content-Type and 400 for malformed JSON.
+            request.get_json()
+        except RecursionError as error:
+            raise BadRequest("JSON is nested too deeply") from error
 
 
 def check_upload(limit: FileLimit) -> None:
