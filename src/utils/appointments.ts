@@ -30,9 +30,12 @@ export function findOverlappingNames(
   return [...new Set(overlapping.map(({ clientName }) => clientName))];
 }
 
+/** True once the appointment has ended, or has begun and its workout is finished. */
 export function isAwaitingOutcome(
   appointment: Appointment,
   now: Date
 ): boolean {
-  return appointment.outcome === 'scheduled' && getEndTime(appointment) <= now;
+  const { outcome, at, workout } = appointment;
+  const endTime = workout?.isFinished ? parseDate(at) : getEndTime(appointment);
+  return outcome === 'scheduled' && endTime <= now;
 }

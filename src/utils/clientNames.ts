@@ -13,6 +13,15 @@ export function getFirstName(name: string): string {
   );
 }
 
+/** Returns the first name, or all of `name` when another of `allNames` shares it. */
+export function getDistinctName(name: string, allNames: string[]): string {
+  const firstName = getFirstName(name);
+  const isShared = allNames.some(
+    (other) => other !== name && getFirstName(other) === firstName
+  );
+  return isShared ? name : firstName;
+}
+
 export function getClientName(client: {
   name: string;
   isDeleted: boolean;

@@ -1,5 +1,7 @@
 from datetime import date, datetime
 
+from sqlalchemy import ColumnElement
+from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column
 
 from kasrat.domain.dates import DEFAULT_TIME_ZONE
@@ -30,10 +32,15 @@ class User(Entity):
     intake_completed_at: Mapped[datetime | None]
     disclaimer_accepted_at: Mapped[datetime | None]
 
-    @property
+    @hybrid_property
     def is_managed(self) -> bool:
         """A managed user cannot sign in: a coach enters all of their data."""
         return self.phone is None and self.email is None
+
+    @is_managed.inplace.expression
+    @classmethod
+    def _build_is_managed_expression(cls) -> ColumnElement[bool]:
+        return cls.phone.is_(None) & cls.email.is_(None)
 
     @property
     def has_client_limit(self) -> bool:

@@ -45,6 +45,16 @@ class ActivityListResponse(ResponseModel):
     next_cursor: str | None
 
 
+class UnansweredNoteResponse(ResponseModel):
+    session_id: UUID
+    client_name: str
+    note: str
+
+
+class UnansweredNoteListResponse(ResponseModel):
+    items: list[UnansweredNoteResponse]
+
+
 class GettingStartedResponse(ResponseModel):
     has_published_program: bool
     has_added_client: bool

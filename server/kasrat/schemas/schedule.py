@@ -83,6 +83,7 @@ class AppointmentWorkoutResponse(ResponseModel):
     title: str
     week: int
     week_count: int
+    is_finished: bool
 
 
 class AppointmentResponse(ResponseModel):

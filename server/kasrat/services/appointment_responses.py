@@ -18,6 +18,7 @@ from kasrat.schemas.schedule import (
     AppointmentWorkoutResponse,
     ScheduleRuleResponse,
 )
+from kasrat.services.today import IS_WORKOUT_FINISHED
 
 
 def build_rule_response(rule: ScheduleRule) -> ScheduleRuleResponse:
@@ -50,6 +51,7 @@ def load_appointments(coach: User, *conditions: ColumnElement[bool]) -> list[App
             PlannedWorkout.title,
             PlannedWorkout.week,
             Program.weeks.label("week_count"),
+            IS_WORKOUT_FINISHED.label("is_finished"),
         )
         .join(Program)
         .where(PlannedWorkout.athlete_id == User.id, PlannedWorkout.due_date == local_date)

@@ -144,9 +144,7 @@ def build_roster_statement() -> Select[*tuple[Any, ...]]:
             Client.created_at,
             Client.anonymized_at.is_not(None).label("is_deleted"),
             Client.disconnected_at.is_not(None).label("has_left"),
-            (User.id.is_not(None) & User.phone.is_(None) & User.email.is_(None)).label(
-                "is_managed"
-            ),
+            (User.id.is_not(None) & User.is_managed).label("is_managed"),
             Invite.code.label("invite_code"),
             Invite.expires_at,
             Invite.sent_at,

@@ -1,5 +1,8 @@
 import type { Appointment } from '../../hooks/queries/schedule';
-import { findOverlappingNames } from '../../utils/appointments';
+import {
+  findOverlappingNames,
+  isAwaitingOutcome,
+} from '../../utils/appointments';
 
 const APPOINTMENT: Appointment = {
   id: 'appointment',
@@ -32,5 +35,26 @@ test.each([
     expect(findOverlappingNames(span, [{ ...APPOINTMENT, outcome }])).toEqual(
       expected
     );
+  }
+);
+
+test.each([
+  ['06:30', true, false],
+  ['07:30', false, false],
+  ['07:30', true, true],
+  ['08:00', false, true],
+])(
+  'at %s, with isFinished %s, a 07:00 session awaits its outcome: %s',
+  (time, isFinished, expected) => {
+    const workout = {
+      programDayRef: 'day',
+      title: 'Push A',
+      week: 1,
+      weekCount: 8,
+      isFinished,
+    };
+    const now = new Date(`2027-01-11T${time}:00+05:30`);
+
+    expect(isAwaitingOutcome({ ...APPOINTMENT, workout }, now)).toBe(expected);
   }
 );

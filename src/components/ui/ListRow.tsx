@@ -15,6 +15,8 @@ type ListRowProps = {
   subtitleTone?: TextTone;
   /** 0 removes the limit. */
   subtitleLineCount?: number;
+  /** Content below the subtitle. */
+  footer?: ReactNode;
   leading?: ReactNode;
   /** Muted text at the end of the row. */
   value?: string;
@@ -37,6 +39,7 @@ export function ListRow({
   subtitle,
   subtitleTone = 'secondary',
   subtitleLineCount = 2,
+  footer,
   leading,
   value,
   trailing,
@@ -72,6 +75,7 @@ export function ListRow({
             {subtitle}
           </AppText>
         ) : null}
+        {footer}
       </View>
       {value ? (
         <AppText

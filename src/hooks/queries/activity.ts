@@ -1,9 +1,16 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { api } from '../../services/api/client';
 import type { Schemas } from '../../services/api/types';
 
 export type ActivityEvent = Schemas['ActivityEventResponse'];
+
+export function useUnansweredNotes() {
+  return useQuery({
+    queryKey: ['activity', 'unansweredNotes'],
+    queryFn: ({ signal }) => api.get('/unanswered-notes', { signal }),
+  });
+}
 
 export function useActivityFeed() {
   return useInfiniteQuery({

@@ -18,6 +18,7 @@ export const home = {
     title: 'To do',
     showAll: 'Show all {{count}}',
     showFewer: 'Show fewer',
+    reply: 'Reply to {{name}}',
     markOutcome: 'Mark {{name}}’s session',
     programEnded: {
       title: 'Plan {{name}}’s next block',
@@ -43,6 +44,7 @@ export const home = {
     nextStep: 'Your next step',
     publish: 'Publish a program',
     publishHint: 'Try it on {{name}}, your demo client.',
+    publishForClientHint: '{{name}} has joined and is ready for one.',
     publishWithoutDemoHint: 'Build one, or start from a template.',
     publishAction: 'Build a program',
     addClient: 'Add your first client',
@@ -73,6 +75,7 @@ export const home = {
     },
     summaryGroup: '{{count}} weekly summaries',
     titledWorkout: '{{name}} finished {{title}}',
+    record: 'Record: {{detail}}',
     healthChangeDetail: 'Review the current plans',
     setCount_one: '{{count}} set',
     setCount_other: '{{count}} sets',

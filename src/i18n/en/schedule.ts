@@ -102,6 +102,8 @@ export const schedule = {
     now: 'Now',
     startsIn: 'In {{duration}}',
     workout: '{{title}} · Week {{week}} of {{weekCount}}',
+    finishedWorkout: 'Finished {{title}}',
+    markCompleted: 'Mark as completed',
     withCoach: 'Session with {{name}}',
   },
   errors: {

@@ -121,18 +121,18 @@ export function TrainerHomeScreen() {
               </>
             }
             data={entries}
-            keyExtractor={([event]) => event.id}
-            renderItem={({ item, index }) => (
+            keyExtractor={({ events }) => events[0].id}
+            renderItem={({ item: { events, record }, index }) => (
               <RowGroupItem index={index} count={entries.length}>
-                {item.length > 1 ? (
+                {events.length > 1 ? (
                   <SummaryGroupRow
-                    events={item}
+                    events={events}
                     onExpand={() =>
-                      setExpandedIds([...expandedIds, item[0].id])
+                      setExpandedIds([...expandedIds, events[0].id])
                     }
                   />
                 ) : (
-                  <ActivityRow event={item[0]} />
+                  <ActivityRow event={events[0]} record={record} />
                 )}
               </RowGroupItem>
             )}

@@ -23,6 +23,7 @@ import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { i18n } from '../../i18n';
 import { radii, spacing } from '../../theme';
+import { isAwaitingOutcome } from '../../utils/appointments';
 import { formatRelativeDate, formatTime, parseDate } from '../../utils/dates';
 import { formatDuration } from '../../utils/durations';
 import {
@@ -48,14 +49,58 @@ function describeStart(at: string, now: Date): string {
     : formatRelativeDate(at);
 }
 
+type NextSessionActionProps = { appointment: Appointment; now: Date };
+
+function NextSessionAction({ appointment, now }: NextSessionActionProps) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const actions = useAppointmentActions();
+
+  if (isAwaitingOutcome(appointment, now) && !appointment.isReadOnly) {
+    return (
+      <Button
+        variant="white"
+        icon="checkmark"
+        label={t('schedule.nextSession.markCompleted')}
+        isLoading={Boolean(actions.pendingChange)}
+        onPress={() => actions.markOutcome(appointment, 'completed')}
+      />
+    );
+  }
+  if (!canStartSession(appointment)) {
+    return (
+      <Button
+        variant="white"
+        label={t('schedule.actions.openClient')}
+        onPress={() => actions.openClient(appointment)}
+      />
+    );
+  }
+  return (
+    <>
+      <Button
+        variant="white"
+        icon="play"
+        label={t('schedule.actions.start')}
+        isLoading={actions.isStarting}
+        isDisabled={!isOnline}
+        onPress={() => actions.startSession(appointment)}
+      />
+      {!isOnline && (
+        <AppText variant="small" tone="secondary" align="center">
+          {t('schedule.connectToStart')}
+        </AppText>
+      )}
+    </>
+  );
+}
+
 function AppointmentFeature({ appointment }: { appointment: Appointment }) {
   const { t } = useTranslation();
   const now = useCurrentMinute();
-  const isOnline = useIsOnline();
   const actions = useAppointmentActions();
   const { at, clientId, clientName, workout } = appointment;
   const client = useClients().data?.items.find(({ id }) => id === clientId);
-  const canStart = canStartSession(appointment);
 
   return (
     <FeaturedCard>
@@ -76,7 +121,10 @@ function AppointmentFeature({ appointment }: { appointment: Appointment }) {
           </AppText>
           <AppText variant="small" tone="secondary" numberOfLines={2}>
             {workout
-              ? t('schedule.nextSession.workout', workout)
+              ? t(
+                  `schedule.nextSession.${workout.isFinished ? 'finishedWorkout' : 'workout'}`,
+                  workout
+                )
               : (describeAppointment(appointment) ??
                 formatDuration(appointment.durationMinutes * 60))}
           </AppText>
@@ -85,27 +133,7 @@ function AppointmentFeature({ appointment }: { appointment: Appointment }) {
           <ComplianceRing percent={client.compliancePercent} size={52} />
         )}
       </Touchable>
-      {canStart ? (
-        <Button
-          variant="white"
-          icon="play"
-          label={t('schedule.actions.start')}
-          isLoading={actions.isStarting}
-          isDisabled={!isOnline}
-          onPress={() => actions.startSession(appointment)}
-        />
-      ) : (
-        <Button
-          variant="white"
-          label={t('schedule.actions.openClient')}
-          onPress={() => actions.openClient(appointment)}
-        />
-      )}
-      {canStart && !isOnline && (
-        <AppText variant="small" tone="secondary" align="center">
-          {t('schedule.connectToStart')}
-        </AppText>
-      )}
+      <NextSessionAction appointment={appointment} now={now} />
     </FeaturedCard>
   );
 }

@@ -53,6 +53,7 @@ ROWS = [
     ),
     build_trainer_row("GET", "/activity"),
     build_trainer_row("GET", "/getting-started"),
+    build_trainer_row("GET", "/unanswered-notes"),
     build_coach_row("GET", CLIENT, address_client),
     build_coach_row("PUT", CLIENT, send_to_client(NEW_CLIENT_BODY)),
     build_coach_row("DELETE", CLIENT, arrange_demo_client, owner_status=204),

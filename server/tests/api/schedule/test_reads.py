@@ -8,6 +8,7 @@ from tests.support.schedule_factories import (
     create_appointment,
     create_occurrences,
 )
+from tests.support.session_factories import log_session
 from tests.support.sql import count_sql_statements
 
 
@@ -29,9 +30,23 @@ def test_appointment_names_the_workout_of_the_athletes_local_date(client, list_a
     create_occurrences(client, time="05:00", startDate="2027-01-12", endDate="2027-01-13")
 
     assert [item["workout"] for item in list_appointments()] == [
-        {"programDayRef": str(workout.id), "title": "Lower A", "week": 3, "weekCount": 8},
+        {
+            "programDayRef": str(workout.id),
+            "title": "Lower A",
+            "week": 3,
+            "weekCount": 8,
+            "isFinished": False,
+        },
         None,
     ]
+
+
+def test_appointment_tells_that_the_client_finished_its_workout(api, coach_api, client):
+    workout = create_planned_workout(client.user, client)
+    create_appointment(client, at=get_now())
+    log_session(api.as_user(client.user), {}, programDayRef=str(workout.id))
+
+    assert coach_api.get("/appointments/next").json["appointment"]["workout"]["isFinished"]
 
 
 def test_client_sees_their_own_next_appointment(api, client):

@@ -48,7 +48,7 @@ test.each<[string, string, Partial<ActivityEvent>]>([
 ])('the feed row reads “%s”', (expectedTitle, expectedDetail, fields) => {
   const event = buildEvent(fields);
 
-  expect([getEventTitle(event), getEventDetail(event, 'kg')]).toEqual([
+  expect([getEventTitle(event, 'Sana'), getEventDetail(event, 'kg')]).toEqual([
     expectedTitle,
     expectedDetail,
   ]);

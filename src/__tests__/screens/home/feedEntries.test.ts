@@ -16,6 +16,25 @@ test.each([
 
     const entries = buildFeedEntries(events, expandedIds);
 
-    expect(entries.map(({ length }) => length)).toEqual(expectedSizes);
+    expect(entries.map((entry) => entry.events.length)).toEqual(expectedSizes);
   }
 );
+
+test('a record joins the row of the workout in which it was set', () => {
+  const record = buildEvent({ id: 'a', type: 'record', subjectId: 'session' });
+  const workout = buildEvent({
+    id: 'b',
+    type: 'workout',
+    subjectId: 'session',
+  });
+
+  expect(buildFeedEntries([record, workout], [])).toEqual([
+    { events: [workout], record },
+  ]);
+});
+
+test('a record keeps its own row while its workout is on a later page', () => {
+  const record = buildEvent({ id: 'a', type: 'record', subjectId: 'session' });
+
+  expect(buildFeedEntries([record], [])).toEqual([{ events: [record] }]);
+});

@@ -1,12 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { IconBadge, type IconName, ListRow } from '../../../components/ui';
+import {
+  AppText,
+  IconBadge,
+  type IconName,
+  ListRow,
+} from '../../../components/ui';
 import type { ActivityEvent } from '../../../hooks/queries/activity';
 import { useUnits } from '../../../hooks/useCurrentUser';
 import type { ClientTab } from '../../../navigation/types';
 import type { Tone } from '../../../theme';
-import { formatEventAge, getEventDetail, getEventTitle } from './activityText';
+import { useDistinctClientName } from '../useDistinctClientName';
+import {
+  describeRecord,
+  formatEventAge,
+  getEventDetail,
+  getEventTitle,
+} from './activityText';
 
 /** `tab` is the tab of the client's page that an event without its own screen opens. */
 const EVENT_TYPES: Record<
@@ -27,14 +39,17 @@ const EVENT_TYPES: Record<
   weekly_summary: { icon: 'stats-chart', tone: 'neutral', tab: 'reports' },
 };
 
+type ActivityRowProps = { event: ActivityEvent; record?: ActivityEvent };
+
 export const ActivityRow = memo(function ActivityRow({
   event,
-}: {
-  event: ActivityEvent;
-}) {
+  record,
+}: ActivityRowProps) {
+  const getName = useDistinctClientName();
   const navigation = useNavigation();
+  const { t } = useTranslation();
   const unit = useUnits();
-  const { icon, tone, tab } = EVENT_TYPES[event.type];
+  const { icon, tone, tab } = EVENT_TYPES[(record ?? event).type];
 
   function openSubject() {
     const { subjectId } = event;
@@ -49,9 +64,18 @@ export const ActivityRow = memo(function ActivityRow({
 
   return (
     <ListRow
-      title={getEventTitle(event)}
+      title={getEventTitle(event, getName(event.clientName))}
       subtitle={getEventDetail(event, unit)}
       subtitleTone={event.values.isFlagged ? 'danger' : 'secondary'}
+      footer={
+        record && (
+          <AppText variant="small" tone="warning">
+            {t('home.activity.record', {
+              detail: describeRecord(record.values, unit),
+            })}
+          </AppText>
+        )
+      }
       leading={<IconBadge icon={icon} tone={tone} />}
       value={formatEventAge(event.at)}
       hasChevron={false}

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Icon, IconBadge, ListRow } from '../../../components/ui';
 import { getFirstName } from '../../../utils/clientNames';
 import { formatEventAge } from './activityText';
-import type { FeedEntry } from './feedEntries';
+import type { EventGroup } from './feedEntries';
 
-type SummaryGroupRowProps = { events: FeedEntry; onExpand: () => void };
+type SummaryGroupRowProps = { events: EventGroup; onExpand: () => void };
 
 export function SummaryGroupRow({ events, onExpand }: SummaryGroupRowProps) {
   const { t } = useTranslation();

@@ -4,7 +4,6 @@ import { getISODay } from 'date-fns/getISODay';
 
 import type { ActivityEvent } from '../../../hooks/queries/activity';
 import { i18n } from '../../../i18n';
-import { getFirstName } from '../../../utils/clientNames';
 import {
   formatDate,
   formatWeekday,
@@ -86,15 +85,17 @@ function describeBodyWeight(
   );
 }
 
-export function getEventTitle({
-  type,
-  values,
-  clientName,
-}: ActivityEvent): string {
-  const name = getFirstName(clientName);
+export function getEventTitle(
+  { type, values }: ActivityEvent,
+  name: string
+): string {
   return type === 'workout' && values.title
     ? i18n.t('home.activity.titledWorkout', { name, title: values.title })
     : i18n.t(`home.activity.titles.${type}`, { name });
+}
+
+export function describeRecord(values: Values, unit: WeightUnit): string {
+  return joinDetails([values.exerciseName, describeRecordSet(values, unit)]);
 }
 
 export function getEventDetail(
@@ -120,10 +121,7 @@ export function getEventDetail(
           i18n.t('home.activity.quotedNote', { note: values.note }),
       ]);
     case 'record':
-      return joinDetails([
-        values.exerciseName,
-        describeRecordSet(values, unit),
-      ]);
+      return describeRecord(values, unit);
     case 'check_in':
       return describeBodyWeight(values, unit);
     case 'missed_session':

@@ -25,21 +25,28 @@ export function useGettingStartedSteps(
     return [];
   }
 
-  const demoClient = clients.find((client) => client.isDemo);
+  const activeClients = clients.filter(
+    ({ status, isReadOnly }) => status === 'active' && !isReadOnly
+  );
+  const firstClient =
+    activeClients.find(({ isDemo }) => !isDemo) ?? activeClients[0];
   const invitedClient = clients.find((client) => client.status === 'invited');
   return [
     {
       key: 'publish',
-      hint: demoClient
-        ? t('home.gettingStarted.publishHint', {
-            name: getFirstName(demoClient.name),
-          })
+      hint: firstClient
+        ? t(
+            `home.gettingStarted.${firstClient.isDemo ? 'publishHint' : 'publishForClientHint'}`,
+            {
+              name: getFirstName(firstClient.name),
+            }
+          )
         : t('home.gettingStarted.publishWithoutDemoHint'),
       icon: 'barbell',
       isDone: progress.hasPublishedProgram,
       onPress: () =>
-        demoClient
-          ? navigation.navigate('ClientDetail', { clientId: demoClient.id })
+        firstClient
+          ? navigation.navigate('ClientDetail', { clientId: firstClient.id })
           : navigation.navigate('NewProgram'),
     },
     {

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { IconBadge, type IconName, ListRow } from '../../../components/ui';
 import type { Tone } from '../../../theme';
-import { getFirstName } from '../../../utils/clientNames';
 import { describeRenewal } from '../../clients/clientStatus';
+import { useDistinctClientName } from '../useDistinctClientName';
 import type { ClientTask, ClientTaskType } from './clientTasks';
 
 const BADGES: Record<ClientTaskType, { icon: IconName; tone: Tone }> = {
@@ -19,9 +19,10 @@ const BADGES: Record<ClientTaskType, { icon: IconName; tone: Tone }> = {
 export function ClientTaskRow({ type, client }: ClientTask) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const getName = useDistinctClientName();
   const clientId = client.id;
   const isRenewal = type === 'renewalOverdue' || type === 'renewalDue';
-  const name = getFirstName(client.name);
+  const name = getName(client.name);
 
   function openSubject() {
     if (type === 'inviteExpired') {

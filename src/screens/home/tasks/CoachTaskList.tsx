@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
 import { useState } from 'react';
@@ -9,6 +10,7 @@ import {
   RowGroup,
   SectionHeading,
 } from '../../../components/ui';
+import { useUnansweredNotes } from '../../../hooks/queries/activity';
 import type { Client } from '../../../hooks/queries/clients';
 import {
   type Appointment,
@@ -16,10 +18,10 @@ import {
 } from '../../../hooks/queries/schedule';
 import { useCurrentMinute } from '../../../hooks/useCurrentMinute';
 import { isAwaitingOutcome } from '../../../utils/appointments';
-import { getFirstName } from '../../../utils/clientNames';
 import { AppointmentActionSheet } from '../../schedule/actions/AppointmentActionSheet';
 import { useAppointmentActions } from '../../schedule/actions/useAppointmentActions';
 import { formatTimeSpan } from '../../schedule/appointmentText';
+import { useDistinctClientName } from '../useDistinctClientName';
 import { ClientTaskRow } from './ClientTaskRow';
 import { listClientTasks } from './clientTasks';
 
@@ -41,12 +43,24 @@ function useUnmarkedAppointments(now: Date): Appointment[] {
 export function CoachTaskList({ clients }: { clients: Client[] }) {
   const { t } = useTranslation();
   const now = useCurrentMinute();
+  const navigation = useNavigation();
+  const getName = useDistinctClientName();
+  const notes = useUnansweredNotes().data?.items ?? [];
   const actions = useAppointmentActions();
   const unmarkedAppointments = useUnmarkedAppointments(now);
   const [selected, setSelected] = useState<Appointment | null>(null);
   const [isExpanded, setIsExpanded] = useState(false);
 
   const rows = [
+    ...notes.map(({ sessionId, clientName, note }) => (
+      <ListRow
+        key={sessionId}
+        title={t('home.tasks.reply', { name: getName(clientName) })}
+        subtitle={t('home.activity.quotedNote', { note })}
+        leading={<IconBadge icon="chatbubble" />}
+        onPress={() => navigation.navigate('SessionDetail', { sessionId })}
+      />
+    )),
     ...listClientTasks(clients, now).map((task) => (
       <ClientTaskRow key={`${task.type} ${task.client.id}`} {...task} />
     )),
@@ -54,7 +68,7 @@ export function CoachTaskList({ clients }: { clients: Client[] }) {
       <ListRow
         key={appointment.id}
         title={t('home.tasks.markOutcome', {
-          name: getFirstName(appointment.clientName),
+          name: getName(appointment.clientName),
         })}
         subtitle={formatTimeSpan(appointment)}
         leading={<IconBadge icon="time" tone="warning" />}
