@@ -10,6 +10,7 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from werkzeug.utils import find_modules
 
 from kasrat.config import Settings
+from kasrat.database_wait import CONNECT_TIMEOUT_SECONDS
 from kasrat.domain.limits import MAX_JSON_BYTES
 from kasrat.gateways.registry import Gateways
 from kasrat.models.base import db
@@ -35,7 +36,10 @@ def create_app(
             "pool_size": 10,
             "pool_pre_ping": True,
             "hide_parameters": True,
-            "connect_args": {"connect_timeout": 5, "options": "-c timezone=UTC -c jit=off"},
+            "connect_args": {
+                "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+                "options": "-c timezone=UTC -c jit=off",
+            },
         },
     )
     import_modules("kasrat.models")
