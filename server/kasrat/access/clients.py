@@ -3,7 +3,7 @@
 from http import HTTPStatus
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 
 from kasrat.domain.enums import ClientStatus, Role
 from kasrat.errors import ApiError, NotFoundError
@@ -13,6 +13,9 @@ from kasrat.models.user import User
 
 FREE_CLIENT_LIMIT = 3
 IS_SLOT_USED = (Client.status != ClientStatus.ARCHIVED) & ~Client.is_demo
+ACTIVE_CLIENT = select(Client).where(
+    Client.user_id == bindparam("user_id"), Client.status == ClientStatus.ACTIVE
+)
 
 
 def require_trainer(user: User) -> None:
@@ -80,6 +83,4 @@ def get_read_only_client_ids(coach: User) -> set[UUID]:
 
 def find_active_client(user_id: UUID) -> Client | None:
     """Return the record that links user_id to their current coach."""
-    return db.session.scalar(
-        select(Client).where(Client.user_id == user_id, Client.status == ClientStatus.ACTIVE)
-    )
+    return db.session.scalar(ACTIVE_CLIENT, {"user_id": user_id})

@@ -2,12 +2,14 @@
 
 from collections.abc import Collection
 from datetime import date
+from uuid import uuid4
 
-from sqlalchemy import delete, exists, insert, select
+from sqlalchemy import delete, exists, select
 
 from kasrat.domain.program_calendar import list_due_dates
 from kasrat.domain.program_stats import count_working_sets
 from kasrat.models.base import db
+from kasrat.models.bulk_insert import insert_rows
 from kasrat.models.program import PlannedWorkout, Program
 from kasrat.models.workout_session import WorkoutSession
 from kasrat.schemas.programs import ProgramContent
@@ -46,6 +48,7 @@ def schedule_workouts(
     )
     rows = [
         {
+            "id": uuid4(),
             "program_id": program.id,
             "athlete_id": program.athlete_id,
             "day_id": day.id,
@@ -53,11 +56,10 @@ def schedule_workouts(
             "due_date": due_date,
             "title": day.title,
             "working_set_count": count_working_sets(day.exercises),
-            "exercises": [row.dump_document() for row in day.exercises],
+            "exercises": day.exercises,
         }
         for week, days in group_training_days(content).items()
         for day, due_date in zip(days, list_due_dates(start_date, weekdays, week), strict=False)
         if due_date >= first_due_date and (week, day.id) not in scheduled_days
     ]
-    if rows:
-        db.session.execute(insert(PlannedWorkout), rows)
+    insert_rows(PlannedWorkout, rows)
