@@ -1,7 +1,9 @@
+"""Keeps slow work from stalling requests in a gevent worker. Other processes just call it."""
+
 from collections.abc import Callable
 from typing import TypeVar
 
-from gevent import get_hub, monkey
+from gevent import get_hub, monkey, spawn
 
 Result = TypeVar("Result")
 
@@ -15,3 +17,11 @@ def run_blocking(function: Callable[[], Result]) -> Result:
         return function()
     result: Result = get_hub().threadpool.apply(function)
     return result
+
+
+def run_in_background(function: Callable[[], None]) -> None:
+    """Let the request continue while function waits for the network, outside Flask's context."""
+    if monkey.is_module_patched("socket"):
+        spawn(function)
+    else:
+        function()

@@ -1,10 +1,12 @@
 from collections.abc import Sequence
+from functools import partial
 from uuid import UUID
 
 from flask import current_app
 from flask_socketio import SocketIO
 
 from kasrat.access.clients import find_active_client
+from kasrat.blocking import run_in_background
 
 # A link or a tier decides what every screen may show or change.
 ALL_TOPICS = (
@@ -35,10 +37,11 @@ def get_user_room(user_id: UUID) -> str:
 def emit_change(user_id: UUID, topics: Sequence[str]) -> None:
     """Tell the user's devices to refetch the queries under topics. Call it after the commit.
 
-    Delivery is best effort: with Redis down, Flask-SocketIO logs the failure and returns.
+    Delivery is best effort: the request does not wait for Redis, and a failure is only logged.
     """
     socket_server: SocketIO = current_app.extensions["socketio"]
-    socket_server.emit("change", {"topics": list(topics)}, to=get_user_room(user_id))
+    room = get_user_room(user_id)
+    run_in_background(lambda: socket_server.emit("change", {"topics": list(topics)}, to=room))
 
 
 def emit_athlete_change(
@@ -55,4 +58,4 @@ def close_sockets(socket_ids: Sequence[str]) -> None:
     socket_server: SocketIO = current_app.extensions["socketio"]
     for socket_id in socket_ids:
         # flask_socketio.disconnect needs a socket event's context. The stubs omit `server`.
-        socket_server.server.disconnect(socket_id)  # type: ignore[attr-defined]
+        run_in_background(partial(socket_server.server.disconnect, socket_id))  # type: ignore[attr-defined]
