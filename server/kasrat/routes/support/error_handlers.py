@@ -11,6 +11,7 @@ from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException, RequestEntityTooLarge
 
 from kasrat.errors import ApiError, NotFoundError
+from kasrat.models.base import db
 from kasrat.schemas.base import ErrorResponse
 
 logger = logging.getLogger(__name__)
@@ -25,6 +26,7 @@ def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(OperationalError, handle_database_outage)
     app.register_error_handler(PoolTimeoutError, handle_database_outage)
     app.register_error_handler(Exception, handle_unexpected_error)
+    app.teardown_appcontext(close_database_session)
 
 
 def reject_nul_in_path() -> None:
@@ -64,6 +66,14 @@ def handle_database_outage(error: Exception) -> Response:
     log_exception(error)
     message = "the database is unavailable"
     return handle_api_error(ApiError(HTTPStatus.SERVICE_UNAVAILABLE, "unavailable", message))
+
+
+def close_database_session(_error: BaseException | None) -> None:
+    """Runs before Flask-SQLAlchemy's teardown, whose error would replace the finished response."""
+    try:
+        db.session.close()
+    except OperationalError as error:
+        log_exception(error)
 
 
 def handle_unexpected_error(error: Exception) -> Response:
