@@ -1,6 +1,8 @@
 import 'react-native-gesture-handler/jestSetup';
 import '../../src/i18n';
 
+import { timeoutManager } from '@tanstack/react-query';
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual(
     '@react-native-async-storage/async-storage/jest/async-storage-mock'
@@ -21,3 +23,14 @@ jest.mock(
   'zustand',
   () => jest.requireActual('./storeRegistry').zustandWithRegistry
 );
+
+// The query persister's 1 s write throttle cannot be cancelled, and would keep
+// a worker alive for longer than the 500 ms that Jest gives it to exit.
+timeoutManager.setTimeoutProvider({
+  setTimeout(callback, delayMs) {
+    return setTimeout(callback, delayMs).unref();
+  },
+  clearTimeout: (timeout) => clearTimeout(timeout),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
+  clearInterval: (interval) => clearInterval(interval),
+});
