@@ -107,5 +107,10 @@ Name = Annotated[str, Field(min_length=1, max_length=limits.MAX_NAME_LENGTH)]
 Note = Annotated[str, Field(max_length=limits.MAX_NOTE_LENGTH)]
 TextId = Annotated[str, Field(min_length=1, max_length=100)]
 CalendarDate = Annotated[date, Field(ge=EARLIEST_INSTANT.date(), le=LATEST_INSTANT.date())]
-Instant = Annotated[AwareDatetime, Field(ge=EARLIEST_INSTANT, le=LATEST_INSTANT)]
+Instant = Annotated[
+    AwareDatetime,
+    Field(ge=EARLIEST_INSTANT, le=LATEST_INSTANT),
+    # PostgreSQL refuses a UTC offset of 16 hours or more.
+    AfterValidator(lambda instant: instant.astimezone(UTC)),
+]
 UploadedFile = Annotated[FileStorage, WithJsonSchema({"type": "string", "format": "binary"})]

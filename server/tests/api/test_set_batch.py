@@ -31,6 +31,13 @@ def test_invalid_set_is_rejected_alone(lifter_api, session_id):
     ]
 
 
+def test_time_with_any_utc_offset_is_stored(lifter_api, session_id):
+    upload_sets(lifter_api, build_set(session_id, loggedAt="2026-03-02T23:00:00+23:00"))
+
+    [stored_set] = lifter_api.get(f"/sessions/{session_id}").json["sets"]
+    assert stored_set["loggedAt"] == "2026-03-02T00:00:00Z"
+
+
 def test_higher_revision_in_the_same_batch_wins(lifter_api, session_id):
     logged_set = build_set(session_id)
 
