@@ -1,5 +1,6 @@
 """The Socket.IO server. A socket joins only the room of its token's user."""
 
+from functools import partial
 from typing import Literal
 
 from flask import Flask, request, session
@@ -7,8 +8,12 @@ from flask_socketio import SocketIO, join_room
 
 from kasrat.config import Settings
 from kasrat.errors import ApiError
+from kasrat.routes.support.error_handlers import log_exception
 from kasrat.services.auth_tokens import add_token_socket, authenticate_token, remove_token_socket
 from kasrat.services.live_updates import get_user_room
+
+# Each reconnection makes the app refetch its queries.
+RECONNECT_DELAY_SECONDS = 5
 
 
 def create_socket_server(
@@ -26,6 +31,7 @@ def create_socket_server(
     )
     socket_server.on_event("connect", authorize_socket)
     socket_server.on_event("disconnect", unregister_socket)
+    socket_server.on_error_default(partial(handle_socket_error, socket_server))
     return socket_server
 
 
@@ -42,6 +48,18 @@ def authorize_socket(auth: object = None) -> bool:
 
 def unregister_socket(_reason: object = None) -> None:
     remove_token_socket(session["token_id"], get_socket_id())
+
+
+def handle_socket_error(socket_server: SocketIO, error: Exception) -> bool:
+    """Close the transport of a failed connection: the app retries that, and never a refusal."""
+    log_exception(error)
+    if request.event["message"] == "connect":  # type: ignore[attr-defined]
+        server = socket_server.server  # type: ignore[attr-defined]
+        server.sleep(RECONNECT_DELAY_SECONDS)
+        # Without an id, disconnect would close every transport.
+        if transport_id := server.manager.eio_sid_from_sid(get_socket_id(), "/"):
+            server.eio.disconnect(transport_id)
+    return False
 
 
 def get_socket_id() -> str:
