@@ -87,7 +87,9 @@ def load_last_performances(
             row.exercise_id,
             LastPerformance(row.exercise_id, row.load_type, row.is_isolation, row.local_date),
         )
-        performance.sets_by_entry_id[row.entry_id].append(PreviousSetResponse.model_validate(row))
+        performance.sets_by_entry_id[row.entry_id].append(
+            PreviousSetResponse.model_validate(row._asdict())
+        )
     return performances
 
 

@@ -126,7 +126,7 @@ def find_coach_name(user_id: UUID) -> str | None:
 
 def list_session_exercises(exercise_ids: Collection[str]) -> list[SessionExerciseResponse]:
     rows = db.session.execute(SESSION_EXERCISES, {"exercise_ids": list(exercise_ids)})
-    return [SessionExerciseResponse.model_validate(row) for row in rows]
+    return [SessionExerciseResponse.model_validate(row._asdict()) for row in rows]
 
 
 def build_entry_last_values(
@@ -151,4 +151,4 @@ def list_session_records(session_id: UUID, access: AthleteAccess) -> list[Sessio
     if access.visible_until:
         return calculate_visible_records(access)[session_id]
     rows = db.session.execute(SESSION_RECORDS, {"session_id": session_id})
-    return [SessionRecordResponse.model_validate(row) for row in rows]
+    return [SessionRecordResponse.model_validate(row._asdict()) for row in rows]
