@@ -1,8 +1,14 @@
 import { addDays } from 'date-fns/addDays';
+import { addWeeks } from 'date-fns/addWeeks';
 import { getISODay } from 'date-fns/getISODay';
 
 import type { PrescribedExercise, ProgramSummary } from '../../types/programs';
-import { getTodayIsoDate, ISO_WEEKDAYS, parseDate } from '../dates';
+import {
+  formatIsoDate,
+  getTodayIsoDate,
+  ISO_WEEKDAYS,
+  parseDate,
+} from '../dates';
 import type { BuilderWeek } from './builderDocument';
 import { getExerciseName } from './prescriptionText';
 import {
@@ -30,10 +36,32 @@ export function countTrainingDays(weeks: BuilderWeek[]): number {
   return Math.max(0, ...dayCounts);
 }
 
-export function suggestWeekdays(dayCount: number, currentWeekdays: number[]) {
-  return currentWeekdays.length === dayCount
-    ? currentWeekdays
-    : (DEFAULT_WEEKDAYS_BY_DAY_COUNT[dayCount] ?? []);
+type Schedule = Pick<ProgramSummary, 'startDate' | 'weekdays'>;
+type ActiveProgram = Schedule & Pick<ProgramSummary, 'currentWeek' | 'weeks'>;
+
+/**
+ * A revision keeps its schedule. A new program takes the weekdays of `activeProgram`, and
+ * starts after it when that is in its last week.
+ */
+export function suggestSchedule(
+  draft: Schedule,
+  dayCount: number,
+  activeProgram: ActiveProgram | undefined
+) {
+  const nextBlockDate =
+    activeProgram?.startDate &&
+    activeProgram.currentWeek === activeProgram.weeks
+      ? formatIsoDate(
+          addWeeks(parseDate(activeProgram.startDate), activeProgram.weeks)
+        )
+      : undefined;
+  const knownWeekdays = [draft.weekdays, activeProgram?.weekdays].find(
+    (weekdays) => weekdays?.length === dayCount
+  );
+  return {
+    startDate: draft.startDate ?? nextBlockDate ?? getTodayIsoDate(),
+    weekdays: knownWeekdays ?? DEFAULT_WEEKDAYS_BY_DAY_COUNT[dayCount] ?? [],
+  };
 }
 
 export function findFirstDueDate(startDate: string, weekdays: number[]) {
@@ -44,7 +72,10 @@ export function findFirstDueDate(startDate: string, weekdays: number[]) {
 
 /** Returns the programs that publishing `draft` ends, now or on `startDate`. */
 export function listReplacedPrograms(
-  programs: ProgramSummary[],
+  programs: Pick<
+    ProgramSummary,
+    'id' | 'title' | 'status' | 'currentWeek' | 'weeks'
+  >[],
   draft: Pick<ProgramSummary, 'id' | 'revisionOfId'>,
   startDate: string
 ) {

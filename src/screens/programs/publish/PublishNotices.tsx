@@ -6,9 +6,8 @@ import {
   ListRow,
   SectionLabel,
 } from '../../../components/ui';
-import { useProgramList } from '../../../hooks/queries/programs';
 import type { Tone } from '../../../theme';
-import type { Program } from '../../../types/programs';
+import type { Program, ProgramSummary } from '../../../types/programs';
 import { formatWeekdayDate } from '../../../utils/dates';
 import type { BuilderWeek } from '../../../utils/programs/builderDocument';
 import {
@@ -27,6 +26,7 @@ type Notice = { icon: IconName; tone: Tone; title: string; message: string };
 
 type PublishNoticesProps = {
   program: Program;
+  athletePrograms: ProgramSummary[];
   weeks: BuilderWeek[];
   lookup: PrescriptionLookup;
   startDate: string;
@@ -34,17 +34,15 @@ type PublishNoticesProps = {
 
 export function PublishNotices({
   program,
+  athletePrograms,
   weeks,
   lookup,
   startDate,
 }: PublishNoticesProps) {
   const { t } = useTranslation();
-  const { clientId, clientName, athleteId, revisionOfId } = program;
-  const programs = useProgramList(
-    clientId ? { clientId } : { scope: 'personal' }
-  );
+  const { clientName, athleteId, revisionOfId } = program;
   const replacedPrograms = listReplacedPrograms(
-    programs.data ?? [],
+    athletePrograms,
     program,
     startDate
   );

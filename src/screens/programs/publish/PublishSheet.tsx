@@ -11,7 +11,10 @@ import {
   useSnackbar,
   WeekdaySelector,
 } from '../../../components/ui';
-import { usePublishProgram } from '../../../hooks/queries/programs';
+import {
+  useProgramList,
+  usePublishProgram,
+} from '../../../hooks/queries/programs';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import type { RootNavigation } from '../../../navigation/types';
 import type { Program } from '../../../types/programs';
@@ -21,7 +24,7 @@ import { MAX_TITLE_LENGTH } from '../../../utils/programs/builderDocument';
 import {
   countTrainingDays,
   findFirstDueDate,
-  suggestWeekdays,
+  suggestSchedule,
 } from '../../../utils/programs/publishReview';
 import type { PrescriptionLookup } from '../../../utils/programs/setLoads';
 import { DateTimeField } from '../../fields/DateTimeField';
@@ -54,12 +57,20 @@ export function PublishSheet({
   const { weeks, title } = builder.document;
   const dayCount = countTrainingDays(weeks);
   const today = getTodayIsoDate();
+  const [initialTitle] = useState(title);
+  const { clientId } = program;
+  const athletePrograms =
+    useProgramList(clientId ? { clientId } : { scope: 'personal' }).data ?? [];
+  const activeProgram = athletePrograms.find(
+    ({ status }) => status === 'published'
+  );
   const { control, handleSubmit, formState } = useForm({
-    defaultValues: {
-      title,
-      startDate: program.startDate ?? today,
-      weekdays: suggestWeekdays(dayCount, program.weekdays),
+    // The suggestion changes when `athletePrograms` arrives.
+    values: {
+      title: initialTitle,
+      ...suggestSchedule(program, dayCount, activeProgram),
     },
+    resetOptions: { keepDirtyValues: true },
   });
   const [startDate, weekdays] = useWatch({
     control,
@@ -154,6 +165,7 @@ export function PublishSheet({
       />
       <PublishNotices
         program={program}
+        athletePrograms={athletePrograms}
         weeks={weeks}
         lookup={lookup}
         startDate={startDate}
