@@ -13,7 +13,7 @@ const TAB_ICONS = {
   Schedule: 'calendar',
   Library: 'albums',
   MyLog: 'barbell',
-  Today: 'barbell',
+  Today: 'flame',
   Plans: 'clipboard',
   Progress: 'stats-chart',
   Profile: 'person',

@@ -74,6 +74,7 @@ export type RootRoutes = {
         clientId?: string;
         isTemplate?: boolean;
         size?: ProgramSize;
+        isPublishSheetOpen?: boolean;
       }
     | undefined;
   ProgramViewer: { programId: string; dayId?: string };

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
-import Svg from 'react-native-svg';
+import Svg, { Line } from 'react-native-svg';
 
+import { colors } from '../../theme';
 import { type ChartDatum, getExtent, projectSeries } from './chartGeometry';
 import { SeriesShape } from './SeriesShape';
 
@@ -23,6 +24,18 @@ export function Sparkline({ series, width = 76, height = 34 }: SparklineProps) {
   return (
     <View aria-hidden>
       <Svg width={width} height={height}>
+        {positions.length === 1 && (
+          <Line
+            x1={INSET}
+            x2={width - INSET}
+            y1={height / 2}
+            y2={height / 2}
+            stroke={colors.line}
+            strokeWidth={2}
+            strokeDasharray={[2, 5]}
+            strokeLinecap="round"
+          />
+        )}
         <SeriesShape
           positions={positions}
           baselineY={height}

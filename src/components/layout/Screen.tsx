@@ -2,7 +2,12 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactNode, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  type ScrollViewProps,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, gradients, spacing } from '../../theme';
@@ -26,6 +31,7 @@ type ScreenProps = {
   /** False for a screen that words the offline state itself. */
   hasOfflineBanner?: boolean;
   scrollRef?: ScrollViewRef;
+  onScroll?: ScrollViewProps['onScroll'];
 };
 
 export function Screen({
@@ -36,6 +42,7 @@ export function Screen({
   onRefresh,
   hasOfflineBanner = true,
   scrollRef,
+  onScroll,
 }: ScreenProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
@@ -58,6 +65,7 @@ export function Screen({
           <KeyboardAwareScrollView
             ref={scrollRef}
             {...scrollProps}
+            onScroll={onScroll}
             contentContainerStyle={[
               scrollProps.contentContainerStyle,
               styles.scrollContent,

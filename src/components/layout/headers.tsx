@@ -50,7 +50,7 @@ export function LargeHeader({
         <AppText
           role="heading"
           variant="title"
-          numberOfLines={1}
+          numberOfLines={2}
           maxFontSizeMultiplier={1.2}
         >
           {title}
@@ -91,6 +91,7 @@ export function StackHeader({
             variant="heading"
             align={align}
             numberOfLines={1}
+            maxFontSizeMultiplier={1.15}
           >
             {title}
           </AppText>
@@ -101,6 +102,7 @@ export function StackHeader({
             tone="secondary"
             align={align}
             numberOfLines={1}
+            maxFontSizeMultiplier={1.15}
           >
             {subtitle}
           </AppText>

@@ -110,6 +110,6 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingHorizontal: spacing.lg,
   },
-  flexible: { flex: 1, paddingHorizontal: spacing.md },
+  flexible: { flex: 1, alignSelf: 'stretch', paddingHorizontal: spacing.md },
   label: { flexShrink: 1 },
 });

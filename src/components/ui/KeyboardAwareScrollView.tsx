@@ -20,10 +20,9 @@ const SCROLL_EVENT_INTERVAL_MS = 100;
 
 export type ScrollViewRef = RefObject<ComponentRef<typeof ScrollView> | null>;
 
-type KeyboardAwareScrollViewProps = Omit<
-  ScrollViewProps,
-  'onLayout' | 'onScroll'
-> & { ref?: ScrollViewRef };
+type KeyboardAwareScrollViewProps = Omit<ScrollViewProps, 'onLayout'> & {
+  ref?: ScrollViewRef;
+};
 
 /**
  * Scrolls to the focused input when the keyboard opens. `KeyboardAvoidingView`
@@ -31,6 +30,7 @@ type KeyboardAwareScrollViewProps = Omit<
  */
 export function KeyboardAwareScrollView({
   ref,
+  onScroll,
   ...scrollViewProps
 }: KeyboardAwareScrollViewProps) {
   const ownRef: ScrollViewRef = useRef(null);
@@ -73,8 +73,9 @@ export function KeyboardAwareScrollView({
       {...scrollViewProps}
       ref={scrollRef}
       scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
-      onScroll={({ nativeEvent }) => {
-        viewport.current.offset = nativeEvent.contentOffset.y;
+      onScroll={(event) => {
+        viewport.current.offset = event.nativeEvent.contentOffset.y;
+        onScroll?.(event);
       }}
       onLayout={({ nativeEvent }) => {
         viewport.current.height = nativeEvent.layout.height;

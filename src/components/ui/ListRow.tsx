@@ -62,7 +62,7 @@ export function ListRow({
         <AppText
           variant="bodyStrong"
           tone={isDisabled ? 'muted' : titleTone}
-          numberOfLines={2}
+          numberOfLines={3}
         >
           {title}
         </AppText>

@@ -6,6 +6,8 @@ import type { SingleSelectProps } from './selection';
 import { Touchable } from './Touchable';
 
 const TRACK_PADDING = 3;
+/** With more segments, an equal share is too narrow for a long label in large text. */
+const MAX_EQUAL_SEGMENT_COUNT = 3;
 
 type SegmentedControlProps<Value> = SingleSelectProps<Value> & {
   /** `tab` switches a view; `radio` is a form value. */
@@ -38,7 +40,11 @@ export function SegmentedControl<Value extends string | number>({
             disabled={isDisabled}
             hitSlop={{ top: TRACK_PADDING, bottom: TRACK_PADDING }}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              options.length > MAX_EQUAL_SEGMENT_COUNT && styles.sizedByLabel,
+              isSelected && styles.selected,
+            ]}
           >
             <AppText
               variant="bodyStrong"
@@ -64,12 +70,15 @@ const styles = StyleSheet.create({
     backgroundColor: colors.field,
   },
   segment: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
     minHeight: sizes.touchTarget - 2 * TRACK_PADDING,
     justifyContent: 'center',
     paddingHorizontal: spacing.xxs,
     borderRadius: radii.control,
   },
+  sizedByLabel: { flexBasis: 'auto' },
   selected: { backgroundColor: colors.line },
   label: { fontSize: 14 },
 });

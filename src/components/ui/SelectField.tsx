@@ -38,7 +38,12 @@ export function SelectField({
         ]}
       >
         {icon && <Icon name={icon} tone="muted" />}
-        <AppText tone={value ? 'primary' : 'muted'} style={styles.value}>
+        <AppText
+          tone={value ? 'primary' : 'muted'}
+          numberOfLines={frameProps.isFlexible ? 1 : undefined}
+          adjustsFontSizeToFit={frameProps.isFlexible}
+          style={styles.value}
+        >
           {text}
         </AppText>
         {!icon && <Icon name="chevron-down" size={17} tone="muted" />}

@@ -7,6 +7,7 @@ export { Checkbox } from './Checkbox';
 export { Chip, ChipGroup } from './Chip';
 export { CODE_LENGTH, CodeCells, CodeInput } from './CodeCells';
 export { ComplianceRing } from './ComplianceRing';
+export { DateBadge } from './DateBadge';
 export { EmptyState } from './EmptyState';
 export { FieldError, FieldFrame } from './FieldFrame';
 export { FormNumberField, FormTextField } from './FormFields';

@@ -75,7 +75,7 @@ export const clients = {
     name: 'Name',
     nameError: 'Enter a name, up to 100 characters.',
     goal: 'Goal',
-    goalPlaceholder: 'Pick one below, or write your own',
+    goalPlaceholder: 'Pick below, or write one',
     goalError: 'Enter a goal, up to 100 characters.',
     submit: 'Create invite',
     editTitle: 'Edit client',

@@ -91,6 +91,7 @@ export const programBuilder = {
   },
   set: {
     label: '{{name}}, set {{number}}, {{kind}}: {{text}}',
+    groupLabel: '{{name}}, {{sets}}, {{kind}}: {{text}}',
     add: 'Add a set to {{name}}',
     delete: 'Delete set',
     position: 'Set {{number}} of {{total}}',

@@ -56,10 +56,13 @@ export const programs = {
   starter: {
     heading: 'Starter plans',
     use: 'Use this plan',
+    start: 'Start this plan',
+    edit: 'Edit first',
     noEquipment: 'No equipment',
   },
   list: {
     private: 'Only you can see this',
+    upcoming: 'Up next',
     past: 'Past plans',
     started: 'from {{date}}',
   },
@@ -76,7 +79,7 @@ export const programs = {
     fromCoach: 'From {{name}}',
     view: 'View plan',
     emptyTitle: 'No workout plan yet',
-    emptySolo: 'Pick a starter plan below, or build your own.',
+    emptySolo: 'Pick a starter plan and lift today, or build your own.',
     emptyCoached: 'It appears here as soon as your coach publishes it.',
     build: 'Build my own',
     import: 'Import your history',

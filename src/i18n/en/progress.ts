@@ -25,7 +25,7 @@ export const progress = {
     rangeLabel: 'Chart period',
     up: '▲ {{amount}} in 4 weeks',
     down: '▼ {{amount}} in 4 weeks',
-    steady: 'Steady for 4 weeks',
+    steady: 'No recent change',
     lastLogged: 'Last logged {{date}}',
     emptyRange: 'Nothing logged in this period. Try a longer one.',
     summary:
@@ -76,8 +76,9 @@ export const progress = {
   summaries: {
     title: 'Weekly summaries',
     week: 'Week of {{date}}',
-    sets: 'Sets done',
-    setsOfPlanned: '{{done}} / {{prescribed}} sets',
+    chartTitle: 'Sets a week',
+    chartLegend: 'Grey shows planned sets that weren’t logged.',
+    barLabel: 'Week of {{date}}: {{done}} logged, {{prescribed}} planned',
     records_one: '{{count}} record',
     records_other: '{{count}} records',
     emptyTitle: 'No summaries yet',

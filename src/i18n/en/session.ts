@@ -98,7 +98,7 @@ export const session = {
   },
   entry: {
     tempo: 'tempo {{tempo}}',
-    superset: 'Superset',
+    superset: 'Superset {{number}}',
     skipped: 'Skipped',
     options: 'Options for {{exercise}}',
     restLabel: 'Rest time, {{time}}',
@@ -138,6 +138,8 @@ export const session = {
       drop: 'Drop set',
     },
     badge: { working: '{{number}}', failure: 'F', warm_up: 'W', drop: 'D' },
+    run_one: '{{values}}',
+    run_other: '{{count}} sets of {{values}}',
     repTarget: '{{target}} reps',
     reps_one: '{{count}} rep',
     reps_other: '{{count}} reps',
@@ -175,8 +177,10 @@ export const session = {
     implausibleCancel: 'Change it',
   },
   suggestion: {
-    add_weight: '+{{step}}, drop to {{reps}}',
-    reduce_assistance: '{{step}} less assistance, drop to {{reps}}',
+    add_weight: '+{{step}}, {{target}}',
+    reduce_assistance: '{{step}} less assistance, {{target}}',
+    dropTo: 'drop to {{reps}}',
+    aimFor: 'aim for {{reps}}',
     add_rep: 'Same weight, +1 rep',
     apply: 'Use suggestion: {{suggestion}}',
     reason: {
@@ -228,6 +232,7 @@ export const session = {
     minutes: 'min',
     sets: 'Sets',
     volume: 'Volume ({{unit}})',
+    trained: 'What was trained',
     week: '{{progress}} this week',
     streakMet: 'That makes a {{weeks}}-week streak.',
     streakAhead_one: 'One more makes it a {{weeks}}-week streak.',

@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryState, Screen, StackHeader } from '../../components/layout';
@@ -7,6 +8,7 @@ import { type ClientDetail, useClient } from '../../hooks/queries/clients';
 import { getErrorMessage } from '../../i18n/errorMessages';
 import type { ClientTab, RootScreenProps } from '../../navigation/types';
 import { hasErrorCode } from '../../utils/apiError';
+import { getClientName } from '../../utils/clientNames';
 import { HealthChangeCard } from '../drafts/HealthChangeCard';
 import { ClientActions } from './detail/ClientActions';
 import { ClientDetailSkeleton } from './detail/ClientDetailSkeleton';
@@ -15,6 +17,7 @@ import { ClientNotice } from './detail/ClientNotice';
 import { ClientOverview } from './detail/ClientOverview';
 import { ClientTabContent } from './detail/ClientTabContent';
 
+const NAME_BOTTOM_OFFSET = 44;
 const ALL_TABS: ClientTab[] = [
   'programs',
   'schedule',
@@ -33,6 +36,7 @@ export function ClientDetailScreen({
   const queryClient = useQueryClient();
   const { clientId, tab: requestedTab } = route.params;
   const clientQuery = useClient(clientId);
+  const [isNameScrolledOut, setIsNameScrolledOut] = useState(false);
 
   function renderWorkspace(client: ClientDetail) {
     const isArchived = client.status === 'archived';
@@ -60,12 +64,20 @@ export function ClientDetailScreen({
       header={
         <StackHeader
           onBack={() => navigation.goBack()}
+          title={
+            isNameScrolledOut && clientQuery.data
+              ? getClientName(clientQuery.data)
+              : undefined
+          }
           trailing={
             clientQuery.data?.isDeleted === false && (
               <ClientMenu client={clientQuery.data} />
             )
           }
         />
+      }
+      onScroll={({ nativeEvent }) =>
+        setIsNameScrolledOut(nativeEvent.contentOffset.y > NAME_BOTTOM_OFFSET)
       }
       onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
     >

@@ -6,7 +6,7 @@ import { SelectField } from '../../components/ui';
 import type { FieldFrameProps } from '../../components/ui/FieldFrame';
 import { useDevice } from '../../hooks/useDevice';
 import {
-  formatFullDate,
+  formatDate,
   formatIsoDate,
   formatTime,
   getTodayIsoDate,
@@ -18,7 +18,7 @@ const MODES = {
     icon: 'calendar-outline',
     parseValue: parseDate,
     serializeValue: formatIsoDate,
-    formatValue: formatFullDate,
+    formatValue: formatDate,
   },
   time: {
     icon: 'time-outline',

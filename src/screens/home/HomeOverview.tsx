@@ -25,7 +25,9 @@ export function HomeOverview({ clients }: { clients: Client[] }) {
   const { addClient, upgradePromptProps } = useAddClientAction();
   const attentionClients = clients.filter((client) => client.attentionReason);
   const [mostUrgentClient] = attentionClients;
-  const hasNextSession = Boolean(useNextCoachAppointment().data?.appointment);
+  const nextSessionQuery = useNextCoachAppointment();
+  const hasNextSession =
+    nextSessionQuery.isLoading || Boolean(nextSessionQuery.data?.appointment);
   // Without a next session, the featured card already shows the most urgent client.
   const listedClients = attentionClients
     .slice(hasNextSession ? 0 : 1)

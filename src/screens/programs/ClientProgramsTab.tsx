@@ -15,11 +15,18 @@ import { useClient } from '../../hooks/queries/clients';
 import { useProgramList } from '../../hooks/queries/programs';
 import { radii } from '../../theme';
 import type { ProgramSummary } from '../../types/programs';
-import { isProgramComplete } from '../../utils/programs/programText';
+import {
+  isProgramComplete,
+  listUpcomingPrograms,
+} from '../../utils/programs/programText';
 import { FeaturedLiftTrend } from './lists/FeaturedLiftTrend';
 import { NextBlockButtons } from './lists/NextBlockButtons';
 import { ProgramProgress } from './lists/ProgramProgress';
-import { DraftProgramRows, PastProgramRows } from './lists/ProgramRows';
+import {
+  DraftProgramRows,
+  PastProgramRows,
+  UpcomingProgramRows,
+} from './lists/ProgramRows';
 
 export function ClientProgramsTab({ clientId }: { clientId: string }) {
   const { t } = useTranslation();
@@ -42,10 +49,17 @@ export function ClientProgramsTab({ clientId }: { clientId: string }) {
         const isEnding =
           published && (published.currentWeek ?? 0) >= published.weeks;
         const hasDraft = programs.some(({ status }) => status === 'draft');
+        const hasNextBlock =
+          hasDraft || listUpcomingPrograms(programs).length > 0;
         return (
           <Column>
-            {published && <PublishedProgramCard program={published} />}
-            {isEnding && isWritable && !hasDraft && (
+            {published && (
+              <PublishedProgramCard
+                program={published}
+                hasNextBlock={hasNextBlock}
+              />
+            )}
+            {isEnding && isWritable && !hasNextBlock && (
               <NextBlockButtons clientId={clientId} programId={published.id} />
             )}
             {!published && !hasDraft && (
@@ -59,6 +73,7 @@ export function ClientProgramsTab({ clientId }: { clientId: string }) {
                 action={isWritable ? choosePlan : undefined}
               />
             )}
+            <UpcomingProgramRows programs={programs} />
             <DraftProgramRows programs={programs} />
             <PastProgramRows programs={programs} />
           </Column>
@@ -68,7 +83,15 @@ export function ClientProgramsTab({ clientId }: { clientId: string }) {
   );
 }
 
-function PublishedProgramCard({ program }: { program: ProgramSummary }) {
+type PublishedProgramCardProps = {
+  program: ProgramSummary;
+  hasNextBlock: boolean;
+};
+
+function PublishedProgramCard({
+  program,
+  hasNextBlock,
+}: PublishedProgramCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { athleteId, featuredExerciseId } = program;
@@ -85,7 +108,7 @@ function PublishedProgramCard({ program }: { program: ProgramSummary }) {
             {program.title}
           </AppText>
         </Column>
-        {isProgramComplete(program) ? (
+        {isProgramComplete(program) && !hasNextBlock ? (
           <Tag tone="warning" label={t('programs.client.needsNext')} />
         ) : (
           <Tag tone="success" label={t('enums.programStatus.published')} />

@@ -5,11 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { LargeHeader, QueryState, Screen } from '../../components/layout';
 import {
   EmptyState,
+  ExerciseThumbnail,
   IconBadge,
   IconButton,
   ListRow,
   RowGroup,
-  SectionLabel,
+  SectionHeading,
   SkeletonBlock,
 } from '../../components/ui';
 import { useActiveProgram, useProgramList } from '../../hooks/queries/programs';
@@ -18,7 +19,11 @@ import { useGoBack } from '../../hooks/useGoBack';
 import { radii } from '../../theme';
 import { AthleteDietCard } from '../diet/AthleteDietCard';
 import { ActiveProgramCard } from './lists/ActiveProgramCard';
-import { DraftProgramRows, PastProgramRows } from './lists/ProgramRows';
+import {
+  DraftProgramRows,
+  PastProgramRows,
+  UpcomingProgramRows,
+} from './lists/ProgramRows';
 import { StarterPlanRows } from './lists/StarterPlanRows';
 
 export function PlansScreen() {
@@ -66,8 +71,7 @@ export function PlansScreen() {
               <ActiveProgramCard program={activeProgram} />
             ) : (
               <EmptyState
-                isCompact
-                icon="barbell"
+                emblem={<ExerciseThumbnail muscle="chest" size={52} />}
                 title={t('programs.plans.emptyTitle')}
                 message={t(
                   `programs.plans.${isCoached ? 'emptyCoached' : 'emptySolo'}`
@@ -79,6 +83,7 @@ export function PlansScreen() {
                 }}
               />
             )}
+            <UpcomingProgramRows programs={programs} />
             <DraftProgramRows programs={programs} />
           </>
         )}
@@ -86,11 +91,17 @@ export function PlansScreen() {
       <AthleteDietCard />
       {query.data && !isCoached && (
         <>
-          <SectionLabel title={t('programs.starter.heading')} />
+          <SectionHeading title={t('programs.starter.heading')} />
           <StarterPlanRows
             target={{}}
             onCopied={(programId) =>
               navigation.navigate('ProgramBuilder', { programId })
+            }
+            onStart={(programId) =>
+              navigation.navigate('ProgramBuilder', {
+                programId,
+                isPublishSheetOpen: true,
+              })
             }
           />
         </>

@@ -11,6 +11,7 @@ import {
   createBlankDocument,
   DEFAULT_PROGRAM_SIZE,
 } from '../../utils/programs/blankProgram';
+import type { BuilderSheet } from './builder/builderSheet';
 import { ProgramEditor } from './builder/ProgramEditor';
 import { ProgramLoadingScreen } from './ProgramLoadingScreen';
 import { ProgramViewer } from './viewer/ProgramViewer';
@@ -18,16 +19,28 @@ import { ProgramViewer } from './viewer/ProgramViewer';
 type ProgramBuilderScreenProps = RootScreenProps<'ProgramBuilder'>;
 
 export function ProgramBuilderScreen(props: ProgramBuilderScreenProps) {
-  const programId = props.route.params?.programId;
+  const { programId, isPublishSheetOpen } = props.route.params ?? {};
 
   return programId ? (
-    <StoredProgramBuilder key={programId} programId={programId} />
+    <StoredProgramBuilder
+      key={programId}
+      programId={programId}
+      initialSheet={isPublishSheetOpen ? { type: 'publish' } : undefined}
+    />
   ) : (
     <BlankProgramCreation {...props} />
   );
 }
 
-function StoredProgramBuilder({ programId }: { programId: string }) {
+type StoredProgramBuilderProps = {
+  programId: string;
+  initialSheet?: BuilderSheet;
+};
+
+function StoredProgramBuilder({
+  programId,
+  initialSheet,
+}: StoredProgramBuilderProps) {
   const query = useProgram(programId);
   const isDraftRestored = useBuilderDraftStore(
     (drafts) => drafts[programId] !== undefined
@@ -39,7 +52,7 @@ function StoredProgramBuilder({ programId }: { programId: string }) {
   const program = query.data;
   if (!program || !isDraftRestored) return <ProgramLoadingScreen {...query} />;
   return program.canEdit && program.status === 'draft' ? (
-    <ProgramEditor program={program} />
+    <ProgramEditor program={program} initialSheet={initialSheet} />
   ) : (
     <ProgramViewer program={program} onRefresh={query.refetch} />
   );

@@ -4,10 +4,10 @@ import { useCallback, useState } from 'react';
  * Tracks which of a screen's sheets is open. `sheet` outlives `close`, so that the sheet can
  * animate out, and `key` changes with each `open`, so that a form starts afresh.
  */
-export function useSheetState<Sheet>() {
+export function useSheetState<Sheet>(initialSheet?: Sheet) {
   const [state, setState] = useState({
-    sheet: undefined as Sheet | undefined,
-    isVisible: false,
+    sheet: initialSheet,
+    isVisible: initialSheet !== undefined,
     key: 0,
   });
   const open = useCallback(

@@ -20,6 +20,7 @@ import { useCurrentMinute } from '../../hooks/useCurrentMinute';
 import { isAwaitingOutcome } from '../../utils/appointments';
 import { formatDate, formatRelativeDate, formatTime } from '../../utils/dates';
 import { formatDuration } from '../../utils/durations';
+import { joinDetails } from '../../utils/text';
 import { AppointmentActionSheet } from './actions/AppointmentActionSheet';
 import { useAppointmentActions } from './actions/useAppointmentActions';
 import { describeAppointment, formatRecurrence } from './appointmentText';
@@ -50,7 +51,7 @@ function SeriesSection({
                   key={appointment.id}
                   leading={<IconBadge icon="repeat" />}
                   title={formatRecurrence(appointment.rule.weekdays)}
-                  subtitle={[
+                  subtitle={joinDetails([
                     formatTime(
                       `${appointment.rule.startDate}T${appointment.rule.time}`
                     ),
@@ -59,9 +60,7 @@ function SeriesSection({
                       t('schedule.until', {
                         date: formatDate(appointment.rule.endDate),
                       }),
-                  ]
-                    .filter(Boolean)
-                    .join(' · ')}
+                  ])}
                   onPress={
                     appointment.isReadOnly
                       ? undefined

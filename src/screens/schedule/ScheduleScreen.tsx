@@ -13,6 +13,7 @@ import {
   formatRelativeDate,
   parseDate,
 } from '../../utils/dates';
+import { joinDetails } from '../../utils/text';
 import { DayAgenda, DayAgendaSkeleton } from './agenda/DayAgenda';
 import { Calendar } from './calendar/Calendar';
 import { CalendarHeader } from './calendar/CalendarHeader';
@@ -34,7 +35,7 @@ export function ScheduleScreen() {
   const dayAppointments = query.data?.filter(({ at }) =>
     isSameDay(parseDate(at), selectedDay)
   );
-  const sessionCount = dayAppointments?.filter(occupiesTime).length;
+  const sessionCount = dayAppointments?.filter(occupiesTime).length ?? 0;
 
   const shiftSelection = useCallback(
     (direction: 1 | -1) =>
@@ -70,12 +71,11 @@ export function ScheduleScreen() {
         onShift={shiftSelection}
       />
       <SectionLabel
-        title={[
+        title={joinDetails([
           formatRelativeDate(selectedDay),
-          sessionCount && t('schedule.sessionCount', { count: sessionCount }),
-        ]
-          .filter(Boolean)
-          .join(' · ')}
+          sessionCount > 0 &&
+            t('schedule.sessionCount', { count: sessionCount }),
+        ])}
         action={
           isSameDay(selectedDay, now)
             ? undefined

@@ -16,6 +16,7 @@ import type { SessionEntry, WorkoutSession } from '../../types/liveSession';
 import { formatRelativeDate, formatTime } from '../../utils/dates';
 import { mergeSession } from '../../utils/session/sessionMerge';
 import { formatSessionTitle } from '../../utils/session/sessionText';
+import { joinDetails } from '../../utils/text';
 import { EntryComparison } from './review/EntryComparison';
 import { RepeatSessionButton } from './review/RepeatSessionButton';
 import { SessionActions } from './review/SessionActions';
@@ -72,8 +73,8 @@ function SessionReview({ session, onRefresh }: SessionReviewProps) {
             />
           )}
           <SessionFigures session={session} />
-          <SessionRecords session={session} />
           <SessionConversation session={session} />
+          <SessionRecords session={session} />
           {session.status === 'finished' && (
             <RepeatSessionButton session={session} />
           )}
@@ -112,7 +113,7 @@ export function SessionDetailScreen({
         <StackHeader
           onBack={navigation.goBack}
           title={formatSessionTitle(session?.title ?? null)}
-          subtitle={subtitle?.filter(Boolean).join(' · ')}
+          subtitle={subtitle && joinDetails(subtitle)}
           trailing={
             session?.status === 'finished' && (
               <SessionActions session={session} />

@@ -21,6 +21,7 @@ import { SessionFigures } from './review/SessionFigures';
 import { SessionRecords } from './review/SessionRecords';
 import { StreakProgressRow } from './review/StreakProgressRow';
 import { SummaryHeading } from './review/SummaryHeading';
+import { TrainedExercises } from './review/TrainedExercises';
 import { useShareSession } from './review/useShareSession';
 
 export function SessionSummaryScreen({
@@ -96,6 +97,7 @@ export function SessionSummaryScreen({
               value={text}
               onChangeText={setText}
             />
+            <TrainedExercises session={session} />
           </>
         )}
       </QueryState>

@@ -13,6 +13,7 @@ import {
 import { usePlannedWorkouts } from '../../hooks/queries/today';
 import type { Schemas } from '../../services/api/types';
 import { formatRelativeDate, getTodayIsoDate } from '../../utils/dates';
+import { joinDetails } from '../../utils/text';
 
 type PlannedWorkout = Schemas['PlannedWorkoutItem'];
 
@@ -75,11 +76,11 @@ function PlannedWorkoutList({
         <RowGroupItem index={index} count={shownWorkouts.length} isInset>
           <ListRow
             title={item.title}
-            subtitle={[
+            subtitle={joinDetails([
               t('session.chooser.week', { week: item.week }),
               formatRelativeDate(item.dueDate),
               t('session.setCount', { count: item.workingSetCount }),
-            ].join(' · ')}
+            ])}
             trailing={renderStatus(item)}
             onPress={() => onChoose(item)}
           />

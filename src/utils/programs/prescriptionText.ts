@@ -89,6 +89,16 @@ function formatSpan(values: number[], format: (value: number) => string) {
     : `${format(minimum)}–${format(maximum)}`;
 }
 
+/** "70% 1RM" or "70%–75% 1RM"; null when no set of `sets` has a percentage. */
+export function formatIntensity(sets: PrescribedSet[]): string | null {
+  const intensities = sets.flatMap((set) => set.pct1RM ?? []);
+  return intensities.length === 0
+    ? null
+    : i18n.t('programs.exercise.intensity', {
+        percent: formatSpan(intensities, formatPercent),
+      });
+}
+
 /** "70% 1RM · tempo 2-1-1-0 · rest 2:00", from the working sets. */
 export function formatExerciseDetails(
   { sets, isSupersetWithNext }: PrescribedExercise,
@@ -96,15 +106,10 @@ export function formatExerciseDetails(
 ): string {
   const workingSets = sets.filter((set) => set.kind !== 'warm_up');
   const describedSets = workingSets.length > 0 ? workingSets : sets;
-  const intensities = describedSets.flatMap((set) => set.pct1RM ?? []);
   const tempo = describedSets.find((set) => set.tempo)?.tempo;
   const restTimes = describedSets.map((set) => set.restSec);
   const details = joinDetails([
-    hasIntensity &&
-      intensities.length > 0 &&
-      i18n.t('programs.exercise.intensity', {
-        percent: formatSpan(intensities, formatPercent),
-      }),
+    hasIntensity && formatIntensity(describedSets),
     tempo && i18n.t('programs.exercise.tempo', { tempo }),
     isSupersetWithNext
       ? i18n.t('programs.exercise.supersetWithNext')

@@ -26,6 +26,11 @@ export function formatWeekdays(weekdays: number[]): string {
   return weekdays.map((weekday) => formatWeekday(weekday)).join(', ');
 }
 
+/** Returns the published programs that start after the active one, which the API lists first. */
+export function listUpcomingPrograms(programs: ProgramSummary[]) {
+  return programs.filter(({ status }) => status === 'published').slice(1);
+}
+
 export function isProgramComplete(program: ProgramSummary): boolean {
   return (program.currentWeek ?? 0) > program.weeks;
 }

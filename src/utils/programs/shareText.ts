@@ -1,6 +1,7 @@
 import { i18n } from '../../i18n';
 import type { PrescribedExercise, Program } from '../../types/programs';
 import { formatWeekdayDate } from '../dates';
+import { groupIntoRuns } from '../runs';
 import { joinDetails } from '../text';
 import { type BuilderWeek, groupDaysByWeek } from './builderDocument';
 import {
@@ -14,18 +15,6 @@ import {
 import { formatProgramSize, formatWeekdays } from './programText';
 import type { PrescriptionLookup } from './setLoads';
 
-type Run = { text: string; firstIndex: number; count: number };
-
-function groupEqualNeighbors(texts: string[]): Run[] {
-  const runs: Run[] = [];
-  texts.forEach((text, index) => {
-    const lastRun = runs.at(-1);
-    if (lastRun?.text === text) lastRun.count += 1;
-    else runs.push({ text, firstIndex: index, count: 1 });
-  });
-  return runs;
-}
-
 function formatSets(row: PrescribedExercise, lookup: PrescriptionLookup) {
   const setTexts = row.sets.map((set) => {
     const load = formatSetLoad(row.exerciseId, set, lookup, { hasUnit: true });
@@ -38,8 +27,8 @@ function formatSets(row: PrescribedExercise, lookup: PrescriptionLookup) {
       .filter(Boolean)
       .join(' ');
   });
-  return groupEqualNeighbors(setTexts)
-    .map(({ text, count }) => `${count} × ${text}`)
+  return groupIntoRuns(setTexts)
+    .map(({ item: text, count }) => `${count} × ${text}`)
     .join(', ');
 }
 
@@ -82,9 +71,9 @@ export function formatProgramMessage(
   const weeks = groupDaysByWeek(program.days, program.weeks);
   const sharedWeeks =
     weekIndex === undefined ? weeks : weeks.slice(weekIndex, weekIndex + 1);
-  const weekSections = groupEqualNeighbors(
+  const weekSections = groupIntoRuns(
     sharedWeeks.map((days) => formatWeek(days, lookup))
-  ).map(({ text, firstIndex, count }) => {
+  ).map(({ item: text, firstIndex, count }) => {
     const first = (weekIndex ?? 0) + firstIndex + 1;
     const heading = i18n.t('programs.share.weeks', {
       count,

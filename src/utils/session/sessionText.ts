@@ -15,8 +15,11 @@ import {
   formatSetTarget,
   LOAD_SIGNS,
 } from '../programs/prescriptionText';
+import { groupIntoRuns } from '../runs';
+import { joinDetails } from '../text';
 import { formatWeight, formatWeightValue, type WeightUnit } from '../weight';
 import { getSetNumber } from './setOrder';
+import { listTrainedExercises } from './trainedExercises';
 
 export function formatSessionTitle(title: string | null): string {
   return title ?? i18n.t('session.untitled');
@@ -37,11 +40,11 @@ export function formatSessionTotals(
   session: Schemas['SessionHistoryItem'],
   unit: WeightUnit
 ): string {
-  return [
+  return joinDetails([
     formatDuration(getSessionMinutes(session) * 60),
     i18n.t('session.setCount', { count: session.workingSetCount }),
-    ...(session.volumeKg > 0 ? [formatWeight(session.volumeKg, unit, 0)] : []),
-  ].join(' · ');
+    session.volumeKg > 0 && formatWeight(session.volumeKg, unit, 0),
+  ]);
 }
 
 /** "Set 2", "Warm-up set" or "Drop set" */
@@ -92,13 +95,33 @@ export function formatSetScheme(sets: PrescribedSet[]): string {
     : i18n.t('session.setCount', { count: targets.length });
 }
 
-export function formatSuggestion(
-  { action, stepKg, targetReps }: Schemas['SuggestionResponse'],
+/** "3 sets of 60 kg × 10, 60 kg × 8" */
+export function formatSetRuns(
+  sets: Omit<SetValues, 'rpe'>[],
+  loadType: SessionExercise['loadType'],
   unit: WeightUnit
 ): string {
+  return groupIntoRuns(sets.map((set) => formatSetValues(set, loadType, unit)))
+    .map(({ item: values, count }) =>
+      i18n.t('session.set.run', { count, values })
+    )
+    .join(', ');
+}
+
+/** A heavier load "drops" the reps only when `previousSets` had more of them. */
+export function formatSuggestion(
+  { action, stepKg, targetReps }: Schemas['SuggestionResponse'],
+  previousSets: Pick<Schemas['PreviousSetResponse'], 'kind' | 'reps'>[],
+  unit: WeightUnit
+): string {
+  const isRepDrop = previousSets.some(
+    ({ kind, reps }) => kind !== 'warm_up' && reps > targetReps
+  );
   return i18n.t(`session.suggestion.${action}`, {
     step: formatWeight(stepKg, unit),
-    reps: targetReps,
+    target: i18n.t(`session.suggestion.${isRepDrop ? 'dropTo' : 'aimFor'}`, {
+      reps: targetReps,
+    }),
   });
 }
 
@@ -130,21 +153,15 @@ export function formatShareText(
   session: WorkoutSession,
   unit: WeightUnit
 ): string {
-  const workingSets = session.sets.filter(({ kind }) => kind !== 'warm_up');
-  const exerciseIds = new Set(workingSets.map(({ exerciseId }) => exerciseId));
-  const lines = [...exerciseIds].flatMap((exerciseId) => {
-    const exercise = session.exercises.find(({ id }) => id === exerciseId);
-    if (!exercise) return [];
-    const sets = workingSets
-      .filter((set) => set.exerciseId === exerciseId)
-      .map((set) => formatSetValues(set, exercise.loadType, unit));
+  const lines = listTrainedExercises(session).map(({ exercise, sets }) => {
     const isRecord = session.records.some(
-      (record) => record.exerciseId === exerciseId
+      ({ exerciseId }) => exerciseId === exercise.id
     );
-    const key = isRecord ? 'recordLine' : 'line';
-    return i18n.t(`session.share.${key}`, {
+    return i18n.t(`session.share.${isRecord ? 'recordLine' : 'line'}`, {
       exercise: exercise.name,
-      sets: sets.join(', '),
+      sets: sets
+        .map((set) => formatSetValues(set, exercise.loadType, unit))
+        .join(', '),
     });
   });
   const heading = `${formatSessionTitle(session.title)} · ${formatLongDate(session.localDate)}`;

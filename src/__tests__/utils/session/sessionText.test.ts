@@ -1,4 +1,7 @@
-import { formatSuggestion } from '../../../utils/session/sessionText';
+import {
+  formatSetRuns,
+  formatSuggestion,
+} from '../../../utils/session/sessionText';
 
 test.each([
   ['add_weight', 2.5, 8, 'kg', '+2.5 kg, drop to 8'],
@@ -13,8 +16,40 @@ test.each([
     expect(
       formatSuggestion(
         { action, stepKg, targetReps, weightsKg: [], reasonCode: null },
+        [{ kind: 'working', reps: 15 }],
         unit
       )
     ).toBe(expected);
   }
 );
+
+test('a heavier load at unchanged reps is not worded as a drop', () => {
+  const text = formatSuggestion(
+    {
+      action: 'add_weight',
+      stepKg: 2.5,
+      targetReps: 5,
+      weightsKg: [],
+      reasonCode: null,
+    },
+    [
+      { kind: 'warm_up', reps: 10 },
+      { kind: 'working', reps: 5 },
+    ],
+    'kg'
+  );
+
+  expect(text).toBe('+2.5 kg, aim for 5');
+});
+
+test('consecutive equal sets are counted', () => {
+  const sets = [10, 10, 8].map((reps) => ({
+    weightKg: 60,
+    reps,
+    seconds: null,
+  }));
+
+  expect(formatSetRuns(sets, 'weight', 'kg')).toBe(
+    '2 sets of 60 kg × 10, 60 kg × 8'
+  );
+});

@@ -124,7 +124,9 @@ export function ClientActions({ client }: { client: ClientDetail }) {
 const styles = StyleSheet.create({
   row: { marginHorizontal: -spacing.sm },
   action: {
-    flex: 1,
+    // Sized by its label, so that the gaps between labels are equal.
+    flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     gap: spacing.sm,
     paddingVertical: spacing.xs,

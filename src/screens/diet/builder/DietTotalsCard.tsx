@@ -86,8 +86,8 @@ export function DietTotalsCard({ editor }: { editor: DietEditor }) {
           }
         />
       </Row>
-      <Row>
-        <Row gap="xs" isWrapping isFlexible>
+      <Row gap="sm" justify="space-between" isWrapping>
+        <Row gap="xs" isWrapping style={styles.tags}>
           {profile && <Tag label={t(`enums.dietType.${profile.dietType}`)} />}
           {profile?.allergens.map((allergen) => (
             <Tag
@@ -118,4 +118,5 @@ export function DietTotalsCard({ editor }: { editor: DietEditor }) {
 const styles = StyleSheet.create({
   // Each figure starts from its text's width, so the longer energy line does not wrap.
   figure: { flexGrow: 1 },
+  tags: { flexShrink: 1 },
 });

@@ -27,6 +27,7 @@ import {
 } from '../../../utils/servings';
 import { getRoleOptions } from '../dietOptions';
 import { CustomFoodModal } from './CustomFoodModal';
+import { DietMark } from './DietMark';
 
 type Category = 'all' | 'mine' | Schemas['FoodRole'];
 
@@ -54,6 +55,7 @@ function FoodRow({
 
   return (
     <ListRow
+      leading={<DietMark dietTags={food.dietTags} />}
       title={food.name}
       subtitle={formatServingSummary(createDefaultServing(food))}
       trailing={

@@ -11,6 +11,7 @@ import {
 import type { Exercise } from '../../../hooks/queries/exercises';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { colors, radii } from '../../../theme';
+import { joinDetails } from '../../../utils/text';
 import {
   formatInjuryAreas,
   type InjuryAreas,
@@ -37,6 +38,11 @@ export const ExerciseRow = memo(function ExerciseRow({
   const user = useCurrentUser();
   const { name, primaryMuscle, equipment, vetted, ownerId } = exercise;
   const conflicts = listInjuryConflicts(exercise, injuryAreas);
+  const warning =
+    conflicts.length > 0 &&
+    t('library.browser.injuryConflict', {
+      areas: formatInjuryAreas(conflicts),
+    });
   const isSelected = selectionNumber > 0;
   const details: string[] = [
     t(`ui.muscles.${primaryMuscle}`),
@@ -56,17 +62,12 @@ export const ExerciseRow = memo(function ExerciseRow({
     <View style={isSelected && styles.selectedRow}>
       <ListRow
         title={name}
-        subtitle={
-          conflicts.length > 0
-            ? t('library.browser.injuryConflict', {
-                areas: formatInjuryAreas(conflicts),
-              })
-            : details.join(' · ')
-        }
-        subtitleTone={conflicts.length > 0 ? 'warning' : 'secondary'}
-        accessibilityLabel={
-          isSelected ? t('library.browser.selected', { name }) : name
-        }
+        subtitle={warning || joinDetails(details)}
+        subtitleTone={warning ? 'warning' : 'secondary'}
+        accessibilityLabel={joinDetails([
+          isSelected ? t('library.browser.selected', { name }) : name,
+          warning,
+        ])}
         leading={<ExerciseThumbnail muscle={primaryMuscle} />}
         trailing={
           isSelected && (

@@ -15,7 +15,7 @@ import type { Exercise } from '../../../hooks/queries/exercises';
 import { useDevice } from '../../../hooks/useDevice';
 import { formatInjuryAreas } from '../injuryConflicts';
 
-const MUSCLE_MAP_HEIGHT = 160;
+const MUSCLE_MAP_HEIGHT = 148;
 const VIDEO_SEARCH_URL = 'https://www.youtube.com/results?search_query=';
 
 function LabelledValue({ label, value }: { label: string; value: string }) {
@@ -49,7 +49,7 @@ export function ExerciseGuide({ exercise, isInset }: ExerciseGuideProps) {
   return (
     <>
       <Card isInset={isInset}>
-        <Row gap="lg">
+        <Row gap="sm">
           <MuscleMap
             height={MUSCLE_MAP_HEIGHT}
             intensities={getMuscleIntensities(

@@ -26,10 +26,16 @@ export function IdentityCard() {
           <AppText variant="label" tone="secondary">
             {t(`enums.role.${role}`)}
           </AppText>
-          <AppText variant="heading" numberOfLines={3}>
+          <AppText variant="heading" maxFontSizeMultiplier={1.1}>
             {displayName}
           </AppText>
-          <AppText variant="small" tone="secondary" numberOfLines={1}>
+          <AppText
+            variant="small"
+            tone="secondary"
+            numberOfLines={1}
+            ellipsizeMode="middle"
+            maxFontSizeMultiplier={1.1}
+          >
             {formatContact(phone ?? email ?? '')}
           </AppText>
         </Column>

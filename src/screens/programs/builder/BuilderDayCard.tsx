@@ -9,7 +9,7 @@ import {
 } from '../../../utils/programs/builderDocument';
 import { appendSet } from '../../../utils/programs/setEdits';
 import type { PrescriptionLookup } from '../../../utils/programs/setLoads';
-import { DayCardFrame, isRowInSuperset } from '../prescription/DayCardFrame';
+import { DayCardFrame } from '../prescription/DayCardFrame';
 import { PrescribedExerciseRow } from '../prescription/PrescribedExerciseRow';
 import type { BuilderSheet, EditWeeks } from './builderSheet';
 import { duplicateDayWithNewTitle } from './dayActions';
@@ -83,7 +83,9 @@ export const BuilderDayCard = memo(function BuilderDayCard({
             key={row.id}
             row={row}
             lookup={lookup}
-            isInSuperset={isRowInSuperset(day, rowIndex)}
+            isSupersetWithPrevious={
+              day.exercises[rowIndex - 1]?.isSupersetWithNext ?? false
+            }
             onPress={() => onEditSet(Math.max(workingSetIndex, 0))}
             editing={{
               onEditSet,

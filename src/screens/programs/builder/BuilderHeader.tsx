@@ -52,7 +52,11 @@ export function BuilderHeader({
         onPress={() => openSheet({ type: 'details' })}
         style={styles.title}
       >
-        <AppText variant="heading" numberOfLines={1}>
+        <AppText
+          variant="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.1}
+        >
           {title}
         </AppText>
         <Row gap="none">

@@ -21,7 +21,9 @@ import { ProgramSheets } from './ProgramSheets';
 import { useBuilderDocument } from './useBuilderDocument';
 import { useSaveOnLeave } from './useSaveOnLeave';
 
-export function ProgramEditor({ program }: { program: Program }) {
+type ProgramEditorProps = { program: Program; initialSheet?: BuilderSheet };
+
+export function ProgramEditor({ program, initialSheet }: ProgramEditorProps) {
   const { t } = useTranslation();
   const showSnackbar = useSnackbar();
   const builder = useBuilderDocument(program);
@@ -32,7 +34,7 @@ export function ProgramEditor({ program }: { program: Program }) {
     athleteId,
     pctCap,
   });
-  const { sheet, key, isVisible, open, close } = useSheetState<BuilderSheet>();
+  const { sheet, key, isVisible, open, close } = useSheetState(initialSheet);
   const disableSaveOnLeave = useSaveOnLeave(program, save);
 
   // A revision opens on the week that is being trained.

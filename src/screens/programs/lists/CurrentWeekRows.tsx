@@ -1,13 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import {
-  ExerciseThumbnail,
-  ListRow,
-  RowGroup,
-  SectionLabel,
-} from '../../../components/ui';
-import { useExerciseLibrary } from '../../../hooks/queries/exercises';
+import { ListRow, RowGroup, SectionLabel } from '../../../components/ui';
 import { useProgramWorkouts } from '../../../hooks/queries/programs';
 import type { Program } from '../../../types/programs';
 import { formatDaySummary } from '../../../utils/programs/prescriptionText';
@@ -16,11 +10,11 @@ import {
   listTrainingDays,
 } from '../../../utils/programs/programText';
 import { WorkoutTag } from '../viewer/WorkoutTag';
+import { MainMuscleThumbnail } from './MainMuscleThumbnail';
 
 export function CurrentWeekRows({ program }: { program: Program }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const exercisesById = useExerciseLibrary().data?.byId;
   const workouts = useProgramWorkouts(program.id).data;
   const week = getCurrentWeekIndex(program) + 1;
   const days = listTrainingDays(program, week);
@@ -34,15 +28,10 @@ export function CurrentWeekRows({ program }: { program: Program }) {
           const workout = workouts?.find(
             (item) => item.week === week && item.dayId === id
           );
-          const firstExercise = exercisesById?.get(
-            exercises[0]?.exerciseId ?? ''
-          );
           return (
             <ListRow
               key={id}
-              leading={
-                <ExerciseThumbnail muscle={firstExercise?.primaryMuscle} />
-              }
+              leading={<MainMuscleThumbnail exercises={exercises} />}
               title={title}
               subtitle={formatDaySummary(exercises)}
               trailing={workout && <WorkoutTag workout={workout} />}

@@ -24,18 +24,22 @@ export function FeaturedLiftTrend({
   const change = describeChange(trend);
 
   return (
-    <Row>
-      <Column gap="none" isFlexible>
-        <StatFigure
-          label={trend.chartTitle}
-          value={formatMeasureValue(trend.latest.value, trend.measure)}
-          unit={trend.measure.unitLabel}
-        />
-        <AppText variant="smallStrong" tone={change.tone}>
-          {change.label}
-        </AppText>
-      </Column>
-      <Sparkline series={trend.points} width={112} height={48} />
-    </Row>
+    <Column gap="xxs">
+      <AppText variant="small" tone="secondary">
+        {trend.chartTitle}
+      </AppText>
+      <Row>
+        <Column gap="none" isFlexible>
+          <StatFigure
+            value={formatMeasureValue(trend.latest.value, trend.measure)}
+            unit={trend.measure.unitLabel}
+          />
+          <AppText variant="smallStrong" tone={change.tone}>
+            {change.label}
+          </AppText>
+        </Column>
+        <Sparkline series={trend.points} width={112} height={48} />
+      </Row>
+    </Column>
   );
 }

@@ -12,14 +12,40 @@ import {
 import type { ProgramSummary } from '../../../types/programs';
 import { formatDate } from '../../../utils/dates';
 import {
+  formatProgramPosition,
   formatProgramSize,
   getDraftKind,
+  listUpcomingPrograms,
 } from '../../../utils/programs/programText';
 import { joinDetails } from '../../../utils/text';
 
 const COLLAPSED_PAST_COUNT = 3;
 
 type ProgramRowsProps = { programs: ProgramSummary[] };
+
+export function UpcomingProgramRows({ programs }: ProgramRowsProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const upcomingPrograms = listUpcomingPrograms(programs);
+  if (upcomingPrograms.length === 0) return null;
+
+  return (
+    <RowGroup>
+      {upcomingPrograms.map((program) => (
+        <ListRow
+          key={program.id}
+          leading={<IconBadge tone="success" icon="calendar" />}
+          title={program.title}
+          subtitle={formatProgramPosition(program)}
+          trailing={<Tag tone="success" label={t('programs.list.upcoming')} />}
+          onPress={() =>
+            navigation.navigate('ProgramViewer', { programId: program.id })
+          }
+        />
+      ))}
+    </RowGroup>
+  );
+}
 
 export function DraftProgramRows({ programs }: ProgramRowsProps) {
   const { t } = useTranslation();

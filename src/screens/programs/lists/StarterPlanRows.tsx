@@ -1,29 +1,21 @@
 import { useTranslation } from 'react-i18next';
 
 import { QueryState } from '../../../components/layout';
-import {
-  IconBadge,
-  type IconName,
-  ListRow,
-  RowGroup,
-} from '../../../components/ui';
+import { ListRow, RowGroup } from '../../../components/ui';
 import { useStarterPlans } from '../../../hooks/queries/programs';
-import type { ProgramTarget, StarterPlan } from '../../../types/programs';
+import type { StarterPlan } from '../../../types/programs';
 import { joinDetails } from '../../../utils/text';
 import { useSheetState } from '../useSheetState';
-import { StarterPlanSheet } from './StarterPlanSheet';
+import { MainMuscleThumbnail } from './MainMuscleThumbnail';
+import {
+  StarterPlanSheet,
+  type StarterPlanSheetProps,
+} from './StarterPlanSheet';
 
-const GOAL_ICONS: Record<StarterPlan['goal'], IconName> = {
-  strength: 'barbell',
-  gain: 'trending-up',
-  fat_loss: 'flame',
-  maintain: 'fitness',
-};
-
-type StarterPlanRowsProps = {
-  target: ProgramTarget;
-  onCopied: (programId: string) => void;
-};
+type StarterPlanRowsProps = Pick<
+  StarterPlanSheetProps,
+  'target' | 'onCopied' | 'onStart'
+>;
 
 export function StarterPlanRows(props: StarterPlanRowsProps) {
   const { t } = useTranslation();
@@ -44,7 +36,11 @@ export function StarterPlanRows(props: StarterPlanRowsProps) {
               <ListRow
                 key={plan.id}
                 leading={
-                  <IconBadge tone="accent" icon={GOAL_ICONS[plan.goal]} />
+                  <MainMuscleThumbnail
+                    exercises={plan.firstWeekDays.flatMap(
+                      (day) => day.exercises
+                    )}
+                  />
                 }
                 title={plan.title}
                 subtitle={joinDetails([

@@ -16,28 +16,31 @@ import { ReadOnlyDayCard } from '../prescription/ReadOnlyDayCard';
 import { usePrescriptionLookup } from '../prescription/usePrescriptionLookup';
 import { useProgramCopying } from '../useProgramCopying';
 
-type StarterPlanSheetProps = {
+export type StarterPlanSheetProps = {
   isVisible: boolean;
   onClose: () => void;
   plan: StarterPlan;
   target: ProgramTarget;
   onCopied: (programId: string) => void;
+  /** Adds a button that copies the plan to follow it as it is. */
+  onStart?: (programId: string) => void;
 };
 
 export function StarterPlanSheet({
   plan,
   target,
   onCopied,
+  onStart,
   ...sheetProps
 }: StarterPlanSheetProps) {
   const { t } = useTranslation();
   const lookupQuery = usePrescriptionLookup(useUnits());
   const { copyProgram, pendingRequest } = useProgramCopying();
 
-  function copyPlan() {
+  function copyPlan(onSuccess: (programId: string) => void) {
     copyProgram({ ...target, source: { planId: plan.id } }, ({ id }) => {
       sheetProps.onClose();
-      onCopied(id);
+      onSuccess(id);
     });
   }
 
@@ -50,11 +53,22 @@ export function StarterPlanSheet({
         daysPerWeek: plan.firstWeekDays.length,
       })}
       footer={
-        <Button
-          label={t('programs.starter.use')}
-          isLoading={Boolean(pendingRequest)}
-          onPress={copyPlan}
-        />
+        <Row>
+          {onStart && (
+            <Button
+              label={t('programs.starter.edit')}
+              variant="secondary"
+              isDisabled={Boolean(pendingRequest)}
+              onPress={() => copyPlan(onCopied)}
+            />
+          )}
+          <Button
+            label={t(`programs.starter.${onStart ? 'start' : 'use'}`)}
+            isFlexible
+            isLoading={Boolean(pendingRequest)}
+            onPress={() => copyPlan(onStart ?? onCopied)}
+          />
+        </Row>
       }
     >
       <AppText tone="secondary">{plan.summary}</AppText>

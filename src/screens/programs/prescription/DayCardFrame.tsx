@@ -80,12 +80,6 @@ export function DayCardFrame({
   );
 }
 
-export function isRowInSuperset({ exercises }: BuilderDay, rowIndex: number) {
-  return [exercises[rowIndex - 1], exercises[rowIndex]].some(
-    (row) => row?.isSupersetWithNext
-  );
-}
-
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: 0, paddingHorizontal: spacing.md },
   toggle: { paddingVertical: spacing.md, borderRadius: radii.control },

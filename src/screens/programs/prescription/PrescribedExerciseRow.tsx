@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   AppText,
@@ -12,10 +12,8 @@ import {
 } from '../../../components/ui';
 import { colors, radii, spacing } from '../../../theme';
 import type { PrescribedExercise } from '../../../types/programs';
-import { MAX_SETS_PER_EXERCISE } from '../../../utils/programs/builderDocument';
 import {
   formatExerciseDetails,
-  formatSetChip,
   getExerciseName,
   listSetNotes,
 } from '../../../utils/programs/prescriptionText';
@@ -23,31 +21,29 @@ import {
   getExerciseLoadWarning,
   type PrescriptionLookup,
 } from '../../../utils/programs/setLoads';
-import { AddSetChip, SetChip } from './SetChip';
-
-type ExerciseRowEditing = {
-  onEditSet: (setIndex: number) => void;
-  onAddSet: () => void;
-  onOpenMenu: () => void;
-};
+import {
+  EditableSetChips,
+  GroupedSetChips,
+  type SetEditing,
+} from './SetChipLists';
 
 type PrescribedExerciseRowProps = {
   row: PrescribedExercise;
   lookup: PrescriptionLookup;
-  isInSuperset: boolean;
+  isSupersetWithPrevious: boolean;
   onPress?: () => void;
-  editing?: ExerciseRowEditing;
+  editing?: SetEditing & { onOpenMenu: () => void };
 };
 
 export function PrescribedExerciseRow({
   row,
   lookup,
-  isInSuperset,
+  isSupersetWithPrevious,
   onPress,
   editing,
 }: PrescribedExerciseRowProps) {
   const { t } = useTranslation();
-  const { exerciseId, sets } = row;
+  const { exerciseId, isSupersetWithNext } = row;
   const name = getExerciseName(exerciseId, lookup);
   const warning = getExerciseLoadWarning(row, lookup);
   const heading = (
@@ -69,7 +65,19 @@ export function PrescribedExerciseRow({
   );
 
   return (
-    <Column gap="sm" style={[styles.row, isInSuperset && styles.superset]}>
+    <Column gap="sm" style={styles.row}>
+      {(isSupersetWithPrevious || isSupersetWithNext) && (
+        <View
+          style={[
+            styles.supersetBar,
+            // The bar stops short at each end, so that adjacent supersets stay distinct.
+            {
+              top: isSupersetWithPrevious ? -1 : spacing.md,
+              bottom: isSupersetWithNext ? 0 : spacing.md,
+            },
+          ]}
+        />
+      )}
       <Row gap="none">
         <Column isFlexible>
           {onPress ? (
@@ -92,28 +100,11 @@ export function PrescribedExerciseRow({
           </Column>
         )}
       </Row>
-      <Row gap="sm" isWrapping>
-        {sets.map((set, setIndex) => (
-          <SetChip
-            key={setIndex}
-            kind={set.kind}
-            text={formatSetChip(exerciseId, set, lookup, { hasUnit: !editing })}
-            accessibilityLabel={t('programs.set.label', {
-              name,
-              number: setIndex + 1,
-              kind: t(`enums.setKind.${set.kind}`),
-              text: formatSetChip(exerciseId, set, lookup, { hasUnit: true }),
-            })}
-            onPress={editing && (() => editing.onEditSet(setIndex))}
-          />
-        ))}
-        {editing && sets.length < MAX_SETS_PER_EXERCISE && (
-          <AddSetChip
-            accessibilityLabel={t('programs.set.add', { name })}
-            onPress={editing.onAddSet}
-          />
-        )}
-      </Row>
+      {editing ? (
+        <EditableSetChips row={row} lookup={lookup} {...editing} />
+      ) : (
+        <GroupedSetChips row={row} lookup={lookup} />
+      )}
       {listSetNotes(row).map((note) => (
         <Row key={note} gap="sm" align="flex-start">
           <Icon name="chatbubble-outline" size={16} tone="muted" />
@@ -134,11 +125,11 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
-  superset: {
-    marginLeft: -spacing.md,
-    paddingLeft: spacing.md - 3,
-    borderLeftWidth: 3,
-    borderLeftColor: colors.accent,
+  supersetBar: {
+    position: 'absolute',
+    left: -spacing.md,
+    width: 3,
+    backgroundColor: colors.accent,
   },
   heading: { borderRadius: radii.control },
   menuButton: { marginRight: -spacing.sm },

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import type { BuilderDay } from '../../../utils/programs/builderDocument';
 import type { PrescriptionLookup } from '../../../utils/programs/setLoads';
-import { DayCardFrame, isRowInSuperset } from './DayCardFrame';
+import { DayCardFrame } from './DayCardFrame';
 import { PrescribedExerciseRow } from './PrescribedExerciseRow';
 
 type ReadOnlyDayCardProps = {
@@ -38,7 +38,9 @@ export function ReadOnlyDayCard({
           key={row.id}
           row={row}
           lookup={lookup}
-          isInSuperset={isRowInSuperset(day, rowIndex)}
+          isSupersetWithPrevious={
+            day.exercises[rowIndex - 1]?.isSupersetWithNext ?? false
+          }
           onPress={onOpenExercise && (() => onOpenExercise(row.exerciseId))}
         />
       ))}

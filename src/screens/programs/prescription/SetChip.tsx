@@ -10,6 +10,7 @@ const CHIP_HIT_SLOP = (sizes.touchTarget - CHIP_HEIGHT) / 2;
 
 type SetChipProps = {
   kind: PrescribedSet['kind'];
+  prefix?: string;
   text: string;
   accessibilityLabel: string;
   onPress?: () => void;
@@ -17,6 +18,7 @@ type SetChipProps = {
 
 export function SetChip({
   kind,
+  prefix,
   text,
   accessibilityLabel,
   onPress,
@@ -29,6 +31,11 @@ export function SetChip({
           {t(`programs.set.kindMark.${kind}`)}
         </AppText>
       )}
+      {prefix ? (
+        <AppText variant="smallStrong" tone="accent" style={styles.prefix}>
+          {prefix}
+        </AppText>
+      ) : null}
       <AppText
         variant="smallStrong"
         tone={kind === 'warm_up' ? 'secondary' : 'primary'}
@@ -81,5 +88,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.tag,
     backgroundColor: colors.raised,
   },
+  prefix: { marginRight: spacing.xs },
   addChip: { backgroundColor: colors.accentTint },
 });

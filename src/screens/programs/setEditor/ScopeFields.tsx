@@ -2,7 +2,7 @@ import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { Chip, Row } from '../../../components/ui';
+import { AppText, Column, Row, SegmentedControl } from '../../../components/ui';
 import { useIsKeyboardVisible } from '../../../hooks/useIsKeyboardVisible';
 import { formatNumber } from '../../../utils/numbers';
 import {
@@ -49,6 +49,11 @@ export function ScopeFields({
         !isKeyboardVisible &&
         (isPercent || Boolean(load)) && (
           <Row>
+            <Column isFlexible aria-hidden>
+              <AppText variant="small" tone="secondary">
+                {t('programs.set.weeklyIncrement')}
+              </AppText>
+            </Column>
             <SetStepper
               control={control}
               name={
@@ -56,6 +61,7 @@ export function ScopeFields({
               }
               key={loadMode}
               label={t('programs.set.weeklyIncrement')}
+              isLabelHidden
               step={step}
               max={step * MAX_INCREMENT_STEP_COUNT}
               formatValue={(value) =>
@@ -67,25 +73,19 @@ export function ScopeFields({
           </Row>
         )}
       {scopes.length > 1 && (
-        <Row
-          gap="sm"
-          isWrapping
-          role="radiogroup"
-          aria-label={t('programs.set.applyTo')}
-        >
-          {scopes.map((value) => (
-            <Chip
-              key={value}
-              role="radio"
-              label={t(`programs.set.scope.${value}`, { setCount })}
-              isSelected={value === scope}
-              onPress={() => {
-                Keyboard.dismiss();
-                setValue('scope', value);
-              }}
-            />
-          ))}
-        </Row>
+        <SegmentedControl
+          role="radio"
+          accessibilityLabel={t('programs.set.applyTo')}
+          options={scopes.map((value) => ({
+            value,
+            label: t(`programs.set.scope.${value}`, { setCount }),
+          }))}
+          value={scope}
+          onChange={(value) => {
+            Keyboard.dismiss();
+            setValue('scope', value);
+          }}
+        />
       )}
     </>
   );

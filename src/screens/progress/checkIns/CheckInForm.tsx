@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { Screen } from '../../../components/layout';
 import {
@@ -8,7 +9,9 @@ import {
   Button,
   FormNumberField,
   FormTextField,
+  ListRow,
   Row,
+  RowGroup,
   SectionHeading,
 } from '../../../components/ui';
 import { useBodyTrends } from '../../../hooks/queries/progress';
@@ -16,6 +19,7 @@ import { useUnits } from '../../../hooks/useCurrentUser';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import { MAX_NOTE_LENGTH } from '../../../schemas/limits';
 import type { Schemas } from '../../../services/api/types';
+import { spacing } from '../../../theme';
 import { getTodayIsoDate } from '../../../utils/dates';
 import { formatMeasureValue } from '../../../utils/measures';
 import { DateTimeField } from '../../fields/DateTimeField';
@@ -103,13 +107,21 @@ export function CheckInForm({ header, userId, checkIn }: CheckInFormProps) {
         title={t('progress.checkIn.tapeHeading')}
         detail={t('progress.checkIn.optional')}
       />
-      {TAPE_METRICS.map((metric) => (
-        <FormNumberField
-          key={metric}
-          {...getFieldProps(metric)}
-          hint={t(`progress.checkIn.hints.${metric}`)}
-        />
-      ))}
+      <RowGroup>
+        {TAPE_METRICS.map((metric) => (
+          <ListRow
+            key={metric}
+            title={t(`progress.metrics.${metric}`)}
+            subtitle={t(`progress.checkIn.hints.${metric}`)}
+            subtitleLineCount={0}
+            action={
+              <View style={styles.tapeField}>
+                <FormNumberField {...getFieldProps(metric)} isLabelHidden />
+              </View>
+            }
+          />
+        ))}
+      </RowGroup>
       <FormTextField
         control={control}
         name="note"
@@ -127,3 +139,7 @@ export function CheckInForm({ header, userId, checkIn }: CheckInFormProps) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  tapeField: { width: 146, paddingVertical: spacing.sm },
+});

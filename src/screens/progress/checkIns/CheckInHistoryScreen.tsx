@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import {
+  MonthList,
   QueryState,
   Screen,
-  ScreenList,
   StackHeader,
 } from '../../../components/layout';
-import { EmptyState, RowGroupItem, SkeletonRows } from '../../../components/ui';
+import { EmptyState, SkeletonRows } from '../../../components/ui';
 import { useCheckIns } from '../../../hooks/queries/checkIns';
 import type { RootScreenProps } from '../../../navigation/types';
 import { CheckInRow } from './CheckInRow';
@@ -41,17 +41,17 @@ export function CheckInHistoryScreen({
         }
       >
         {(checkIns) => (
-          <ScreenList
-            data={checkIns}
-            renderItem={({ item, index }) => (
-              <RowGroupItem index={index} count={checkIns.length}>
-                <CheckInRow checkIn={item} />
-              </RowGroupItem>
+          <MonthList
+            items={checkIns}
+            getDate={(checkIn) => checkIn.date}
+            renderRow={(checkIn, index) => (
+              <CheckInRow
+                key={checkIn.id}
+                checkIn={checkIn}
+                previous={checkIns[index + 1]}
+              />
             )}
-            onRefresh={query.refetch}
-            onEndReached={() =>
-              void query.fetchNextPage({ cancelRefetch: false })
-            }
+            query={query}
           />
         )}
       </QueryState>

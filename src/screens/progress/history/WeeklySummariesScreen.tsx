@@ -9,6 +9,7 @@ import {
 import { SkeletonRows } from '../../../components/ui';
 import { useWeeklySummaries } from '../../../hooks/queries/progress';
 import type { RootScreenProps } from '../../../navigation/types';
+import { WeeklySetsChart } from './WeeklySetsChart';
 import { NoSummariesState, WeeklySummaryCard } from './WeeklySummaryCard';
 
 export function WeeklySummariesScreen({
@@ -35,6 +36,11 @@ export function WeeklySummariesScreen({
       >
         {(summaries) => (
           <ScreenList
+            header={
+              summaries.length > 1 ? (
+                <WeeklySetsChart summaries={summaries} />
+              ) : undefined
+            }
             data={summaries}
             keyExtractor={({ weekStart }) => weekStart}
             renderItem={({ item }) => <WeeklySummaryCard summary={item} />}

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import {
   AppText,
   Card,
+  Column,
+  ComplianceRing,
   EmptyState,
-  ProgressBar,
   Row,
   Tag,
 } from '../../../components/ui';
@@ -22,46 +24,47 @@ export function WeeklySummaryCard({ summary }: WeeklySummaryCardProps) {
 
   return (
     <Card>
-      <Row justify="space-between" gap="xs" isWrapping>
-        <AppText variant="bodyStrong">
-          {t('progress.summaries.week', {
-            date: formatDate(weekStart),
-          })}
-        </AppText>
-        {setsPrescribed > 0 && setsDone <= setsPrescribed && (
-          <AppText variant="small" tone="secondary">
-            {t('progress.summaries.setsOfPlanned', {
-              done: setsDone,
-              prescribed: setsPrescribed,
-            })}
-          </AppText>
+      <Row align="flex-start">
+        <Column gap="sm" isFlexible>
+          <Column gap="xxs">
+            <AppText variant="bodyStrong">
+              {t('progress.summaries.week', { date: formatDate(weekStart) })}
+            </AppText>
+            <AppText variant="small" tone="secondary">
+              {summary.text}
+            </AppText>
+          </Column>
+          {(prs > 0 || weightChangeKg !== null) && (
+            <Row gap="sm" isWrapping>
+              {prs > 0 && (
+                <Tag
+                  icon="trophy"
+                  tone="warning"
+                  label={t('progress.summaries.records', { count: prs })}
+                />
+              )}
+              {weightChangeKg !== null && (
+                <Tag
+                  icon="body"
+                  label={formatMeasureChange(weightChangeKg, weightMeasure)}
+                />
+              )}
+            </Row>
+          )}
+        </Column>
+        {setsPrescribed > 0 && (
+          // The sentence states the same figures.
+          <View aria-hidden>
+            <ComplianceRing
+              percent={Math.min(
+                100,
+                Math.floor((100 * setsDone) / setsPrescribed)
+              )}
+              size={52}
+            />
+          </View>
         )}
       </Row>
-      {setsPrescribed > 0 && (
-        <ProgressBar
-          label={t('progress.summaries.sets')}
-          progress={setsDone / setsPrescribed}
-          tone={setsDone >= setsPrescribed ? 'success' : 'accent'}
-        />
-      )}
-      <AppText tone="secondary">{summary.text}</AppText>
-      {(prs > 0 || weightChangeKg !== null) && (
-        <Row gap="sm" isWrapping>
-          {prs > 0 && (
-            <Tag
-              icon="trophy"
-              tone="warning"
-              label={t('progress.summaries.records', { count: prs })}
-            />
-          )}
-          {weightChangeKg !== null && (
-            <Tag
-              icon="body"
-              label={formatMeasureChange(weightChangeKg, weightMeasure)}
-            />
-          )}
-        </Row>
-      )}
     </Card>
   );
 }

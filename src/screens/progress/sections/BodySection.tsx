@@ -120,8 +120,12 @@ function RecentCheckIns({ userId }: { userId: string }) {
       <QueryState query={useCheckIns(userId)} isCompact>
         {(checkIns) => (
           <RowGroup>
-            {checkIns.slice(0, RECENT_CHECK_IN_COUNT).map((checkIn) => (
-              <CheckInRow key={checkIn.id} checkIn={checkIn} />
+            {checkIns.slice(0, RECENT_CHECK_IN_COUNT).map((checkIn, index) => (
+              <CheckInRow
+                key={checkIn.id}
+                checkIn={checkIn}
+                previous={checkIns[index + 1]}
+              />
             ))}
           </RowGroup>
         )}

@@ -1,12 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { format } from 'date-fns/format';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText, Icon, ListRow, Row, Tag } from '../../../components/ui';
+import { DateBadge, Icon, ListRow, Row, Tag } from '../../../components/ui';
 import { useUnits } from '../../../hooks/useCurrentUser';
 import type { Schemas } from '../../../services/api/types';
-import { colors, radii } from '../../../theme';
 import { formatLongDate, parseDate } from '../../../utils/dates';
 import {
   formatSessionTitle,
@@ -44,16 +41,8 @@ export function HistoryRow({
       title={title}
       subtitle={totals}
       accessibilityLabel={labelParts.filter(Boolean).join(', ')}
-      leading={
-        <View style={styles.date}>
-          <AppText variant="heading" allowFontScaling={false}>
-            {format(date, 'd')}
-          </AppText>
-          <AppText variant="caption" tone="muted" allowFontScaling={false}>
-            {format(date, 'MMM')}
-          </AppText>
-        </View>
-      }
+      leading={<DateBadge date={date} />}
+      hasChevron={false}
       trailing={
         (recordCount > 0 || hasText) && (
           <Row gap="sm">
@@ -70,14 +59,3 @@ export function HistoryRow({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  date: {
-    width: 44,
-    height: 46,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.control,
-    backgroundColor: colors.raised,
-  },
-});

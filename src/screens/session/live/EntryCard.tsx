@@ -14,20 +14,24 @@ import {
 import { createId } from '../../../services/ids';
 import { colors, spacing } from '../../../theme';
 import type { LiveSession } from '../../../types/liveSession';
+import { formatIntensity } from '../../../utils/programs/prescriptionText';
 import { groupEntries } from '../../../utils/session/entryEdits';
 import { getRowValues } from '../../../utils/session/prefill';
 import { addRow, createRow } from '../../../utils/session/rowEdits';
 import { formatSetScheme } from '../../../utils/session/sessionText';
 import { findNextRow } from '../../../utils/session/setOrder';
+import { joinDetails } from '../../../utils/text';
 import { EntryGuidance } from './EntryGuidance';
 import { useSessionControls, useSessionValue } from './liveSessionContext';
 import { PlateHint } from './PlateHint';
 import { SetTableHeader } from './SetTableHeader';
 import { SetTableRow } from './SetTableRow';
 
-function isInSuperset({ entries }: LiveSession, entryId: string): boolean {
-  return groupEntries(entries).some(
-    (group) => group.length > 1 && group.some(({ id }) => id === entryId)
+/** Returns the entry's superset, counted from 1, or 0 when it is in none. */
+function getSupersetNumber({ entries }: LiveSession, entryId: string): number {
+  const supersets = groupEntries(entries).filter((group) => group.length > 1);
+  return (
+    supersets.findIndex((group) => group.some(({ id }) => id === entryId)) + 1
   );
 }
 
@@ -42,9 +46,9 @@ export const EntryCard = memo(function EntryCard({
   const entry = useSessionValue(({ entries }) =>
     entries.find(({ id }) => id === entryId)
   );
-  const isSuperset = useSessionValue((session) =>
-    isInSuperset(session, entryId)
-  );
+  const supersetNumber =
+    useSessionValue((session) => getSupersetNumber(session, entryId)) ?? 0;
+  const isSuperset = supersetNumber > 0;
   const nextRowId = useSessionValue((session) => {
     const next = findNextRow(session);
     return next?.entry.id === entryId ? next.row.id : null;
@@ -57,6 +61,13 @@ export const EntryCard = memo(function EntryCard({
     prescribedSets.length > 0
       ? formatSetScheme(prescribedSets)
       : t(`ui.muscles.${exercise.primaryMuscle}`),
+    // With no load and no history, the percentage is the only guide to the weight.
+    !entry.lastValues &&
+      formatIntensity(
+        prescribedSets.filter(
+          (set) => set.kind !== 'warm_up' && set.loadKg === null
+        )
+      ),
     tempo && t('session.entry.tempo', { tempo }),
   ];
   const rows = isSkipped
@@ -72,7 +83,7 @@ export const EntryCard = memo(function EntryCard({
           <Column gap="none" isFlexible>
             {isSuperset && (
               <AppText variant="label" tone="accent">
-                {t('session.entry.superset')}
+                {t('session.entry.superset', { number: supersetNumber })}
               </AppText>
             )}
             <AppText
@@ -83,9 +94,7 @@ export const EntryCard = memo(function EntryCard({
               {exercise.name}
             </AppText>
             <AppText variant="small" tone="secondary">
-              {isSkipped
-                ? t('session.entry.skipped')
-                : details.filter(Boolean).join(' · ')}
+              {isSkipped ? t('session.entry.skipped') : joinDetails(details)}
             </AppText>
           </Column>
           <IconButton

@@ -16,7 +16,9 @@ export function EntryGuidance({ entry }: { entry: SessionEntry }) {
   const unit = useUnits();
   const { editSession, openOverlay } = useSessionControls();
   const suggestion = entry.lastValues?.suggestion;
-  const suggestionText = suggestion && formatSuggestion(suggestion, unit);
+  const suggestionText =
+    suggestion &&
+    formatSuggestion(suggestion, entry.lastValues?.sets ?? [], unit);
   const restSec = getRestSec(entry);
   const restText =
     restSec > 0 ? formatTimer(restSec) : t('session.entry.noRest');

@@ -24,6 +24,7 @@ import {
   formatSetName,
   formatSetValues,
 } from '../../../utils/session/sessionText';
+import { joinDetails } from '../../../utils/text';
 import { formatWeight } from '../../../utils/weight';
 import { type SetField, useSessionControls } from './liveSessionContext';
 import { RpeSelector } from './RpeSelector';
@@ -108,7 +109,7 @@ export function SetSheet({
       isVisible={isVisible}
       onClose={form.close}
       title={exercise}
-      subtitle={subtitle.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(subtitle)}
       trailing={
         <IconButton
           icon="trash-outline"

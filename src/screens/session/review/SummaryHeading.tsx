@@ -6,6 +6,7 @@ import { radii, spacing, toneColors } from '../../../theme';
 import type { WorkoutSession } from '../../../types/liveSession';
 import { formatLongDate } from '../../../utils/dates';
 import { formatSessionTitle } from '../../../utils/session/sessionText';
+import { joinDetails } from '../../../utils/text';
 
 export function SummaryHeading({
   session,
@@ -44,7 +45,7 @@ export function SummaryHeading({
           : t('session.summary.complete')}
       </AppText>
       <AppText tone="secondary" align="center">
-        {details.filter(Boolean).join(' · ')}
+        {joinDetails(details)}
       </AppText>
     </Column>
   );
