@@ -4,6 +4,7 @@ from dataclasses import asdict
 from http import HTTPStatus
 from itertools import pairwise
 from typing import Any
+from urllib.parse import unquote
 from uuid import UUID, uuid4
 
 from sqlalchemy import exists, select, update
@@ -55,7 +56,8 @@ def import_log(user: User, request: ImportRequest) -> ImportResultResponse:
     exercise_ids, created_exercise_ids = create_missing_exercises(user, plan)
     history_import = HistoryImport(
         user_id=user.id,
-        file_name=(request.file.filename or "").replace("\x00", "")[:MAX_NAME_LENGTH],
+        # React Native percent-encodes the file name of an upload.
+        file_name=unquote(request.file.filename or "").replace("\x00", "")[:MAX_NAME_LENGTH],
         workout_count=preview.workout_count,
         set_count=preview.set_count,
         created_exercise_ids=created_exercise_ids,

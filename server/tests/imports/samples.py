@@ -59,9 +59,9 @@ Date,Exercise,Category,Weight,Weight Unit,Reps,Distance,Distance Unit,Time
 """
 
 
-def build_form(content, **fields):
+def build_form(content, file_name="log.csv", **fields):
     encoded_content = content if isinstance(content, bytes) else content.encode()
-    return {"file": (BytesIO(encoded_content), "log.csv"), **fields}
+    return {"file": (BytesIO(encoded_content), file_name), **fields}
 
 
 def import_file(user_api, content, **fields):

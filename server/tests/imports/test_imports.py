@@ -21,6 +21,12 @@ def test_preview_stores_nothing(lifter, lifter_api):
     assert list_sessions(lifter_api, lifter) == []
 
 
+def test_percent_encoded_file_name_is_listed_as_the_user_named_it(lifter_api):
+    import_file(lifter_api, samples.HEVY_KG, file_name="Hevy%20export.csv")
+
+    assert lifter_api.get("/imports").json["items"][0]["fileName"] == "Hevy export.csv"
+
+
 def test_importing_twice_at_once_adds_each_workout_once(lifter_api):
     responses = run_concurrently([lambda: import_file(lifter_api, samples.HEVY_KG)] * 2)
 
