@@ -42,6 +42,7 @@ export default defineConfig({
   projects: [
     { name: 'main-flows', testMatch: MAIN_FLOW_FILES },
     { name: 'screens', testIgnore: MAIN_FLOW_FILES },
+    { name: 'benchmarks', testDir: 'test/benchmarks' },
   ],
   use: {
     launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },

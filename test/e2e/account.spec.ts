@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { createClient, createCoach, createLifter } from '../support/accounts';
 import { STRONG_EXPORT } from '../support/importFiles';
 import {
@@ -10,25 +8,9 @@ import {
   takeScreenshot,
   test,
 } from './support/app';
+import { chooseFile, clickButtons } from './support/controls';
 
 const LONG_NAME = 'Lakshminarayanan Venkatasubramaniam Iyer';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
-
-async function chooseFile(
-  page: Page,
-  buttonName: string,
-  name: string,
-  content: string
-) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, buttonName);
-  await (
-    await fileChooser
-  ).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
-}
 
 test('a lifter changes their settings and edits their intake', async ({
   openApp,
@@ -40,39 +22,39 @@ test('a lifter changes their settings and edits their intake', async ({
   await takeScreenshot(page, 'profile');
 
   await page.getByRole('radio', { name: 'lb' }).click();
-  await pressButton(page, 'Edit name');
+  await clickButtons(page, 'Edit name');
   await page.getByRole('textbox', { name: 'Your name' }).fill(LONG_NAME);
   await takeScreenshot(page, 'profile-name');
-  await pressButton(page, 'Save');
-  await pressButton(page, /^Default rest/);
-  await pressButton(page, /^Increase/);
+  await clickButtons(page, 'Save');
+  await clickButtons(page, /^Default rest/);
+  await clickButtons(page, /^Increase/);
   await takeScreenshot(page, 'profile-rest');
-  await pressButton(page, 'Save');
-  await pressButton(page, /^Time zone/);
+  await clickButtons(page, 'Save');
+  await clickButtons(page, /^Time zone/);
   await page.getByRole('radio', { name: 'Dubai' }).click();
   await takeScreenshot(page, 'profile-time-zone');
-  await pressButton(page, 'Save');
+  await clickButtons(page, 'Save');
   await expect(page.getByText('Your phone is on Kolkata time')).toBeVisible();
   await takeScreenshot(page, 'profile-long-name');
 
-  await pressButton(page, /^Intake/);
+  await clickButtons(page, /^Intake/);
   await expect(page.getByText(/138\.9 lb/)).toBeVisible();
   await takeScreenshot(page, 'intake-summary');
-  await pressButton(page, /^Goal/);
+  await clickButtons(page, /^Goal/);
   await page.getByRole('radio', { name: /^Muscle gain/ }).click();
-  await pressButton(page, 'Save');
+  await clickButtons(page, 'Save');
   await expect(
     page.getByRole('button', { name: /^Goal Muscle gain/ })
   ).toBeVisible();
-  await pressButton(page, 'Back');
+  await clickButtons(page, 'Back');
 
-  await pressButton(page, 'One-rep maxes');
+  await clickButtons(page, 'One-rep maxes');
   await takeScreenshot(page, 'profile-one-rep-maxes');
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Data credits');
+  await clickButtons(page, 'Back');
+  await clickButtons(page, 'Data credits');
   await takeScreenshot(page, 'profile-credits');
-  await pressButton(page, 'Done');
-  await pressButton(page, 'Sign out');
+  await clickButtons(page, 'Done');
+  await clickButtons(page, 'Sign out');
   await takeScreenshot(page, 'profile-sign-out');
   expect(await lifter.api.get('/me')).toMatchObject({
     displayName: LONG_NAME,
@@ -90,19 +72,19 @@ test('a client switches coach', async ({ openApp }) => {
   });
   const page = await openApp(client);
   await page.getByRole('tab', { name: 'Profile' }).click();
-  await pressButton(page, /^Your coach/);
+  await clickButtons(page, /^Your coach/);
 
   await page.getByLabel('Invite code').fill('ZZZZZZ');
-  await pressButton(page, 'Continue');
+  await clickButtons(page, 'Continue');
   await expect(page.getByText(/^Code no longer valid/)).toBeVisible();
   await takeScreenshot(page, 'coach-invalid-code');
   await page.getByLabel('Invite code').fill(String(inviteCode));
-  await pressButton(page, 'Continue');
+  await clickButtons(page, 'Continue');
   await expect(
     page.getByText('This disconnects you from Arjun Rao')
   ).toBeVisible();
   await takeScreenshot(page, 'coach-confirmation');
-  await pressButton(page, 'Connect');
+  await clickButtons(page, 'Connect');
 
   await expect(
     page.getByRole('button', { name: /^Your coach Meera Pillai/ })
@@ -115,11 +97,11 @@ test('a lifter imports a log, exports it and deletes the account', async ({
   const page = await openApp(await createLifter());
   await page.getByRole('tab', { name: 'Profile' }).click();
   const endFailure = await failRequests(page, /^\/imports$/);
-  await pressButton(page, /^Import history/);
+  await clickButtons(page, /^Import history/);
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await takeScreenshot(page, 'import-list-error');
   await endFailure();
-  await pressButton(page, 'Retry');
+  await clickButtons(page, 'Retry');
 
   await chooseFile(
     page,
@@ -132,13 +114,13 @@ test('a lifter imports a log, exports it and deletes the account', async ({
   await chooseFile(page, 'Choose another file', 'strong.csv', STRONG_EXPORT);
   await expect(page.getByText('New custom exercise')).toBeVisible();
   await takeScreenshot(page, 'import-preview');
-  await pressButton(page, /1 row will be skipped/);
+  await clickButtons(page, /1 row will be skipped/);
   await expect(page.getByText('Line 6')).toBeVisible();
   await takeScreenshot(page, 'import-skipped-rows');
-  await pressButton(page, 'Done');
+  await clickButtons(page, 'Done');
   await page.getByRole('radio', { name: 'lb' }).click();
   const releaseImport = await holdRequests(page, /^\/imports$/);
-  await pressButton(page, 'Import 2 workouts');
+  await clickButtons(page, 'Import 2 workouts');
   await takeScreenshot(page, 'import-progress');
   releaseImport();
   await expect(page.getByText('Imported 2 workouts.')).toBeVisible();
@@ -146,23 +128,23 @@ test('a lifter imports a log, exports it and deletes the account', async ({
   await chooseFile(page, 'Choose a file', 'strong.csv', STRONG_EXPORT);
   await expect(page.getByText('Nothing new to import')).toBeVisible();
   await takeScreenshot(page, 'import-nothing-new');
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Back');
+  await clickButtons(page, 'Back');
+  await clickButtons(page, 'Back');
 
-  await pressButton(page, 'Delete account');
-  await pressButton(page, /^Export/);
+  await clickButtons(page, 'Delete account');
+  await clickButtons(page, /^Export/);
   await takeScreenshot(page, 'export');
   const download = page.waitForEvent('download');
-  await pressButton(page, /^All your data/);
+  await clickButtons(page, /^All your data/);
   expect((await download).suggestedFilename()).toMatch(
     /^kasrat-account-.*\.json$/
   );
   await page.getByRole('checkbox', { name: /^I understand/ }).click();
   await setOffline(page, true);
-  await pressButton(page, 'Delete my account');
+  await clickButtons(page, 'Delete my account');
   await takeScreenshot(page, 'delete-account-offline');
   await setOffline(page, false);
-  await pressButton(page, 'Delete my account');
+  await clickButtons(page, 'Delete my account');
 
   await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible();
 });

@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import {
   createClient,
   createCoach,
@@ -16,15 +14,14 @@ import {
   takeScreenshot,
   test,
 } from './support/app';
-import { clickButtons, findText, openTab } from './support/controls';
+import {
+  clickButtons,
+  findText,
+  openClient,
+  openTab,
+} from './support/controls';
 
 const LONG_NAME = 'Venkatanarasimha Rajuvaripeta Subramanya';
-
-async function openClient(page: Page, name: string) {
-  await openTab(page, 'Clients');
-  await findText(page, new RegExp(`^${name}$`)).click();
-  await expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
-}
 
 test('a coach finds who needs attention and why', async ({ openApp }) => {
   const page = await openApp(await getSampleAccount('coach'));

@@ -14,6 +14,7 @@ import {
   takeScreenshot,
   test,
 } from './support/app';
+import { clickButtons } from './support/controls';
 
 const INTAKE = {
   ...DEFAULT_INTAKE,
@@ -29,14 +30,10 @@ const INTAKE = {
   ],
 } satisfies typeof DEFAULT_INTAKE;
 
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
-
 async function openBuilder(page: Page) {
   await page.getByRole('tab', { name: 'Clients' }).click();
-  await pressButton(page, /Priya Nair/);
-  await pressButton(page, /^Diet plan/);
+  await clickButtons(page, /Priya Nair/);
+  await clickButtons(page, /^Diet plan/);
 }
 
 test('a coach generates, edits and signs a diet plan, and the client reads it', async ({
@@ -49,70 +46,70 @@ test('a coach generates, edits and signs a diet plan, and the client reads it', 
   await expect(page.getByText('Plan a day of meals for Priya')).toBeVisible();
   await takeScreenshot(page, 'diet-start');
 
-  await pressButton(page, 'Generate draft');
+  await clickButtons(page, 'Generate draft');
   await expect(page.getByText('Besan chilla')).toBeVisible();
   await takeScreenshot(page, 'diet-builder');
 
-  await pressButton(page, 'How it’s worked out');
+  await clickButtons(page, 'How it’s worked out');
   await page.getByLabel('Energy target').fill('900');
-  await pressButton(page, 'Apply targets');
+  await clickButtons(page, 'Apply targets');
   await expect(page.getByText(/^Enter 1,3\d\d to 10,000 kcal/)).toBeVisible();
   await takeScreenshot(page, 'diet-targets');
   await page.getByLabel('Energy target').fill('1800');
-  await pressButton(page, 'Apply targets');
+  await clickButtons(page, 'Apply targets');
   await expect(page.getByText('/ 1,800 kcal')).toBeVisible();
 
-  await pressButton(page, 'Swap Toor dal');
+  await clickButtons(page, 'Swap Toor dal');
   await page
     .getByRole('checkbox', { name: /^Offer/, checked: false })
     .first()
     .click();
   await takeScreenshot(page, 'diet-swaps');
-  await pressButton(page, /^Use Masoor dal/);
-  await pressButton(page, /^Change Masoor dal/);
-  await pressButton(page, 'Increase Quantity');
+  await clickButtons(page, /^Use Masoor dal/);
+  await clickButtons(page, /^Change Masoor dal/);
+  await clickButtons(page, 'Increase Quantity');
   await takeScreenshot(page, 'diet-serving');
-  await pressButton(page, 'Remove Masoor dal');
-  await pressButton(page, 'Undo');
+  await clickButtons(page, 'Remove Masoor dal');
+  await clickButtons(page, 'Undo');
   await expect(
     page.getByRole('button', { name: 'Swap Masoor dal' })
   ).toBeVisible();
 
-  await pressButton(page, 'Add meal');
+  await clickButtons(page, 'Add meal');
   await page.getByLabel('Meal name').fill('Bedtime');
   await page.getByLabel('Note for this meal').fill('Warm, without sugar');
-  await pressButton(page, 'Add');
-  await pressButton(page, 'Add food to Bedtime');
+  await clickButtons(page, 'Add');
+  await clickButtons(page, 'Add food to Bedtime');
   await page.getByLabel('Search foods').fill('doodh');
   await expect(page.getByText('Haldi milk')).toBeVisible();
   await takeScreenshot(page, 'diet-food-picker');
-  await pressButton(page, /^Toned milk/);
-  await pressButton(page, 'Done');
-  await pressButton(page, 'Edit Bedtime');
+  await clickButtons(page, /^Toned milk/);
+  await clickButtons(page, 'Done');
+  await clickButtons(page, 'Edit Bedtime');
   await takeScreenshot(page, 'diet-meal');
   await page.getByLabel('Meal name').fill('Before bed');
-  await pressButton(page, 'Done');
+  await clickButtons(page, 'Done');
   await page
     .getByLabel('Note for Priya')
     .fill('Keep oil to 3 teaspoons a day.');
 
   const endFailure = await failRequests(page, /diet\/draft$/);
-  await pressButton(page, 'Save');
+  await clickButtons(page, 'Save');
   await expect(page.getByRole('alert').last()).toContainText(/try again/i);
   await takeScreenshot(page, 'diet-save-failed');
   await endFailure();
-  await pressButton(page, 'Sign and publish');
+  await clickButtons(page, 'Sign and publish');
   await takeScreenshot(page, 'diet-sign');
-  await pressButton(page, 'Sign');
+  await clickButtons(page, 'Sign');
   await expect(page.getByText('Priya Nair · Signed')).toBeVisible();
   await page.getByText(/^Signed on/).scrollIntoViewIfNeeded();
   await takeScreenshot(page, 'diet-signed');
-  await pressButton(page, 'Generate again');
+  await clickButtons(page, 'Generate again');
   await takeScreenshot(page, 'diet-generate-again');
 
   const clientPage = await openApp(client);
   await clientPage.getByRole('tab', { name: 'Plans' }).click();
-  await pressButton(clientPage, /Signed by Arjun Rao/);
+  await clickButtons(clientPage, /Signed by Arjun Rao/);
   await expect(
     clientPage.getByText('Keep oil to 3 teaspoons a day.')
   ).toBeVisible();
@@ -139,7 +136,7 @@ test('a new allergy marks foods in the signed plan', async ({ openApp }) => {
 
   const clientPage = await openApp(client);
   await clientPage.getByRole('tab', { name: 'Plans' }).click();
-  await pressButton(clientPage, /Signed by Arjun Rao/);
+  await clickButtons(clientPage, /Signed by Arjun Rao/);
   await setOffline(clientPage, true);
   await expect(
     clientPage.getByText('Do not eat: has milk').first()
@@ -160,10 +157,10 @@ test('an underweight fat-loss client gets a referral and the manual builder', as
   const page = await openApp(coach);
   await openBuilder(page);
 
-  await pressButton(page, 'Generate draft');
+  await clickButtons(page, 'Generate draft');
   await expect(page.getByText('Please refer Priya first')).toBeVisible();
   await takeScreenshot(page, 'diet-referral');
-  await pressButton(page, 'Build by hand');
+  await clickButtons(page, 'Build by hand');
 
   await expect(page.getByText('Below the floor of 1,200 kcal')).toBeVisible();
   await takeScreenshot(page, 'diet-blank');
@@ -182,14 +179,14 @@ test('a coach searches the food library and adds a food', async ({
   await takeScreenshot(page, 'foods');
 
   await page.getByLabel('Search foods').fill('दही');
-  await pressButton(page, /^Cucumber raita|^Curd rice/);
+  await clickButtons(page, /^Cucumber raita|^Curd rice/);
   await takeScreenshot(page, 'food-detail');
   await page.keyboard.press('Escape');
   await page.getByLabel('Search foods').fill('Protein bar');
   await expect(page.getByText('No food found')).toBeVisible();
   await takeScreenshot(page, 'foods-empty');
 
-  await pressButton(page, 'Add your own food');
+  await clickButtons(page, 'Add your own food');
   await page.getByLabel('Energy').fill('120');
   await page.getByLabel('Protein', { exact: true }).fill('30');
   await page.getByLabel('Carbs').fill('40,5');
@@ -199,20 +196,20 @@ test('a coach searches the food library and adds a food', async ({
   await takeScreenshot(page, 'food-form');
   await page.getByRole('radio', { name: 'Veg', exact: true }).click();
   await page.getByRole('checkbox', { name: 'Milk' }).click();
-  await pressButton(page, 'Save food');
+  await clickButtons(page, 'Save food');
   await expect(page.getByText(/energy doesn’t match/)).toBeVisible();
   await takeScreenshot(page, 'food-form-error');
   await page.getByLabel('Energy').fill('390');
-  await pressButton(page, 'Save food');
+  await clickButtons(page, 'Save food');
 
-  await pressButton(page, /^Protein bar.*1 piece · 234 kcal · 18 g protein/);
-  await pressButton(page, 'Edit');
+  await clickButtons(page, /^Protein bar.*1 piece · 234 kcal · 18 g protein/);
+  await clickButtons(page, 'Edit');
   await page.getByLabel('Food name').fill('Gym bar');
-  await pressButton(page, 'Save food');
+  await clickButtons(page, 'Save food');
   await expect(page.getByRole('heading', { name: 'Gym bar' })).toBeVisible();
   await takeScreenshot(page, 'food-detail-custom');
-  await pressButton(page, 'Delete');
-  await pressButton(page, 'Delete food');
+  await clickButtons(page, 'Delete');
+  await clickButtons(page, 'Delete food');
   await expect(page.getByRole('heading', { name: /Gym bar/ })).toHaveCount(0);
 });
 
@@ -222,8 +219,8 @@ test('a client marks usual and excluded foods in the intake', async ({
   const lifter = await createLifter({ intake: { dietType: 'jain' } });
   const page = await openApp(lifter);
   await page.getByRole('tab', { name: 'Profile' }).click();
-  await pressButton(page, /^Intake/);
-  await pressButton(page, /^Foods/);
+  await clickButtons(page, /^Intake/);
+  await clickButtons(page, /^Foods/);
 
   await page.getByRole('tab', { name: 'West' }).click();
   await page.getByRole('checkbox', { name: 'Methi thepla' }).click();
@@ -235,7 +232,7 @@ test('a client marks usual and excluded foods in the intake', async ({
   await page.getByRole('checkbox', { name: 'Karela sabzi (Jain)' }).click();
   await expect(page.getByText('Also on this list')).toBeVisible();
   await takeScreenshot(page, 'intake-foods-search');
-  await pressButton(page, 'Save');
+  await clickButtons(page, 'Save');
 
   await expect
     .poll(() =>

@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import {
   CLEAR_HEALTH_ANSWERS,
   createClient,
@@ -8,7 +6,7 @@ import {
   type LifterOptions,
 } from '../support/accounts';
 import { expect, holdRequests, takeScreenshot, test } from './support/app';
-import { getButton } from './support/locators';
+import { getButton, openClient } from './support/controls';
 
 const DRAFT_PATH = /^\/programs\/draft$/;
 const FAILURE_TEXT = 'Draft failed – try again or build manually';
@@ -19,13 +17,6 @@ async function createCoachAndClient(options?: LifterOptions) {
   return { coach, client: await createClient(coach, options) };
 }
 
-async function openClient(page: Page) {
-  await page.getByRole('tab', { name: 'Clients' }).click();
-  await getButton(page, /^Priya Nair/)
-    .last()
-    .click();
-}
-
 test('a coach leaves the wait, then reviews the draft and its rationale', async ({
   openApp,
 }) => {
@@ -33,7 +24,7 @@ test('a coach leaves the wait, then reviews the draft and its rationale', async 
     intake: { goal: 'fat_loss', daysPerWeek: 4, injuryAreas: ['knee'] },
   });
   const page = await openApp(coach);
-  await openClient(page);
+  await openClient(page, 'Priya Nair');
   await getButton(page, 'Draft with AI').click();
   await page.getByLabel('Instructions (optional)').fill('Focus on glutes.');
   await takeScreenshot(page, 'draft-form');
@@ -71,7 +62,7 @@ test('a retry after a lost request keeps the input and makes one draft', async (
   const { coach, client } = await createCoachAndClient();
   const page = await openApp(coach);
   await page.route('**/programs/draft', (route) => route.abort(), { times: 1 });
-  await openClient(page);
+  await openClient(page, 'Priya Nair');
   await getButton(page, 'Draft with AI').click();
   await page.getByLabel('Instructions (optional)').fill('No deadlifts.');
   await getButton(page, 'Create draft').click();
@@ -102,7 +93,7 @@ test('a draft whose response was lost opens without a second request', async ({
     await route.fetch();
     await route.abort();
   });
-  await openClient(page);
+  await openClient(page, 'Priya Nair');
   await getButton(page, 'Draft with AI').click();
   await getButton(page, 'Create draft').click();
 
@@ -121,12 +112,33 @@ for (const { state, intake, title } of [
     openApp,
   }) => {
     const page = await openApp((await createCoachAndClient({ intake })).coach);
-    await openClient(page);
+    await openClient(page, 'Priya Nair');
     await getButton(page, 'Draft with AI').click();
 
     await expect(page.getByRole('heading', { name: title })).toBeVisible();
     await expect(getButton(page, 'Build manually')).toBeVisible();
     await takeScreenshot(page, `draft-${state}`);
+  });
+}
+
+for (const { refusal, title } of [
+  { refusal: 'draft_quota_reached', title: 'No drafts left today' },
+  { refusal: 'draft_model_unconfigured', title: 'AI drafting isn’t set up' },
+]) {
+  test(`the status ${refusal} is explained`, async ({ openApp }) => {
+    const page = await openApp((await createCoachAndClient()).coach);
+    await page.route('**/draft-status', async (route) => {
+      const response = await route.fetch();
+      await route.fulfill({
+        response,
+        json: { ...(await response.json()), refusal },
+      });
+    });
+    await openClient(page, 'Priya Nair');
+    await getButton(page, 'Draft with AI').click();
+
+    await expect(page.getByRole('heading', { name: title })).toBeVisible();
+    await takeScreenshot(page, refusal.replaceAll('_', '-'));
   });
 }
 
@@ -149,7 +161,7 @@ test('a changed health answer blocks drafts until the coach acknowledges it', as
     });
   }
   const page = await openApp(coach);
-  await openClient(page);
+  await openClient(page, 'Priya Nair');
   await getButton(page, 'Draft with AI').click();
   await expect(page.getByText('Priya should see a doctor first')).toBeVisible();
   await takeScreenshot(page, 'draft-referral');

@@ -14,7 +14,7 @@ import {
   takeScreenshot,
   test,
 } from './support/app';
-import { getButton } from './support/locators';
+import { getButton } from './support/controls';
 
 const LIBRARY_PATH = /^\/exercises$/;
 
@@ -89,6 +89,7 @@ test('a coach creates, renames and deletes an exercise', async ({
   await page.getByLabel('Video link (optional)').fill('https://example.com/v');
   await takeScreenshot(page, 'exercise-form-end');
   await getButton(page, 'Save exercise').click();
+  await expect(page.getByLabel('Equipment, Kettlebell')).toBeHidden();
   await expect(getButton(page, 'Watch the video')).toBeVisible();
   await expect(page.getByText('Kettlebell', { exact: true })).toBeVisible();
   await takeScreenshot(page, 'exercise-custom');

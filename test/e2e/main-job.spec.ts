@@ -8,7 +8,12 @@ import {
   takeScreenshot,
   test,
 } from './support/app';
-import { clickButtons, findText, openTab } from './support/controls';
+import {
+  clickButtons,
+  continueToStep,
+  findText,
+  openTab,
+} from './support/controls';
 
 const TODAY_WEEKDAY = new Intl.DateTimeFormat('en-IN', {
   weekday: 'long',
@@ -38,11 +43,6 @@ async function shareInvite(page: Page): Promise<string> {
   await dialog.dismiss();
   await click;
   return String(/https?:\/\/\S+/.exec(dialog.message()));
-}
-
-async function continueToStep(page: Page, title: string) {
-  await clickButtons(page, /^Continue/);
-  await expect(page.getByRole('heading', { name: title })).toBeVisible();
 }
 
 async function completeIntake(page: Page) {

@@ -15,20 +15,13 @@ import {
   takeScreenshot,
   test,
 } from './support/app';
+import { getButton, openTab } from './support/controls';
 
 const PICKED_FILE = {
   name: 'photo.png',
   mimeType: 'image/png',
   buffer: ONE_PIXEL_PNG,
 };
-
-function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
-function openTab(page: Page, name: string): Promise<void> {
-  return page.getByRole('tab', { name, exact: true }).click();
-}
 
 function scrollToTop(locator: Locator): Promise<void> {
   return locator.evaluate((element) => element.scrollIntoView());

@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import {
   createClient,
   createCoach,
@@ -14,6 +12,7 @@ import {
   takeScreenshot,
   test,
 } from './support/app';
+import { getButton, openTab } from './support/controls';
 
 const HOUR_MS = 3_600_000;
 /** These waits begin before the page loads. */
@@ -27,21 +26,13 @@ function getMorning(): Date {
   return new Date(`${today}T06:42:00+05:30`);
 }
 
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-function openScheduleTab(page: Page) {
-  return page.getByRole('tab', { name: 'Schedule' }).click();
-}
-
 test('a coach books a weekly session, moves one and ends the rest', async ({
   openApp,
 }) => {
   const coach = await createCoach();
   await createClient(coach);
   const page = await openApp(coach);
-  await openScheduleTab(page);
+  await openTab(page, 'Schedule');
   await getButton(page, 'Next week').click();
   await expect(page.getByText('A free day')).toBeVisible();
   await takeScreenshot(page, 'schedule-empty');
@@ -96,7 +87,7 @@ test('a coach marks an outcome, undoes it and sees overlaps', async ({
   const page = await openApp(coach, {
     prepare: (newPage) => newPage.clock.setSystemTime(morning),
   });
-  await openScheduleTab(page);
+  await openTab(page, 'Schedule');
   await expect(page.getByText('Overlaps with Priya Nair')).toBeVisible();
   await takeScreenshot(page, 'schedule-day');
 
@@ -147,7 +138,7 @@ test('the schedule has loading, error, month and offline states', async ({
   await takeScreenshot(page, 'schedule-next-session');
   const endFailure = await failRequests(page, /^\/appointments$/);
   const release = await holdRequests(page, /^\/appointments$/);
-  await openScheduleTab(page);
+  await openTab(page, 'Schedule');
   await expect(
     page.getByRole('progressbar', { name: 'Loading' })
   ).toBeVisible();

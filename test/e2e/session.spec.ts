@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import {
   buildPrescribedExercise,
   buildPrescribedSet,
@@ -23,6 +21,7 @@ import {
   takeScreenshot,
   test,
 } from './support/app';
+import { clickButtons, getButton } from './support/controls';
 
 const BENCH_SET = buildPrescribedSet({
   tempo: '3-1-1-0',
@@ -77,14 +76,6 @@ const LAST_SETS = [
   })),
 ];
 
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-async function pressButtons(page: Page, ...names: (string | RegExp)[]) {
-  for (const name of names) await getButton(page, name).click();
-}
-
 test('a client trains through a loss of signal, and the coach replies', async ({
   openApp,
 }) => {
@@ -96,7 +87,7 @@ test('a client trains through a loss of signal, and the coach replies', async ({
 
   await expect(getButton(page, 'Start session')).toBeVisible();
   await takeScreenshot(page, 'session-today');
-  await pressButtons(
+  await clickButtons(
     page,
     'Start session',
     'Log Bench press, Warm-up set',
@@ -106,46 +97,46 @@ test('a client trains through a loss of signal, and the coach replies', async ({
   await takeScreenshot(page, 'session-live');
 
   await setOffline(page, true);
-  await pressButtons(page, 'RPE, Bench press, Set 2');
+  await clickButtons(page, 'RPE, Bench press, Set 2');
   await page.getByRole('radio', { name: 'RPE 8', exact: true }).click();
   await takeScreenshot(page, 'session-set-sheet');
-  await pressButtons(page, 'Log set');
+  await clickButtons(page, 'Log set');
   await expect(getButton(page, 'Finish')).toBeDisabled();
   await takeScreenshot(page, 'session-live-offline');
-  await pressButtons(page, 'Log Bench press, Set 3');
+  await clickButtons(page, 'Log Bench press, Set 3');
   await expect(getButton(page, 'Log Overhead press, Set 1')).toBeInViewport();
   await takeScreenshot(page, 'session-superset');
-  await pressButtons(page, 'Log Overhead press, Set 1', 'Minimize');
+  await clickButtons(page, 'Log Overhead press, Set 1', 'Minimize');
   await takeScreenshot(page, 'session-today-minimized');
 
   await setOffline(page, false);
   await expect.poll(() => listOpenSessionSets(client)).toHaveLength(5);
-  await pressButtons(page, 'Resume Push A');
+  await clickButtons(page, 'Resume Push A');
   await expect(getButton(page, 'Log Assisted pull-up, Set 1')).toBeInViewport();
-  await pressButtons(page, 'Options for Assisted pull-up');
+  await clickButtons(page, 'Options for Assisted pull-up');
   await takeScreenshot(page, 'session-exercise-options');
-  await pressButtons(page, 'Skip exercise', 'Start Plank, Set 1');
+  await clickButtons(page, 'Skip exercise', 'Start Plank, Set 1');
   await takeScreenshot(page, 'session-countdown');
-  await pressButtons(page, 'Stop and log the set', 'Finish');
+  await clickButtons(page, 'Stop and log the set', 'Finish');
   await takeScreenshot(page, 'session-finish-confirmation');
-  await pressButtons(page, 'Finish workout');
+  await clickButtons(page, 'Finish workout');
   await expect(page.getByText('Heaviest: 62.5 kg × 8')).toBeVisible();
   await takeScreenshot(page, 'session-summary');
   await page
     .getByLabel('Note', { exact: true })
     .fill('Shoulder felt fine today.');
-  await pressButtons(page, 'Done');
+  await clickButtons(page, 'Done');
   await expect(page.getByText('Done for today')).toBeVisible();
 
   const coachPage = await openApp(coach);
   await coachPage
     .getByRole('button', { name: /Shoulder felt fine today/ })
     .click();
-  await pressButtons(coachPage, /Reply to Kabir/);
+  await clickButtons(coachPage, /Reply to Kabir/);
   await coachPage
     .getByRole('textbox', { name: 'Reply' })
     .fill('Great pressing. Go up next week.');
-  await pressButtons(coachPage, 'Save');
+  await clickButtons(coachPage, 'Save');
   await expect(getButton(coachPage, 'Edit reply')).toBeVisible();
   await takeScreenshot(coachPage, 'session-detail');
   await expect(
@@ -169,12 +160,12 @@ test('a coach logs for two clients in person', async ({ openApp }) => {
   });
   const page = await openApp(coach);
 
-  await pressButtons(page, 'Resume Priya Nair');
+  await clickButtons(page, 'Resume Priya Nair');
   await page
     .getByRole('searchbox', { name: 'Search exercises' })
     .or(page.getByRole('textbox', { name: 'Search exercises' }))
     .fill('push-up');
-  await pressButtons(
+  await clickButtons(
     page,
     'Push-up',
     'Log Push-up, Set 1',
@@ -182,10 +173,10 @@ test('a coach logs for two clients in person', async ({ openApp }) => {
     /Venkata/
   );
   await takeScreenshot(page, 'session-workout-chooser');
-  await pressButtons(page, /Week 1/, 'Log Bench press, Warm-up set');
+  await clickButtons(page, /Week 1/, 'Log Bench press, Warm-up set');
   await takeScreenshot(page, 'session-in-person');
   await page.getByRole('tab', { name: 'Priya Nair' }).click();
-  await pressButtons(page, 'Log Push-up, Set 2');
+  await clickButtons(page, 'Log Push-up, Set 2');
 
   const countSets = () =>
     Promise.all(
@@ -200,16 +191,16 @@ test('a lifter logs a past workout and deletes it', async ({ openApp }) => {
   const page = await openApp(lifter);
   await expect(page.getByText('Rest day')).toBeVisible();
   await takeScreenshot(page, 'session-today-rest-day');
-  await pressButtons(page, /Workout history/);
+  await clickButtons(page, /Workout history/);
   await expect(page.getByText('No workouts yet')).toBeVisible();
   await takeScreenshot(page, 'session-history-empty');
 
   await getButton(page, 'Log a past workout').last().click();
-  await pressButtons(page, /^Workout,/, /Week 1/);
+  await clickButtons(page, /^Workout,/, /Week 1/);
   await takeScreenshot(page, 'session-past-sheet');
-  await pressButtons(page, 'Add the sets', 'Log Overhead press, Set 1');
+  await clickButtons(page, 'Add the sets', 'Log Overhead press, Set 1');
   await takeScreenshot(page, 'session-correction');
-  await pressButtons(
+  await clickButtons(
     page,
     'Done',
     /^Push A, .*1 set/,
@@ -231,22 +222,22 @@ test('a lifter replaces a forgotten session, swaps an exercise and discards', as
     prepare: (newPage) => failRequests(newPage, /\/sessions\/open$/),
   });
 
-  await pressButtons(page, 'Start session');
+  await clickButtons(page, 'Start session');
   await expect(page.getByText('Workout is still open')).toBeVisible();
   await takeScreenshot(page, 'session-still-open');
-  await pressButtons(
+  await clickButtons(
     page,
     'End it and start new',
     'Options for Bench press',
     'Swap exercise'
   );
   await takeScreenshot(page, 'session-swap');
-  await pressButtons(page, 'Push-up', 'Log Push-up, Set 1');
+  await clickButtons(page, 'Push-up', 'Log Push-up, Set 1');
   await expect
     .poll(() => listOpenSessionSets(lifter))
     .toMatchObject([{ exerciseId: 'push-up', entryId: BENCH.id }]);
 
-  await pressButtons(page, 'Discard workout', 'Discard');
+  await clickButtons(page, 'Discard workout', 'Discard');
 
   await expect(getButton(page, 'Start session')).toBeVisible();
   expect((await lifter.api.get('/sessions/open')).items).toEqual([]);
@@ -270,10 +261,10 @@ test('Today loads, fails, recovers and leads to the history', async ({
   await takeScreenshot(page, 'session-today-error');
 
   await endFailure();
-  await pressButtons(page, 'Retry');
+  await clickButtons(page, 'Retry');
   await expect(page.getByText('This week')).toBeVisible();
   await takeScreenshot(page, 'session-today-sample');
-  await pressButtons(page, /Workout history/);
+  await clickButtons(page, /Workout history/);
 
   await expect(
     page.getByRole('button', { name: /\d+ sets/ }).first()

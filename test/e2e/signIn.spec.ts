@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { createCoach, getSignInCode } from '../support/accounts';
 import {
   expect,
@@ -9,11 +7,7 @@ import {
   takeScreenshot,
   test,
 } from './support/app';
-
-async function continueTo(page: Page, title: string) {
-  await page.getByRole('button', { name: /^Continue/ }).click();
-  await expect(page.getByRole('heading', { name: title })).toBeVisible();
-}
+import { continueToStep } from './support/controls';
 
 test('the welcome screen explains each missing answer and a failed send', async ({
   openApp,
@@ -72,7 +66,7 @@ test('an invited client signs up by phone and completes the intake', async ({
 
   await page.getByRole('radio', { name: /^Fat loss/ }).click();
   await takeScreenshot(page, 'intake-01-goal');
-  await continueTo(page, 'Tell us about you');
+  await continueToStep(page, 'Tell us about you');
   await page.getByRole('button', { name: 'Continue' }).click();
   await takeScreenshot(page, 'intake-02-body-invalid');
   await pickDateTime(page, 'Date of birth', '1996-07-01');
@@ -82,24 +76,24 @@ test('an invited client signs up by phone and completes the intake', async ({
   await page.getByLabel('Inches').fill('4');
   await page.getByLabel('Weight').fill('63,2');
   await takeScreenshot(page, 'intake-02-body');
-  await continueTo(page, 'How long have you lifted?');
+  await continueToStep(page, 'How long have you lifted?');
   await page.getByRole('radio', { name: /^Beginner/ }).click();
   await takeScreenshot(page, 'intake-03-experience');
-  await continueTo(page, 'How often can you train?');
+  await continueToStep(page, 'How often can you train?');
   await takeScreenshot(page, 'intake-04-schedule');
-  await continueTo(page, 'What can you train with?');
+  await continueToStep(page, 'What can you train with?');
   await page.getByRole('checkbox', { name: 'Dumbbell' }).click();
   await takeScreenshot(page, 'intake-05-equipment');
-  await continueTo(page, 'Any injuries or pain?');
+  await continueToStep(page, 'Any injuries or pain?');
   await page.getByRole('checkbox', { name: 'Knee' }).click();
   await takeScreenshot(page, 'intake-06-injuries');
-  await continueTo(page, 'How do you eat?');
+  await continueToStep(page, 'How do you eat?');
   await page.getByRole('radio', { name: 'Veg', exact: true }).click();
   await page.getByRole('checkbox', { name: 'Peanut' }).click();
   await takeScreenshot(page, 'intake-07-diet');
-  await continueTo(page, 'What do you already eat?');
+  await continueToStep(page, 'What do you already eat?');
   await takeScreenshot(page, 'intake-08-foods');
-  await continueTo(page, 'A quick health check');
+  await continueToStep(page, 'A quick health check');
   await page.getByRole('radio', { name: 'Yes' }).nth(1).click();
   await page.getByRole('button', { name: 'Continue' }).click();
   await expect(
@@ -112,7 +106,7 @@ test('an invited client signs up by phone and completes the intake', async ({
       .nth(index)
       .click();
   }
-  await continueTo(page, 'May your coach use AI?');
+  await continueToStep(page, 'May your coach use AI?');
   await page.getByRole('radio', { name: /^Yes, AI may/ }).click();
   const endFailure = await failRequests(page, /\/intake$/);
   await page.getByRole('button', { name: 'Finish' }).click();

@@ -3,8 +3,16 @@ import { randomUUID } from 'node:crypto';
 import { getISODay } from 'date-fns/getISODay';
 import { subDays } from 'date-fns/subDays';
 
+import {
+  buildPrescribedExercise,
+  buildPrescribedSet,
+} from '../../dev/stand-in-server/sampleWorkout';
 import type { Schemas } from '../../src/services/api/types';
 import type { TestAccount } from './accounts';
+
+export const BENCH_DAY = [
+  buildPrescribedExercise('bench-press', buildPrescribedSet({ loadKg: 60 })),
+];
 
 type PlanOptions = { clientId?: string; isDueToday?: boolean };
 
@@ -60,6 +68,39 @@ export async function logPastSession(
         ...set,
       })),
     },
+  });
+}
+
+/** Logs one set of the athlete's next planned workout, and finishes it. */
+export async function finishNextWorkout(
+  { api, user }: TestAccount,
+  note?: string
+): Promise<void> {
+  const { upcomingWorkouts } = await api.get('/users/{userId}/today', {
+    path: { userId: user.id },
+  });
+  const { id: sessionId } = await api.post('/sessions/start', {
+    body: { programDayRef: upcomingWorkouts[0]?.id },
+  });
+  const loggedAt = new Date().toISOString();
+  await api.post('/sets/batch', {
+    body: {
+      sets: [
+        {
+          id: randomUUID(),
+          sessionId,
+          loggedAt,
+          exerciseId: 'bench-press',
+          weightKg: 60,
+          reps: 8,
+          prescribedSetIndex: 0,
+        },
+      ],
+    },
+  });
+  await api.post('/sessions/{sessionId}/finish', {
+    path: { sessionId },
+    body: { note },
   });
 }
 
