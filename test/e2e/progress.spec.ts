@@ -72,7 +72,7 @@ test('a client reads strength, records, body and history', async ({
   await takeScreenshot(page, 'progress-photo-comparison');
   await getButton(page, 'Back').click();
   await getButton(page, 'See all').click();
-  await expect(getButton(page, /Waist .* kg/).nth(9)).toBeAttached();
+  await expect(getButton(page, /kg · Waist/).nth(9)).toBeAttached();
   await takeScreenshot(page, 'progress-check-in-history');
   await getButton(page, 'Back').click();
 
@@ -81,12 +81,7 @@ test('a client reads strength, records, body and history', async ({
   await expect(getButton(page, 'Next month')).toBeEnabled();
   await takeScreenshot(page, 'progress-history');
   await getButton(page, 'See all').last().click();
-  await expect(
-    page
-      .getByText(/^\d+ \/ \d+ sets$/)
-      .filter({ visible: true })
-      .first()
-  ).toBeVisible();
+  await expect(page.getByLabel(/\d+ logged, \d+ planned$/)).toHaveCount(6);
   await takeScreenshot(page, 'progress-weekly-summaries');
 });
 

@@ -22,11 +22,7 @@ import {
 import { FeaturedLiftTrend } from './lists/FeaturedLiftTrend';
 import { NextBlockButtons } from './lists/NextBlockButtons';
 import { ProgramProgress } from './lists/ProgramProgress';
-import {
-  DraftProgramRows,
-  PastProgramRows,
-  UpcomingProgramRows,
-} from './lists/ProgramRows';
+import { DraftProgramRows, UpcomingProgramRows } from './lists/ProgramRows';
 
 export function ClientProgramsTab({ clientId }: { clientId: string }) {
   const { t } = useTranslation();
@@ -75,7 +71,6 @@ export function ClientProgramsTab({ clientId }: { clientId: string }) {
             )}
             <UpcomingProgramRows programs={programs} />
             <DraftProgramRows programs={programs} />
-            <PastProgramRows programs={programs} />
           </Column>
         );
       }}

@@ -14,7 +14,7 @@ type BottomSheetProps = ModalProps & {
   children?: ReactNode;
   /** Pinned below the body and above the keyboard. */
   footer?: ReactNode;
-  /** When false, the sheet takes its full height and the body holds its own list. */
+  /** When false, the sheet has a fixed height and the body holds its own list. */
   isScrollable?: boolean;
 };
 

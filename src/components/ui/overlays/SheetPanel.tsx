@@ -80,7 +80,7 @@ export function SheetPanel({
         onAccessibilityEscape={onClose}
         style={[
           styles.panel,
-          !isScrollable && styles.fullHeight,
+          !isScrollable && styles.listPanel,
           {
             paddingBottom: Math.max(insets.bottom, spacing.lg),
             transform: [{ translateY }],
@@ -100,7 +100,7 @@ export function SheetPanel({
             {children}
           </KeyboardAwareScrollView>
         ) : (
-          <View style={[styles.body, styles.fullHeight]}>{children}</View>
+          <View style={[styles.body, styles.listBody]}>{children}</View>
         )}
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </Animated.View>
@@ -116,7 +116,9 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.card,
   },
-  fullHeight: { flex: 1 },
+  // A fixed height keeps the first rows within thumb reach, and steady during a search.
+  listPanel: { height: 580 },
+  listBody: { flex: 1 },
   header: {
     gap: spacing.gap,
     paddingHorizontal: spacing.gutter,

@@ -1,9 +1,11 @@
 import type { ClientDetail } from '../../../hooks/queries/clients';
+import { useProgramList } from '../../../hooks/queries/programs';
 import type { ClientTab } from '../../../navigation/types';
 import { ClientDietRow } from '../../diet/ClientDietRow';
 import { PendingDraftCard } from '../../drafts/PendingDraftCard';
 import { ClientIntakeTab } from '../../intake/ClientIntakeTab';
 import { ClientProgramsTab } from '../../programs/ClientProgramsTab';
+import { PastProgramRows } from '../../programs/lists/ProgramRows';
 import { ClientReportsTab } from '../../progress/ClientReportsTab';
 import { ClientScheduleTab } from '../../schedule/ClientScheduleTab';
 import { RecentSessions } from '../../session/RecentSessions';
@@ -13,6 +15,7 @@ import { ClientRenewalTab } from './ClientRenewalTab';
 
 function ProgramsTab({ client }: { client: ClientDetail }) {
   const { id: clientId, userId } = client;
+  const programs = useProgramList({ clientId }).data ?? [];
 
   return (
     <>
@@ -23,6 +26,7 @@ function ProgramsTab({ client }: { client: ClientDetail }) {
         <ClientLoggingRows client={client} userId={userId} />
       )}
       {userId && <RecentSessions userId={userId} />}
+      <PastProgramRows programs={programs} />
     </>
   );
 }
