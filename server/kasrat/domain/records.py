@@ -66,9 +66,10 @@ def select_estimate_sets(sets: Sequence[SetValues], load_type: LoadType) -> list
 
 
 def select_basis_set(sets: Sequence[SetValues], load_type: LoadType) -> SetValues | None:
+    """Return the set with the highest load basis, and the heaviest of equals."""
     return max(
         select_estimate_sets(sets, load_type),
-        key=lambda values: calculate_load_basis(values.weight_kg, values.reps) or 0,
+        key=lambda item: (calculate_load_basis(item.weight_kg, item.reps) or 0, item.weight_kg),
         default=None,
     )
 
