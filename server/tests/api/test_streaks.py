@@ -8,7 +8,7 @@ from flask_migrate import downgrade, upgrade
 
 from kasrat.models.base import db
 from kasrat.models.workout_session import WorkoutSession
-from tests.imports.samples import import_file
+from tests.imports.samples import HEVY_HEADER, import_file
 from tests.support.coaching_factories import create_invite
 from tests.support.factories import create_managed_client
 from tests.support.session_factories import (
@@ -19,7 +19,6 @@ from tests.support.session_factories import (
 )
 
 CURRENT_MONDAY = datetime(2027, 1, 18, 6, tzinfo=UTC)
-HEVY_HEADER = "title,start_time,end_time,exercise_title,set_type,weight_kg,reps\n"
 
 
 @pytest.fixture(autouse=True)
