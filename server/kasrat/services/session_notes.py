@@ -10,6 +10,7 @@ from kasrat.clock import get_now
 from kasrat.errors import ApiError
 from kasrat.models.base import db
 from kasrat.models.user import User
+from kasrat.models.workout_session import WorkoutSession
 from kasrat.schemas.sessions import WorkoutSessionResponse
 from kasrat.services.push import send_push
 from kasrat.services.session_activity import emit_history_change, rewrite_session_activity
@@ -22,6 +23,8 @@ def save_note(viewer: User, session_id: UUID, text: str) -> WorkoutSessionRespon
     access = get_personal_data_write_access(viewer, session.user_id)
     lock_athletes([session.user_id])
     session.note = text
+    # A former coach sees no note, and a new updated_at would hide the session from them.
+    session.updated_at = WorkoutSession.updated_at
     client = access.client or find_active_client(session.user_id)
     rewrite_session_activity(client, since=session.started_at)
     db.session.commit()

@@ -156,6 +156,16 @@ def test_set_added_to_an_earlier_session_hides_that_session(archive_client, lift
     assert coach_api.get(f"/sessions/{session_id}").status_code == 404
 
 
+def test_note_added_to_an_earlier_session_leaves_it_visible(archive_client, lifter, lifter_api):
+    session_id = log_past_session(lifter_api, lifter, {})["id"]
+    coach_api = archive_client()
+    response_before = coach_api.get(f"/sessions/{session_id}")
+
+    lifter_api.put(f"/sessions/{session_id}/note", {"text": "Felt heavy"})
+
+    assert coach_api.get(f"/sessions/{session_id}").json == response_before.json
+
+
 def test_backdated_workout_changes_nothing_in_the_report(
     archive_client, client, lifter, lifter_api
 ):
