@@ -3,7 +3,7 @@
 An athlete has one program that has started, and at most one that follows it.
 """
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from datetime import date, time
 
 from sqlalchemy import ColumnElement, delete, select
@@ -28,14 +28,20 @@ def list_live_programs(*conditions: ColumnElement[bool]) -> Sequence[Program]:
     ).all()
 
 
-def replace_programs(programs: Iterable[Program], start_date: date, time_zone: str) -> None:
-    """End programs for one that starts on start_date. A running program continues until then."""
+def replace_programs(programs: Sequence[Program], start_date: date, time_zone: str) -> None:
+    """End programs for one that starts on start_date. A running program continues until then.
+
+    programs is in the order of `list_live_programs`.
+    """
     today = get_today(time_zone)
+    # After a time zone change, the next program can start before the first one's active_until.
+    running_programs = [
+        program
+        for program in programs
+        if 1 <= calculate_current_week(program.start_date or today, today) <= program.weeks
+    ]
     for program in programs:
-        is_running = (
-            1 <= calculate_current_week(program.start_date or today, today) <= program.weeks
-        )
-        if is_running and start_date > today:
+        if start_date > today and running_programs and program is running_programs[-1]:
             continue_program(program, start_date, time_zone)
         else:
             end_program(program, today)

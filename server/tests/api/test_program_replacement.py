@@ -175,6 +175,18 @@ def test_program_that_has_not_started_is_replaced_at_once(coach_api, client, nex
     assert coach_api.get(f"/programs/{next_program.id}").json["status"] == "archived"
 
 
+@pytest.mark.usefixtures("next_program")
+def test_replaced_program_is_not_restored_after_a_time_zone_change(
+    clock, coach_api, client, lifter_api, list_due_dates
+):
+    lifter_api.patch("/me", {"timeZone": "Asia/Tokyo"})
+    clock.move_to(SUNDAY_NIGHT)
+
+    publish_next_program(coach_api, client, start_date="2027-01-25")
+
+    assert list_due_dates() == ["2027-01-14", "2027-01-16"]
+
+
 def test_own_program_continues_after_joining_until_the_coachs_starts(
     api, lifter, lifter_api, get_overview
 ):
