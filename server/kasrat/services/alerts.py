@@ -1,4 +1,4 @@
-"""Raises each compliance, renewal and program-ending alert once."""
+"""Raises each compliance, renewal and program-ending alert once, and any missed health alert."""
 
 from collections.abc import Sequence
 from datetime import timedelta
@@ -24,6 +24,7 @@ from kasrat.models.client import Client
 from kasrat.models.program import PlannedWorkout, Program
 from kasrat.services.activity import record_activity
 from kasrat.services.compliance import evaluate_clients
+from kasrat.services.health_reviews import recheck_recent_intakes
 from kasrat.services.live_updates import emit_change
 from kasrat.services.push import send_push
 
@@ -36,7 +37,9 @@ def raise_alerts() -> None:
     last_id = UUID(int=0)
     while clients := load_client_batch(after_id=last_id):
         last_id = clients[-1].id
-        raise_client_alerts([client for client in clients if is_alert_hour(client.coach.time_zone)])
+        due_clients = [client for client in clients if is_alert_hour(client.coach.time_zone)]
+        raise_client_alerts(due_clients)
+        recheck_recent_intakes(due_clients)
 
 
 def load_client_batch(after_id: UUID) -> Sequence[Client]:

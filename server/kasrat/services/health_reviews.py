@@ -2,7 +2,7 @@
 
 import hashlib
 from collections.abc import Sequence
-from datetime import datetime
+from datetime import datetime, timedelta
 from http import HTTPStatus
 from uuid import UUID
 
@@ -21,6 +21,7 @@ from kasrat.domain.diet.plans import DietPlanStatus
 from kasrat.domain.diet.preferences import FoodConflict
 from kasrat.domain.enums import ClientStatus
 from kasrat.errors import ApiError
+from kasrat.models.activity_event import ActivityEvent
 from kasrat.models.base import db
 from kasrat.models.client import Client
 from kasrat.models.diet_plan import DietPlan
@@ -41,6 +42,8 @@ from kasrat.services.health_screen import clear_withdrawn_risks, get_required_in
 from kasrat.services.live_updates import emit_athlete_change, emit_change
 from kasrat.services.program_replacement import list_live_programs
 from kasrat.services.push import send_push
+
+MISSED_RECHECK_WINDOW = timedelta(days=7)
 
 
 def get_health_review(coach: User, client_id: UUID) -> HealthReviewResponse:
@@ -80,6 +83,26 @@ def recheck_health(user_id: UUID) -> None:
     if is_new:
         emit_change(client.coach_id, ["activity"])
         send_push(client.coach_id, "Intake changed", f"Review the changes for {client.name}")
+
+
+def recheck_recent_intakes(clients: Sequence[Client]) -> None:
+    """Recheck each recently saved intake without an alert, in case its job was lost."""
+    has_alert = exists().where(
+        ActivityEvent.client_id == Client.id,
+        ActivityEvent.type == ActivityType.HEALTH_CHANGE,
+        ActivityEvent.at >= Intake.updated_at,
+    )
+    user_ids = db.session.scalars(
+        select(Intake.user_id)
+        .join(Client, Client.user_id == Intake.user_id)
+        .where(
+            Client.id.in_([client.id for client in clients]),
+            Intake.updated_at > get_now() - MISSED_RECHECK_WINDOW,
+            ~has_alert,
+        )
+    ).all()
+    for user_id in user_ids:
+        recheck_health(user_id)
 
 
 def _build_review(client: Client) -> HealthReviewResponse:
