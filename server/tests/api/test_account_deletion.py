@@ -180,6 +180,39 @@ def test_only_the_deleted_clients_name_is_replaced(api, other_name, title, expec
     assert draft.title == expected_title
 
 
+@pytest.mark.parametrize(
+    ("name", "note", "expected_note"),
+    [
+        ("Asha Patil", "Ashadh block, as for Asha", "Ashadh block, as for client"),
+        ("राम", "राम: विश्राम, रामायण", "client: विश्राम, रामायण"),
+        ("Surya Iyer", "Surya namaskar, as for Surya", "Surya namaskar, as for client"),
+        ("Max Dias", "Max effort, as for Max", "Max effort, as for client"),
+        ("max", "max reps at 1 rep max", "max reps at 1 rep max"),
+        ("Arjun Mehta", "Ask Arjun Rao", "Ask Arjun Rao"),
+        ("Rahul Nair", "Train with Priya Nair", "Train with Priya Nair"),
+        ("Priya Nair", "From Priya Nair", "From client"),
+    ],
+    ids=[
+        "longer word",
+        "longer word with vowel signs",
+        "exercise name",
+        "training term",
+        "training term in lower case",
+        "coach's name",
+        "other client's name",
+        "exact namesake",
+    ],
+)
+def test_name_is_kept_inside_another_word_or_name(api, name, note, expected_note):
+    other_client = create_client()
+    client = create_client(other_client.coach, user=create_lifter(display_name=name), name=name)
+    template = create_draft(ProgramTarget(client.coach, None, None), build_program_body(note=note))
+
+    api.as_user(client.user).delete("/me")
+
+    assert template.days[0]["exercises"][0]["sets"][0]["note"] == expected_note
+
+
 def test_sign_in_after_deletion_starts_an_empty_account(app, api, gateways, lifter, lifter_api):
     identifier = {"identifier": lifter.email}
     profile = {"role": "lifter", "adultConfirmed": True, "displayName": "Meera"}
