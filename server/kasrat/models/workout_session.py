@@ -45,7 +45,7 @@ class WorkoutSession(Entity):
     started_at: Mapped[datetime]
     finished_at: Mapped[datetime | None]
     local_date: Mapped[date]
-    # The week's streak target when the session started, so later plans leave past weeks alone.
+    # The week's streak target when the session started. Only a change in that week lowers it.
     planned_day_count: Mapped[int]
     # The consecutive met weeks that end directly before the week of local_date.
     prior_streak_week_count: Mapped[int] = mapped_column(default=0, server_default="0")

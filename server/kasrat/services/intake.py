@@ -17,6 +17,7 @@ from kasrat.services.check_ins import recalculate_body_fat
 from kasrat.services.health_screen import update_health_risks
 from kasrat.services.jobs import enqueue_job
 from kasrat.services.live_updates import emit_athlete_change
+from kasrat.services.streaks import lower_current_week_target
 
 
 def get_intake(viewer: User, user_id: UUID) -> IntakeResponse:
@@ -31,6 +32,7 @@ def save_intake(viewer: User, user_id: UUID, request: IntakeRequest) -> IntakeRe
         athlete, request, is_coach_review_required=bool(client) and viewer is athlete
     )
     recalculate_body_fat(intake)
+    lower_current_week_target(athlete)
     if client and is_first_intake:
         record_activity(client, ActivityType.INTAKE, {"isFlagged": intake.health_flagged})
     db.session.commit()

@@ -27,6 +27,7 @@ from kasrat.services.client_links import emit_link_change, start_link, withdraw_
 from kasrat.services.coach_link import build_coach_response
 from kasrat.services.history_transfer import transfer_history
 from kasrat.services.program_assignment import assign_client_programs
+from kasrat.services.streaks import lower_current_week_target
 
 MAX_FAILURE_COUNT = 5
 FAILURE_WINDOW = timedelta(hours=1)
@@ -85,6 +86,7 @@ def link_account(client: Client, athlete: User) -> None:
     assign_client_programs(client, athlete)
     if managed_user:
         transfer_history(managed_user, athlete)
+    lower_current_week_target(athlete)
 
 
 def lock_redeemable_invite(athlete: User, code_text: str) -> tuple[Invite, Client]:

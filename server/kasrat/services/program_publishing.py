@@ -39,6 +39,7 @@ from kasrat.services.program_replacement import (
     replace_programs,
 )
 from kasrat.services.push import send_push
+from kasrat.services.streaks import lower_current_week_target
 
 ATHLETE_TOPICS = ["programs", "today", "exercises"]
 
@@ -107,6 +108,7 @@ def publish_draft(
         continue_program(program, next_program.start_date, time_zone)
     if target.athlete:
         grant_exercises(target.athlete.id, exercises)
+        lower_current_week_target(target.athlete)
     return program
 
 
@@ -127,6 +129,8 @@ def archive_program(viewer: User, program_id: UUID) -> Program:
     # Cancelling a program that is yet to start lets the active one run to its end.
     if live_programs[1:] == [program]:
         continue_program(live_programs[0], until=None, time_zone=time_zone)
+    if athlete:
+        lower_current_week_target(athlete)
     db.session.commit()
     if athlete and athlete.id != viewer.id:
         emit_change(athlete.id, ATHLETE_TOPICS)

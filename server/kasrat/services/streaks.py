@@ -6,11 +6,13 @@ from uuid import UUID
 from sqlalchemy import Date, DateTime, Integer, bindparam, cast, func, select, true, update
 from sqlalchemy.dialects.postgresql import ARRAY, aggregate_order_by
 
+from kasrat.clock import get_today
 from kasrat.domain.dates import ONE_WEEK, get_week_start
 from kasrat.domain.streak import TrainingWeek, count_prior_streaks
 from kasrat.models.base import db
 from kasrat.models.intake import Intake
 from kasrat.models.program import PlannedWorkout
+from kasrat.models.user import User
 from kasrat.models.workout_session import WorkoutSession
 from kasrat.schemas.sessions import StreakResponse
 
@@ -101,6 +103,27 @@ def get_streak(user_id: UUID, today: date) -> StreakResponse:
         trained_day_count=week.trained_day_count,
         planned_day_count=week.planned_day_count,
     )
+
+
+def lower_current_week_target(athlete: User) -> None:
+    """Call after a change of plan or intake, so that a week shown as met stays met once it ends.
+
+    The caller holds the athlete's lock and commits.
+    """
+    week = load_training_week(athlete.id, get_today(athlete.time_zone))
+    updated_session_ids = db.session.scalars(
+        update(WorkoutSession)
+        .where(
+            WorkoutSession.user_id == athlete.id,
+            WorkoutSession.local_date.between(week.week_start, week.week_start + timedelta(days=6)),
+            WorkoutSession.planned_day_count > week.planned_day_count,
+        )
+        .values(planned_day_count=week.planned_day_count, updated_at=WorkoutSession.updated_at)
+        .returning(WorkoutSession.id)
+    ).all()
+    # After a time zone change, a session can already exist in the next week.
+    if updated_session_ids:
+        rebuild_prior_streaks(athlete.id, week.week_start)
 
 
 def rebuild_prior_streaks(user_id: UUID, since: date) -> None:
