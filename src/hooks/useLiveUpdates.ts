@@ -2,6 +2,7 @@ import { focusManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useSyncExternalStore } from 'react';
 
 import { subscribeToLiveUpdates } from '../services/liveUpdates';
+import { CURRENT_USER_QUERY_KEY } from '../services/queryCache';
 import { useAuthStore } from '../store/authStore';
 import { invalidateTopics } from './queries/topics';
 import { useIsOnline } from './useIsOnline';
@@ -29,6 +30,11 @@ export function useLiveUpdates(): void {
 
     return subscribeToLiveUpdates(token, {
       onReconnect: refetchAll,
+      // The 401 of this request closes the account.
+      onServerClose: () =>
+        void queryClient.invalidateQueries({
+          queryKey: CURRENT_USER_QUERY_KEY,
+        }),
       onChange: (topics) => void invalidateTopics(queryClient, topics),
     });
   }, [token, isOnline, isFocused, queryClient]);

@@ -9,12 +9,14 @@ type LiveUpdateHandlers = {
   onChange: (topics: string[]) => void;
   /** Events that were sent while the socket was down are lost. */
   onReconnect: () => void;
+  /** The server closes a socket for good when its token is revoked or expires. */
+  onServerClose: () => void;
 };
 
 /** Opens the account's socket. Returns the function that closes it. */
 export function subscribeToLiveUpdates(
   token: string,
-  { onChange, onReconnect }: LiveUpdateHandlers
+  { onChange, onReconnect, onServerClose }: LiveUpdateHandlers
 ): () => void {
   const socket = io(getApiBaseUrl(), {
     auth: { token },
@@ -24,5 +26,8 @@ export function subscribeToLiveUpdates(
   });
   socket.on('change', ({ topics }: { topics: string[] }) => onChange(topics));
   socket.io.on('reconnect', onReconnect);
+  socket.on('disconnect', (reason) => {
+    if (reason === 'io server disconnect') onServerClose();
+  });
   return () => void socket.disconnect();
 }

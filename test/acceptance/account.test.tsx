@@ -197,3 +197,13 @@ test('a lifter who becomes a coach gets the trainer tabs', async () => {
 
   expect(await screen.findByRole('tab', { name: 'Clients' })).toBeOnTheScreen();
 });
+
+test('an account that another phone deletes closes on this phone without a tap', async () => {
+  const lifter = await createLifter();
+  await launchApp({ account: lifter });
+  await screen.findByText('Time for a check-in');
+
+  await lifter.api.delete('/me');
+
+  expect(await screen.findByText('Send code')).toBeOnTheScreen();
+});
