@@ -153,6 +153,65 @@ test.each([
   }
 );
 
+describe('after another phone publishes the open draft', () => {
+  function publishDraft(owner: TestAccount, programId: string) {
+    return owner.api.post('/programs/{programId}/publish', {
+      path: { programId },
+      body: {},
+    });
+  }
+
+  function openRevision(owner: TestAccount, programId: string) {
+    return owner.api.post('/programs/{programId}/revise', {
+      path: { programId },
+    });
+  }
+
+  test('"Keep my changes" saves the edits as a revision', async () => {
+    const { lifter, programId } = await launchBuilder();
+    await setSquatPercent('80');
+    await publishDraft(lifter, programId);
+    await pressControl('Save draft');
+
+    await pressControl('Keep my changes');
+
+    await screen.findByText('Draft changes');
+    const revision = await openRevision(lifter, programId);
+    expect(await getSavedIntensities(lifter, revision.id)).toEqual([0.8, 0.8]);
+  });
+
+  test('"Use the other version" shows the published program', async () => {
+    const { lifter, programId } = await launchBuilder();
+    await setSquatPercent('80');
+    await publishDraft(lifter, programId);
+    await pressControl('Save draft');
+
+    await pressControl('Use the other version');
+
+    expect(await screen.findByText('70 kg × 8–10')).toBeOnTheScreen();
+  });
+
+  test('the edits of a revision move to a new revision', async () => {
+    const lifter = await createLifter();
+    const { id: programId } = await createProgramDraft(lifter);
+    await publishDraft(lifter, programId);
+    const firstRevision = await openRevision(lifter, programId);
+    await launchApp({ account: lifter });
+    await pressControl('Plans', 'tab');
+    await pressControl('View plan');
+    await pressControl('Edit');
+    await setSquatPercent('80');
+    await publishDraft(lifter, firstRevision.id);
+    await pressControl('Save draft');
+
+    await pressControl('Keep my changes');
+
+    await screen.findByText('Your changes are saved');
+    const revision = await openRevision(lifter, programId);
+    expect(await getSavedIntensities(lifter, revision.id)).toEqual([0.8, 0.8]);
+  });
+});
+
 test('the publish sheet names the exercises that have no load', async () => {
   await launchBuilder({ exerciseIds: ['back-squat', 'bench-press'] });
 

@@ -9,6 +9,7 @@ import {
 import { api } from '../../services/api/client';
 import type { Schemas } from '../../services/api/types';
 import type { Program, ProgramTarget } from '../../types/programs';
+import { convertNotFoundToNull } from '../../utils/apiError';
 import {
   type BuilderDocument,
   flattenWeeks,
@@ -31,6 +32,21 @@ function fetchProgram(programId: string, signal?: AbortSignal) {
 
 function convertToContent({ title, pctCap, weeks }: BuilderDocument) {
   return { title, pctCap, weeks: weeks.length, days: flattenWeeks(weeks) };
+}
+
+function putProgram(
+  programId: string,
+  document: BuilderDocument,
+  version: number
+) {
+  return api.put('/programs/{programId}', {
+    path: { programId },
+    body: { ...convertToContent(document), version },
+  });
+}
+
+function postRevision(programId: string) {
+  return api.post('/programs/{programId}/revise', { path: { programId } });
 }
 
 function storeProgram(queryClient: QueryClient, program: Program) {
@@ -142,19 +158,28 @@ export function useCopyProgram() {
 export function useSaveProgram(programId: string) {
   return useProgramMutation(
     (draft: { document: BuilderDocument; baseVersion: number }) =>
-      api.put('/programs/{programId}', {
-        path: { programId },
-        body: {
-          ...convertToContent(draft.document),
-          version: draft.baseVersion,
-        },
-      })
+      putProgram(programId, draft.document, draft.baseVersion)
   );
 }
 
-/** Fetches the server's current version, to resolve a stale save. */
-export function useReloadProgram(programId: string) {
-  return useProgramMutation(() => fetchProgram(programId));
+/** Fetches the server's version of a draft, or the published program that it has become. */
+export function useReloadProgram({ id, revisionOfId }: Program) {
+  return useProgramMutation(async () =>
+    revisionOfId
+      ? ((await fetchProgram(id).catch(convertNotFoundToNull)) ??
+        fetchProgram(revisionOfId))
+      : fetchProgram(id)
+  );
+}
+
+/** Saves `document` as the draft revision of the published `programId`. */
+export function useSaveAsRevision() {
+  return useProgramMutation(
+    async (edits: { programId: string; document: BuilderDocument }) => {
+      const { id, version } = await postRevision(edits.programId);
+      return putProgram(id, edits.document, version);
+    }
+  );
 }
 
 export function usePublishProgram(programId: string) {
@@ -166,9 +191,7 @@ export function usePublishProgram(programId: string) {
 }
 
 export function useReviseProgram(programId: string) {
-  return useProgramMutation(() =>
-    api.post('/programs/{programId}/revise', { path: { programId } })
-  );
+  return useProgramMutation(() => postRevision(programId));
 }
 
 export function useArchiveProgram(programId: string) {

@@ -143,12 +143,13 @@ export const programBuilder = {
   conflict: {
     title: 'This plan changed elsewhere',
     message:
-      'It was saved from another phone while you were editing. Your changes are still here. Which version do you want?',
+      'It was saved or published from another phone while you were editing. Your changes are still here. Which version do you want?',
     mine: 'Keep my changes',
     theirs: 'Use the other version',
     resolved: {
       mine: 'Your changes are saved',
       theirs: 'Showing the other version. Undo brings yours back.',
+      published: 'Showing the published plan',
     },
   },
   delete: {

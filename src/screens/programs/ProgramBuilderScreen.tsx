@@ -45,13 +45,15 @@ function StoredProgramBuilder({
   const isDraftRestored = useBuilderDraftStore(
     (drafts) => drafts[programId] !== undefined
   );
+  const hasEdits = useBuilderDraftStore((drafts) => Boolean(drafts[programId]));
   useEffect(() => {
     void restoreBuilderDraft(programId);
   }, [programId]);
 
   const program = query.data;
   if (!program || !isDraftRestored) return <ProgramLoadingScreen {...query} />;
-  return program.canEdit && program.status === 'draft' ? (
+  // Unsaved edits stay on screen when another phone publishes the draft.
+  return program.canEdit && (program.status === 'draft' || hasEdits) ? (
     <ProgramEditor program={program} initialSheet={initialSheet} />
   ) : (
     <ProgramViewer program={program} onRefresh={query.refetch} />

@@ -5,9 +5,9 @@ import { QueryState, Screen } from '../../../components/layout';
 import { Button, Row, useSnackbar } from '../../../components/ui';
 import { getErrorMessage } from '../../../i18n/errorMessages';
 import type { Program } from '../../../types/programs';
-import { hasErrorCode } from '../../../utils/apiError';
 import { getCurrentWeekIndex } from '../../../utils/programs/programText';
 import { countTrainingDays } from '../../../utils/programs/publishReview';
+import { isSaveConflict } from '../../../utils/programs/saveConflicts';
 import { DraftRationaleCard } from '../../drafts/DraftRationaleCard';
 import { ProgramSkeleton } from '../prescription/ProgramSkeleton';
 import { ProgramWeekTabs } from '../prescription/ProgramWeekTabs';
@@ -53,7 +53,7 @@ export function ProgramEditor({ program, initialSheet }: ProgramEditorProps) {
 
   function saveThen(action: () => void) {
     save().then(action, (error: unknown) =>
-      hasErrorCode(error, 'program_stale')
+      isSaveConflict(error, program)
         ? open({ type: 'conflict' })
         : showSnackbar(
             t('programs.builder.saveFailed', { reason: getErrorMessage(error) })

@@ -46,7 +46,7 @@ export function ProgramSheets(props: ProgramSheetsProps) {
       return (
         <SaveConflictSheet
           {...sheetProps}
-          programId={program.id}
+          program={program}
           builder={builder}
         />
       );

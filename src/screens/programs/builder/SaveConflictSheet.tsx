@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
@@ -8,34 +9,60 @@ import {
   FieldError,
   useSnackbar,
 } from '../../../components/ui';
-import { useReloadProgram } from '../../../hooks/queries/programs';
+import {
+  useReloadProgram,
+  useSaveAsRevision,
+} from '../../../hooks/queries/programs';
 import { getErrorMessage } from '../../../i18n/errorMessages';
+import type { RootScreenProps } from '../../../navigation/types';
+import type { Program } from '../../../types/programs';
 import type { BuilderDocumentState } from './useBuilderDocument';
 
 type SaveConflictSheetProps = {
   isVisible: boolean;
   onClose: () => void;
-  programId: string;
+  program: Program;
   builder: BuilderDocumentState;
 };
 
 export function SaveConflictSheet({
-  programId,
+  program,
   builder,
   ...sheetProps
 }: SaveConflictSheetProps) {
   const { t } = useTranslation();
   const showSnackbar = useSnackbar();
-  const reloadProgram = useReloadProgram(programId);
+  const navigation =
+    useNavigation<RootScreenProps<'ProgramBuilder'>['navigation']>();
+  const reloadProgram = useReloadProgram(program);
+  const saveAsRevision = useSaveAsRevision();
+
+  /** Resolves to the program that the builder shows next. */
+  async function resolveConflict(choice: 'mine' | 'theirs') {
+    const current = await reloadProgram.mutateAsync();
+    if (choice === 'theirs') {
+      builder.discardEdits();
+      return current;
+    }
+    if (current.status === 'draft') {
+      await builder.save(current.version);
+      return current;
+    }
+    const revision = await saveAsRevision.mutateAsync({
+      programId: current.id,
+      document: builder.document,
+    });
+    builder.discardEdits();
+    return revision;
+  }
+
   const resolution = useMutation({
-    mutationFn: async (choice: 'mine' | 'theirs') => {
-      const { version } = await reloadProgram.mutateAsync();
-      if (choice === 'mine') await builder.save(version);
-      else builder.discardEdits();
-    },
-    onSuccess: (_, choice) => {
+    mutationFn: resolveConflict,
+    onSuccess: ({ id, status }, choice) => {
       sheetProps.onClose();
-      showSnackbar(t(`programs.conflict.resolved.${choice}`));
+      navigation.setParams({ programId: id, isPublishSheetOpen: false });
+      const outcome = status === 'draft' ? choice : 'published';
+      showSnackbar(t(`programs.conflict.resolved.${outcome}`));
     },
   });
 

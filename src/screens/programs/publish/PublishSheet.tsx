@@ -26,6 +26,7 @@ import {
   findFirstDueDate,
   suggestSchedule,
 } from '../../../utils/programs/publishReview';
+import { isSaveConflict } from '../../../utils/programs/saveConflicts';
 import type { PrescriptionLookup } from '../../../utils/programs/setLoads';
 import { DateTimeField } from '../../fields/DateTimeField';
 import type { BuilderDocumentState } from '../builder/useBuilderDocument';
@@ -94,7 +95,7 @@ export function PublishSheet({
       navigation.popTo('ProgramViewer', { programId: published.id });
       showSnackbar(t(`programs.publish.done.${audience}`, { name }));
     } catch (error) {
-      if (hasErrorCode(error, 'program_stale')) onConflict();
+      if (isSaveConflict(error, program)) onConflict();
       else if (hasErrorCode(error, 'health_flagged')) onHealthFlag();
       else setErrorMessage(getErrorMessage(error));
     }
