@@ -10,7 +10,7 @@ export const ui = {
   loadFailedTitle: 'Couldn’t load this',
   loadFailedMessage: 'Check your connection and try again.',
   refreshFailed: 'Couldn’t refresh. This may be out of date.',
-  offlineBanner: 'No connection. Showing saved data.',
+  offlineBanner: 'No connection. Reconnect for the latest.',
   offlineTitle: 'You’re offline',
   offlineMessage: 'This loads as soon as you reconnect.',
   muscleMap: 'Muscle map',
