@@ -89,7 +89,6 @@ export const programs = {
     readOnly: 'This client is read-only, so the plan can’t be changed.',
     done: 'Done',
     start: 'Start this workout',
-    startOffline: 'Connect to start/finish',
     openSession: 'See what was logged',
     restMessage: 'No workouts are planned for this week.',
   },

@@ -30,7 +30,6 @@ export const schedule = {
   until: 'until {{date}}',
   readOnly: 'Read-only',
   start: 'Start',
-  connectToStart: 'Connect to start/finish',
   startWith: 'Start the session with {{name}}',
   move: 'Move',
   actionFor: '{{action}}, {{name}}',

@@ -88,7 +88,7 @@ function NextSessionAction({ appointment, now }: NextSessionActionProps) {
       />
       {!isOnline && (
         <AppText variant="small" tone="secondary" align="center">
-          {t('schedule.connectToStart')}
+          {t('session.offlineNote')}
         </AppText>
       )}
     </>

@@ -71,7 +71,7 @@ export function ViewerWeek({
           isCompact
           variant="secondary"
           icon="play"
-          label={t(`programs.viewer.${isOnline ? 'start' : 'startOffline'}`)}
+          label={t(isOnline ? 'programs.viewer.start' : 'session.offlineNote')}
           isDisabled={!isOnline}
           isLoading={isStarting}
           onPress={() => startSession({ programDayRef: id, userId })}

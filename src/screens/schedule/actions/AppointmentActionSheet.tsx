@@ -63,7 +63,7 @@ export function AppointmentActionSheet({
         label: t('schedule.actions.start'),
         description: isOnline
           ? target.workout?.title
-          : t('schedule.connectToStart'),
+          : t('session.offlineNote'),
         icon: 'play-outline',
         isDisabled: !isOnline,
         onPress: () => actions.startSession(target),
