@@ -126,9 +126,9 @@ export function PublishNotices({
   return (
     <>
       <SectionLabel title={t('programs.notice.heading')} />
-      {notices.map(({ icon, tone, title, message }) => (
+      {notices.map(({ icon, tone, title, message }, index) => (
         <ListRow
-          key={title}
+          key={index}
           isFlush
           leading={<IconBadge icon={icon} tone={tone} />}
           title={title}
