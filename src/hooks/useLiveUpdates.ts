@@ -31,7 +31,7 @@ export function useLiveUpdates(): void {
     return subscribeToLiveUpdates(token, {
       onReconnect: refetchAll,
       // The 401 of this request closes the account.
-      onServerClose: () =>
+      onTokenRefused: () =>
         void queryClient.invalidateQueries({
           queryKey: CURRENT_USER_QUERY_KEY,
         }),

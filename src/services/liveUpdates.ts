@@ -9,14 +9,14 @@ type LiveUpdateHandlers = {
   onChange: (topics: string[]) => void;
   /** Events that were sent while the socket was down are lost. */
   onReconnect: () => void;
-  /** The server closes a socket for good when its token is revoked or expires. */
-  onServerClose: () => void;
+  /** The server closes or refuses a socket whose token is revoked or has expired. */
+  onTokenRefused: () => void;
 };
 
 /** Opens the account's socket. Returns the function that closes it. */
 export function subscribeToLiveUpdates(
   token: string,
-  { onChange, onReconnect, onServerClose }: LiveUpdateHandlers
+  { onChange, onReconnect, onTokenRefused }: LiveUpdateHandlers
 ): () => void {
   const socket = io(getApiBaseUrl(), {
     auth: { token },
@@ -27,7 +27,11 @@ export function subscribeToLiveUpdates(
   socket.on('change', ({ topics }: { topics: string[] }) => onChange(topics));
   socket.io.on('reconnect', onReconnect);
   socket.on('disconnect', (reason) => {
-    if (reason === 'io server disconnect') onServerClose();
+    if (reason === 'io server disconnect') onTokenRefused();
+  });
+  // A socket stays active while it retries, which it does unless the server refused it.
+  socket.on('connect_error', () => {
+    if (!socket.active) onTokenRefused();
   });
   return () => void socket.disconnect();
 }
