@@ -191,6 +191,17 @@ describe('after another phone publishes the open draft', () => {
     expect(await screen.findByText('70 kg × 8–10')).toBeOnTheScreen();
   });
 
+  test('leaving the builder offers a way back to the edits', async () => {
+    const { lifter, programId } = await launchBuilder();
+    await setSquatPercent('80');
+    await publishDraft(lifter, programId);
+    await pressControl('Back');
+
+    await pressControl('Review');
+
+    expect(await screen.findAllByText('80 × 8–10')).toHaveLength(3);
+  });
+
   test('the edits of a revision move to a new revision', async () => {
     const lifter = await createLifter();
     const { id: programId } = await createProgramDraft(lifter);

@@ -144,6 +144,8 @@ export const programBuilder = {
     title: 'This plan changed elsewhere',
     message:
       'It was saved or published from another phone while you were editing. Your changes are still here. Which version do you want?',
+    notSaved: 'Not saved: this plan changed on another phone.',
+    review: 'Review',
     mine: 'Keep my changes',
     theirs: 'Use the other version',
     resolved: {
