@@ -1,6 +1,6 @@
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { AppText, Column, Row, SegmentedControl } from '../../../components/ui';
 import { useIsKeyboardVisible } from '../../../hooks/useIsKeyboardVisible';
@@ -49,7 +49,7 @@ export function ScopeFields({
         !isKeyboardVisible &&
         (isPercent || Boolean(load)) && (
           <Row>
-            <Column isFlexible aria-hidden>
+            <Column aria-hidden style={styles.incrementLabel}>
               <AppText variant="small" tone="secondary">
                 {t('programs.set.weeklyIncrement')}
               </AppText>
@@ -90,3 +90,5 @@ export function ScopeFields({
     </>
   );
 }
+
+const styles = StyleSheet.create({ incrementLabel: { width: 104 } });

@@ -22,6 +22,7 @@ import type { Schemas } from '../../../services/api/types';
 import { spacing } from '../../../theme';
 import { getTodayIsoDate } from '../../../utils/dates';
 import { formatMeasureValue } from '../../../utils/measures';
+import { joinDetails } from '../../../utils/text';
 import { DateTimeField } from '../../fields/DateTimeField';
 import { DiscardChangesGuard } from '../../fields/DiscardChangesGuard';
 import { PhotoField } from '../photos/PhotoField';
@@ -29,6 +30,8 @@ import { getBodyMeasure } from '../trends/trendViews';
 import { useCheckInForm } from './useCheckInForm';
 
 const TAPE_METRICS = ['waist', 'neck', 'hip'] as const;
+
+type FormMetric = 'weight' | (typeof TAPE_METRICS)[number];
 
 type CheckInFormProps = {
   header: ReactNode;
@@ -44,21 +47,25 @@ export function CheckInForm({ header, userId, checkIn }: CheckInFormProps) {
   const trends = useBodyTrends(userId).data?.items;
   const { control, saveError, photoErrors } = form;
 
-  function getFieldProps(metric: 'weight' | (typeof TAPE_METRICS)[number]) {
+  function describeLastValue(metric: FormMetric) {
     const measure = getBodyMeasure(metric, units);
     const latest = checkIn
       ? undefined
       : trends?.find((trend) => trend.metric === metric)?.latest;
+    return (
+      latest &&
+      t('progress.checkIn.lastValue', {
+        value: formatMeasureValue(latest.value, measure),
+      })
+    );
+  }
+
+  function getFieldProps(metric: FormMetric) {
     return {
       control,
       name: metric,
       label: t(`progress.metrics.${metric}`),
-      unit: measure.unitLabel,
-      placeholder:
-        latest &&
-        t('progress.checkIn.lastValue', {
-          value: formatMeasureValue(latest.value, measure),
-        }),
+      unit: getBodyMeasure(metric, units).unitLabel,
     };
   }
 
@@ -87,7 +94,11 @@ export function CheckInForm({ header, userId, checkIn }: CheckInFormProps) {
       }
     >
       <Row align="flex-start">
-        <FormNumberField {...getFieldProps('weight')} isFlexible />
+        <FormNumberField
+          {...getFieldProps('weight')}
+          placeholder={describeLastValue('weight')}
+          isFlexible
+        />
         <Controller
           control={control}
           name="date"
@@ -111,7 +122,10 @@ export function CheckInForm({ header, userId, checkIn }: CheckInFormProps) {
         {TAPE_METRICS.map((metric) => (
           <ListRow
             key={metric}
-            title={t(`progress.metrics.${metric}`)}
+            title={joinDetails([
+              t(`progress.metrics.${metric}`),
+              describeLastValue(metric),
+            ])}
             subtitle={t(`progress.checkIn.hints.${metric}`)}
             subtitleLineCount={0}
             action={
@@ -141,5 +155,5 @@ export function CheckInForm({ header, userId, checkIn }: CheckInFormProps) {
 }
 
 const styles = StyleSheet.create({
-  tapeField: { width: 146, paddingVertical: spacing.sm },
+  tapeField: { width: 128, paddingVertical: spacing.sm },
 });
