@@ -11,7 +11,11 @@ const CHROMIUM_NAMES = [
   'google-chrome',
 ];
 
-const MAIN_FLOW_FILES = ['main-job.spec.ts', 'programs.spec.ts'];
+const MAIN_FLOW_FILES = [
+  'main-job.spec.ts',
+  'programs.spec.ts',
+  'test-logins.spec.ts',
+];
 
 function findChromium(): string {
   const directories: string[] = process.env.PATH?.split(path.delimiter) ?? [];

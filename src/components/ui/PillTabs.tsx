@@ -1,5 +1,5 @@
 import { type ComponentRef, useEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { colors, COMPACT_HIT_SLOP, radii, sizes, spacing } from '../../theme';
 import { AppText } from './AppText';
@@ -17,11 +17,11 @@ export function PillTabs<Value extends string | number>({
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const [centers, setCenters] = useState<Record<string, number>>({});
   const isMotionReduced = useReducedMotion();
-  const { width } = useWindowDimensions();
+  const [width, setWidth] = useState(0);
   const selectedCenter = centers[String(value)];
 
   useEffect(() => {
-    if (selectedCenter !== undefined) {
+    if (selectedCenter !== undefined && width > 0) {
       scrollRef.current?.scrollTo({
         x: Math.max(0, selectedCenter - width / 2),
         animated: !isMotionReduced,
@@ -33,6 +33,7 @@ export function PillTabs<Value extends string | number>({
     <ScrollView
       ref={scrollRef}
       horizontal
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       role="tablist"
       aria-label={accessibilityLabel}
       keyboardShouldPersistTaps="handled"

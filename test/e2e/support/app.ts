@@ -15,6 +15,8 @@ type OpenOptions = {
   link?: string;
   /** Runs before the app loads, for example to intercept requests. */
   prepare?: (page: Page) => Promise<unknown>;
+  /** The bar is hidden by default, so that screenshots show the product alone. */
+  hasTestLogins?: boolean;
 };
 
 type OpenApp = (
@@ -28,7 +30,7 @@ export const test = base.extend<{ openApp: OpenApp }>({
     const contexts: BrowserContext[] = [];
     const pageErrors: Error[] = [];
 
-    await provide(async (account, { link, prepare } = {}) => {
+    await provide(async (account, { link, prepare, hasTestLogins } = {}) => {
       const origin = String(process.env.PREVIEW_URL);
       const credentials =
         account &&
@@ -56,9 +58,11 @@ export const test = base.extend<{ openApp: OpenApp }>({
       await page.goto(
         link ? `${origin}/?${new URLSearchParams({ link })}` : origin
       );
-      await page.addStyleTag({
-        content: '[data-testid="test-login-bar"] { display: none }',
-      });
+      if (!hasTestLogins) {
+        await page.addStyleTag({
+          content: '[data-testid="test-login-bar"] { display: none }',
+        });
+      }
       return page;
     });
 
