@@ -42,17 +42,24 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
     AccessibilityInfo.announceForAccessibility(message);
   }, []);
 
+  // A newer entry may already be queued, and must stay.
+  const dismissEntry = useCallback(
+    (dismissed: SnackbarEntry) =>
+      setEntry((current) => (current === dismissed ? null : current)),
+    []
+  );
+
   // The timer lives here because the outlet moves when a modal opens or closes.
   useEffect(() => {
     if (!entry) {
       return undefined;
     }
     const timeout = setTimeout(
-      () => setEntry(null),
+      () => dismissEntry(entry),
       entry.onUndo || entry.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS
     );
     return () => clearTimeout(timeout);
-  }, [entry]);
+  }, [entry, dismissEntry]);
 
   return (
     <ShowSnackbarContext value={showSnackbar}>
@@ -60,8 +67,7 @@ export function SnackbarProvider({ children }: { children: ReactNode }) {
         value={
           entry && {
             entry,
-            dismiss: () =>
-              setEntry((current) => (current === entry ? null : current)),
+            dismiss: () => dismissEntry(entry),
           }
         }
       >
